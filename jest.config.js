@@ -1,0 +1,46 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom/portal',
+  'nanoid',
+  'sonner-native',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
+    moduleNameMapper: {
+      ...PATH_ALIASES,
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+const PATH_ALIASES = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@assets/(.*)$': '<rootDir>/assets/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+// The catalog compiler and the config plugins run in Node, so no phone preset applies to them.
+const buildProject = {
+  displayName: 'build',
+  testMatch: ['<rootDir>/{catalog,plugins}/**/*.test.ts'],
+  moduleNameMapper: PATH_ALIASES,
+};
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android'), buildProject],
+  // With an empty cache, transforming React Native counts against the first test of a file.
+  testTimeout: 180_000,
+};

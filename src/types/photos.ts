@@ -1,0 +1,22 @@
+export interface PickedPhoto {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export type PhotoPickResult =
+  { status: 'picked'; photo: PickedPhoto } | { status: 'canceled' } | { status: 'denied' };
+
+export interface PhotoPicker {
+  pickPhoto(): Promise<PhotoPickResult>;
+  /** The photo that was picked while Android had destroyed the app, if any. */
+  getPendingPhoto(): Promise<PickedPhoto | undefined>;
+}
+
+export interface ImageStore {
+  /** Stores a downscaled JPEG of `photo` and returns its `Step.imageUri`. */
+  saveImage(photo: PickedPhoto): Promise<string>;
+  /** The URI at which expo-image finds a stored `imageUri`. */
+  resolveImageUri(imageUri: string): string;
+  deleteImage(imageUri: string): Promise<void>;
+}
