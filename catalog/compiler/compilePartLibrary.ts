@@ -1,0 +1,19 @@
+import type { PartLibrary } from '@/types/partLibrary';
+
+import { COLORS, getColorSpec } from '../data/colorSpecs';
+import { PART_SPECS } from '../data/partSpecs';
+
+export function compilePartLibrary(): PartLibrary {
+  return {
+    parts: PART_SPECS.map(({ code, kind, name, sizeX, sizeZ, heightPlates, topStudCells }) => ({
+      code,
+      kind,
+      name,
+      sizeX,
+      sizeZ,
+      heightPlates,
+      topStudCells,
+    })),
+    colors: COLORS.map(getColorSpec),
+  };
+}

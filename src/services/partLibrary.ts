@@ -1,0 +1,78 @@
+import partLibraryJson from '@assets/catalog/part-library.json';
+
+import type { LibraryColor, LibraryPart, PartLibrary } from '@/types/partLibrary';
+
+type NamedColor = Pick<LibraryColor, 'name' | 'hex'>;
+
+// The catalog compiler writes the file from a typed value, and JSON widens its tuples and unions.
+const partLibrary = partLibraryJson as unknown as PartLibrary;
+
+export const LIBRARY_PARTS: readonly LibraryPart[] = partLibrary.parts;
+export const LIBRARY_COLORS: readonly LibraryColor[] = partLibrary.colors;
+
+const PARTS_BY_CODE = new Map(LIBRARY_PARTS.map((part) => [part.code, part]));
+const COLORS_BY_HEX = new Map(LIBRARY_COLORS.map((color) => [color.hex, color]));
+
+/** The names for a typed color: the opaque library colors, and the hues that the library lacks. */
+const REFERENCE_COLORS: readonly NamedColor[] = [
+  ...LIBRARY_COLORS.filter((color) => !color.isTransparent),
+  { name: 'Charcoal', hex: '#3A3A3A' },
+  { name: 'Gray', hex: '#858585' },
+  { name: 'Light Gray', hex: '#CFCFCF' },
+  { name: 'Coral', hex: '#FF6D63' },
+  { name: 'Yellow', hex: '#FFFF00' },
+  { name: 'Light Yellow', hex: '#FFF799' },
+  { name: 'Olive', hex: '#7C8020' },
+  { name: 'Bright Green', hex: '#22D02A' },
+  { name: 'Light Green', hex: '#98EA98' },
+  { name: 'Teal', hex: '#008A88' },
+  { name: 'Cyan', hex: '#20F0F0' },
+  { name: 'Light Blue', hex: '#A8D8F0' },
+  { name: 'Lavender', hex: '#B89CE6' },
+  { name: 'Purple', hex: '#8420A8' },
+  { name: 'Magenta', hex: '#E818C8' },
+  { name: 'Pink', hex: '#FF69B4' },
+];
+
+export function findLibraryPart(code: string | undefined): LibraryPart | undefined {
+  return code === undefined ? undefined : PARTS_BY_CODE.get(code);
+}
+
+export function getLibraryPart(code: string): LibraryPart {
+  const part = PARTS_BY_CODE.get(code);
+  if (!part) {
+    throw new Error(`The part library has no part with code "${code}".`);
+  }
+  return part;
+}
+
+export function findLibraryColor(hex: string): LibraryColor | undefined {
+  return COLORS_BY_HEX.get(hex.toUpperCase());
+}
+
+function parseChannels(hex: string): number[] {
+  return [1, 3, 5].map((offset) => Number.parseInt(hex.slice(offset, offset + 2), 16));
+}
+
+/** Squared RGB distance, with each channel weighted by the eye's sensitivity to it. */
+function measureColorDistance(firstHex: string, secondHex: string): number {
+  const secondChannels = parseChannels(secondHex);
+  const [red, green, blue] = parseChannels(firstHex).map(
+    (channel, index) => channel - secondChannels[index],
+  );
+  return 2 * red ** 2 + 4 * green ** 2 + 3 * blue ** 2;
+}
+
+function findNearestColor(hex: string): NamedColor {
+  const distances = REFERENCE_COLORS.map((color) => measureColorDistance(hex, color.hex));
+  const nearestIndex = distances.reduce(
+    (bestIndex, distance, index) => (distance < distances[bestIndex] ? index : bestIndex),
+    0,
+  );
+  return REFERENCE_COLORS[nearestIndex];
+}
+
+/** The library's name for `hex` (#RRGGBB), or the name of the nearest color. */
+export function getColorName(hex: string): string {
+  return (findLibraryColor(hex) ?? findNearestColor(hex)).name;
+}
