@@ -1,0 +1,32 @@
+import type { CollectionName } from '@/types/workshop';
+
+/** Every release stores its format version at this key, as a decimal integer. */
+export const VERSION_KEY = 'formatVersion';
+/** Present from the start of a transaction until its commit. */
+export const TRANSACTION_KEY = 'transaction';
+export const JOURNAL_KEY_PREFIX = 'journal:';
+export const BACKUP_KEY_PREFIX = 'backup:';
+
+/** `stepLogs`, `stepLogs:1`, `stepLogs:2` and so on. */
+export function getPageKey(collection: CollectionName, pageIndex: number): string {
+  return pageIndex === 0 ? collection : `${collection}:${pageIndex}`;
+}
+
+/** The page indexes of `collection` that occur in `keys`, in ascending order. */
+export function findPageIndexes(collection: CollectionName, keys: readonly string[]): number[] {
+  const pattern = new RegExp(`^${collection}(?::([1-9]\\d*))?$`);
+  return keys
+    .map((key) => pattern.exec(key))
+    .filter((match) => match !== null)
+    .map((match) => Number(match[1] ?? 0))
+    .sort((first, second) => first - second);
+}
+
+/** Numbered, so that a second corruption of `key` doesn't overwrite the first backup. */
+export function getUnusedBackupKey(key: string, usedKeys: readonly string[]): string {
+  let backupNumber = 1;
+  while (usedKeys.includes(`${BACKUP_KEY_PREFIX}${backupNumber}:${key}`)) {
+    backupNumber += 1;
+  }
+  return `${BACKUP_KEY_PREFIX}${backupNumber}:${key}`;
+}
