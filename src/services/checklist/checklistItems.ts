@@ -1,0 +1,67 @@
+import { getColorName } from '@/services/partLibrary';
+import type { Part } from '@/types/records';
+import { groupBy } from '@/utils/collections';
+import { createSearchMatcher, normalizeSearchText } from '@/utils/text';
+
+const SORT_KEY_DIGIT_COUNT = 6;
+
+export interface ColorItem {
+  type: 'color';
+  key: string;
+  colorName: string;
+  partCount: number;
+}
+
+export interface PartItem {
+  type: 'part';
+  key: string;
+  part: Part;
+  colorName: string;
+  isLastInGroup: boolean;
+}
+
+export type ChecklistItem = ColorItem | PartItem;
+
+interface NamedPart {
+  part: Part;
+  colorName: string;
+}
+
+/** Pads numbers, so that "Plate 2 × 10" sorts after "Plate 2 × 8". */
+function createSortKey({ part, colorName }: NamedPart): string {
+  const name = normalizeSearchText(part.name).replace(/\d+/g, (digits) =>
+    digits.padStart(SORT_KEY_DIGIT_COUNT, '0'),
+  );
+  return `${colorName}\n${name}`;
+}
+
+/** Ordered by color name, then by part name. */
+export function sortPartsByColor(parts: readonly Part[]): NamedPart[] {
+  const namedParts = parts.map((part) => ({ part, colorName: getColorName(part.colorHex) }));
+  const partsBySortKey = groupBy(namedParts, createSortKey);
+  return [...partsBySortKey.keys()].sort().flatMap((sortKey) => partsBySortKey.get(sortKey) ?? []);
+}
+
+function createGroupItems(colorName: string, group: readonly NamedPart[]): ChecklistItem[] {
+  const partItems = group.map(({ part }, index): PartItem => {
+    const isLastInGroup = index === group.length - 1;
+    return { type: 'part', key: part.id, part, colorName, isLastInGroup };
+  });
+  const key = `color:${colorName}`;
+  return [{ type: 'color', key, colorName, partCount: group.length }, ...partItems];
+}
+
+/** The list's rows: each color's heading, then its parts whose name, color or code match `query`. */
+export function createChecklistItems(
+  sortedParts: readonly NamedPart[],
+  query: string,
+  hiddenPartIds: ReadonlySet<string>,
+): ChecklistItem[] {
+  const matchesQuery = createSearchMatcher(query);
+  const listedParts = sortedParts.filter(
+    ({ part, colorName }) =>
+      !hiddenPartIds.has(part.id) && matchesQuery(`${part.name} ${colorName} ${part.code ?? ''}`),
+  );
+  const groups = groupBy(listedParts, ({ colorName }) => colorName);
+  return [...groups].flatMap(([colorName, group]) => createGroupItems(colorName, group));
+}

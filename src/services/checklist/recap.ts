@@ -1,0 +1,39 @@
+import { getColorName } from '@/services/partLibrary';
+import type { Part } from '@/types/records';
+import { formatNumber } from '@/utils/format';
+
+import type { ReadyChecks } from './readyChecks';
+
+const MAX_LISTED_PART_COUNT = 5;
+
+function getReadiedParts(
+  parts: readonly Part[],
+  readyChecks: ReadyChecks,
+  sessionNumber: number,
+): Part[] {
+  return parts
+    .filter((part) => readyChecks.get(part.id)?.sessionNumber === sessionNumber)
+    .map((part) => ({ part, checkedAt: new Date(readyChecks.get(part.id)?.checkedAt ?? 0) }))
+    .sort((first, second) => first.checkedAt.getTime() - second.checkedAt.getTime())
+    .map(({ part }) => part);
+}
+
+/** Names the ready parts that were checked in session `sessionNumber`, if there are any. */
+export function describeRecap(
+  parts: readonly Part[],
+  readyChecks: ReadyChecks,
+  sessionNumber: number,
+): string | undefined {
+  const readiedParts = getReadiedParts(parts, readyChecks, sessionNumber);
+  if (readiedParts.length === 0) {
+    return undefined;
+  }
+  const listedParts = readiedParts.slice(0, MAX_LISTED_PART_COUNT);
+  const names = listedParts.map((part) => {
+    const isRepeated = listedParts.some((other) => other !== part && other.name === part.name);
+    return isRepeated ? `${getColorName(part.colorHex)} ${part.name}` : part.name;
+  });
+  const unlistedCount = readiedParts.length - listedParts.length;
+  const suffix = unlistedCount > 0 ? ` +${formatNumber(unlistedCount)} more` : '';
+  return `Last session you readied: ${names.join(', ')}${suffix}`;
+}
