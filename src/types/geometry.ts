@@ -1,6 +1,8 @@
 /** The corner that the viewer stands at: front right, back right, back left, front left. */
 export type ViewIndex = 0 | 1 | 2 | 3;
 
+export const VIEW_INDEXES: readonly ViewIndex[] = [0, 1, 2, 3];
+
 export type QuarterTurnCount = 0 | 1 | 2 | 3;
 
 /** One piece of a model. Right is +x, up is +y and front is +z. */

@@ -1,0 +1,69 @@
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useTheme } from '@/hooks/useTheme';
+import type { Bounds } from '@/services/diagram/bounds';
+import { buildModelPaths, buildStepPaths } from '@/services/diagram/stepPaths';
+import type { ModelGeometry, ViewIndex } from '@/types/geometry';
+
+import { DiagramSvg } from './DiagramSvg';
+import { MovingPieces } from './MovingPieces';
+
+interface StepDiagramProps {
+  geometry: ModelGeometry;
+  stepIndex: number;
+  viewIndex: ViewIndex;
+  /** Fitted and centered in `width` × `height`. */
+  viewBox: Bounds;
+  width: number;
+  height: number;
+  fadesEarlierPieces: boolean;
+  animatesNewPieces: boolean;
+}
+
+/** The model so far. While the step's pieces move in, the previous step is drawn under them. */
+export const StepDiagram = memo(function StepDiagram({
+  geometry,
+  stepIndex,
+  viewIndex,
+  viewBox,
+  width,
+  height,
+  fadesEarlierPieces,
+  animatesNewPieces,
+}: StepDiagramProps): ReactElement {
+  const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const [animatedStepIndex, setAnimatedStepIndex] = useState<number>();
+  const isAnimating = animatesNewPieces && !isMotionReduced && animatedStepIndex !== stepIndex;
+  const paths = useMemo(
+    () =>
+      isAnimating
+        ? buildModelPaths(geometry, viewIndex, stepIndex - 1)
+        : buildStepPaths(geometry, viewIndex, stepIndex),
+    [geometry, viewIndex, stepIndex, isAnimating],
+  );
+  const fadeColor = fadesEarlierPieces ? theme.colors.diagramSurface : undefined;
+  const viewport = { viewBox, width, height, fadeColor };
+
+  return (
+    <View style={[styles.viewport, { width, height }]}>
+      <DiagramSvg paths={paths} {...viewport} />
+      {isAnimating ? (
+        <MovingPieces
+          key={stepIndex}
+          geometry={geometry}
+          stepIndex={stepIndex}
+          viewIndex={viewIndex}
+          viewport={viewport}
+          onAnimationEnd={setAnimatedStepIndex}
+        />
+      ) : null}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  viewport: { overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -1,0 +1,108 @@
+import { findLibraryColor } from '@/services/partLibrary';
+import { clamp } from '@/utils/math';
+
+import { getBrightness, mixColors } from './colorMixing';
+import type { DiagramPath } from './paths';
+
+type PaintKey = Pick<DiagramPath, 'colorHex' | 'shade' | 'isNew'>;
+
+export interface Paint {
+  fill: string;
+  fillOpacity: number;
+  stroke: string;
+}
+
+/** In LDU. */
+export interface StrokeWidths {
+  regular: number;
+  bold: number;
+}
+
+const WHITE = '#FFFFFF';
+const SHADOW_COLOR = '#03050C';
+const GLASS_TINT_COLOR = '#8FC6E8';
+/** No part comes in a color near these two. */
+const HIGHLIGHT_ON_LIGHT_COLOR = '#E6007E';
+const HIGHLIGHT_ON_DARK_COLOR = '#FFE600';
+
+const GLASS_OPACITY = 0.58;
+const FADE_RATIO = 0.5;
+/** Below this brightness a color has no room for a darker shade, and is lightened first. */
+const BLACK_BRIGHTNESS = 0.12;
+/** Below this brightness a dark outline would not show. */
+const DARK_BRIGHTNESS = 0.26;
+const MEDIUM_BRIGHTNESS = 0.45;
+const WHITE_BRIGHTNESS = 0.95;
+
+export function isTransparentColor(colorHex: string): boolean {
+  return findLibraryColor(colorHex)?.isTransparent ?? false;
+}
+
+/** Black is lifted so that its shades differ, and clear glass is tinted so that it isn't white. */
+function getBaseColor(colorHex: string): string {
+  const brightness = getBrightness(colorHex);
+  if (brightness < BLACK_BRIGHTNESS) {
+    return mixColors(colorHex, WHITE, 0.12);
+  }
+  const isClear = brightness > WHITE_BRIGHTNESS && isTransparentColor(colorHex);
+  return isClear ? mixColors(colorHex, GLASS_TINT_COLOR, 0.3) : colorHex;
+}
+
+/** Indexed by `ShadeIndex`. White has no lighter shade, so its medium one is darker. */
+function listShades(baseColor: string): string[] {
+  const mediumRatio = getBrightness(baseColor) > WHITE_BRIGHTNESS ? 0.08 : 0.03;
+  return [
+    mixColors(baseColor, WHITE, 0.14),
+    mixColors(baseColor, SHADOW_COLOR, mediumRatio),
+    mixColors(baseColor, SHADOW_COLOR, 0.34 - 0.14 * getBrightness(baseColor)),
+    mixColors(baseColor, SHADOW_COLOR, 0.62 - 0.2 * getBrightness(baseColor)),
+  ];
+}
+
+function createPaint({ colorHex, shade, isNew }: PaintKey, fadeColor?: string): Paint {
+  const baseColor = getBaseColor(colorHex);
+  const brightness = getBrightness(baseColor);
+  const isDark = brightness < DARK_BRIGHTNESS;
+  const isGlass = isTransparentColor(colorHex);
+  const fill = listShades(baseColor)[shade];
+  const fillOpacity = isGlass ? GLASS_OPACITY : 1;
+  if (isNew && fadeColor) {
+    return { fill, fillOpacity, stroke: isDark ? mixColors(baseColor, WHITE, 0.7) : SHADOW_COLOR };
+  }
+  if (isNew) {
+    const stroke =
+      brightness < MEDIUM_BRIGHTNESS ? HIGHLIGHT_ON_DARK_COLOR : HIGHLIGHT_ON_LIGHT_COLOR;
+    return { fill, fillOpacity, stroke };
+  }
+  const darkOutline = mixColors(baseColor, SHADOW_COLOR, isGlass ? 0.45 : 0.7);
+  const stroke = isDark ? mixColors(baseColor, WHITE, 0.42) : darkOutline;
+  if (fadeColor) {
+    return {
+      fill: mixColors(fill, fadeColor, FADE_RATIO),
+      fillOpacity,
+      stroke: mixColors(stroke, fadeColor, FADE_RATIO),
+    };
+  }
+  return { fill, fillOpacity, stroke };
+}
+
+const paintCache = new Map<string, Paint>();
+
+/**
+ * With a `fadeColor`, earlier pieces are mixed toward it and new ones keep their color. Without
+ * one, all pieces keep their color and new ones are outlined in a highlight color.
+ */
+export function getPaint(path: PaintKey, fadeColor?: string): Paint {
+  const key = `${path.colorHex} ${path.shade} ${path.isNew} ${fadeColor}`;
+  const paint = paintCache.get(key) ?? createPaint(path, fadeColor);
+  paintCache.set(key, paint);
+  return paint;
+}
+
+/** Lines grow with `scale` (points per LDU), between a hairline and the weight of a pen. */
+export function getStrokeWidths(scale: number): StrokeWidths {
+  return {
+    regular: clamp(0.75 * scale, 0.3, 1.4) / scale,
+    bold: clamp(1.4 * scale, 0.9, 2.6) / scale,
+  };
+}

@@ -1,0 +1,61 @@
+import type { LibraryPart } from '@/types/partLibrary';
+
+import { STUD_PITCH_LDU, type Vector } from '../space';
+import {
+  COLLAR_DEPTH_LDU,
+  COLLAR_RADIUS_LDU,
+  createAxleSection,
+  SHAFT_RADIUS_LDU,
+} from './connectors';
+import { createBox, extrudeHole } from './extrude';
+import { createFace, createRing, Shade, translateShape, type Shape } from './mesh';
+import { revolveProfile } from './revolve';
+import { createTopStuds, OPEN_STUD } from './studs';
+
+const AXLE_HOLE_CODE = '32064';
+/** These have a hole under each stud. The others have one between each two studs. */
+const HOLE_UNDER_STUD_CODES = ['6541', '32000'];
+const HOLE_DISTANCE_FROM_TOP_LDU = 10;
+
+function listHoleCenters(part: LibraryPart, size: Vector): Vector[] {
+  const holeCount = HOLE_UNDER_STUD_CODES.includes(part.code) ? part.sizeX : part.sizeX - 1;
+  return Array.from({ length: holeCount }, (_, index) => ({
+    x: size.x / 2 + (index - (holeCount - 1) / 2) * STUD_PITCH_LDU,
+    y: size.y - HOLE_DISTANCE_FROM_TOP_LDU,
+    z: 0,
+  }));
+}
+
+function createPinHoleBody(size: Vector, centers: readonly Vector[]): Shape {
+  const bore = revolveProfile('z', [
+    [COLLAR_RADIUS_LDU, size.z],
+    [COLLAR_RADIUS_LDU, size.z - COLLAR_DEPTH_LDU],
+    [SHAFT_RADIUS_LDU, size.z - COLLAR_DEPTH_LDU],
+    [SHAFT_RADIUS_LDU, COLLAR_DEPTH_LDU],
+    [COLLAR_RADIUS_LDU, COLLAR_DEPTH_LDU],
+    [COLLAR_RADIUS_LDU, 0],
+  ]);
+  const holes = centers.map((center) =>
+    createRing({ axis: 'z', center, radius: COLLAR_RADIUS_LDU }),
+  );
+  // Equal faces of all bores are adjacent, so that a part picture joins them into one path.
+  const bores = bore.flatMap((face) => centers.flatMap((center) => translateShape([face], center)));
+  return [...bores, ...createBox(size, holes)];
+}
+
+function createAxleHoleBody(size: Vector, center: Vector): Shape {
+  const hole = createAxleSection('z', [center.x, center.y]);
+  const walls = extrudeHole(hole, 'z', size.z).map((wall) =>
+    createFace({ ...wall, shade: Shade.Hole }),
+  );
+  return [...walls, ...createBox(size, [hole])];
+}
+
+export function createHoleBrick(part: LibraryPart, size: Vector): Shape {
+  const centers = listHoleCenters(part, size);
+  const body =
+    part.code === AXLE_HOLE_CODE
+      ? createAxleHoleBody(size, centers[0])
+      : createPinHoleBody(size, centers);
+  return [...body, ...createTopStuds(part, OPEN_STUD)];
+}

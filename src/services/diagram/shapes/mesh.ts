@@ -1,0 +1,99 @@
+import { addVectors, ORIGIN, scaleVector, type Axis, type Vector } from '../space';
+
+export const CIRCLE_SEGMENT_COUNT = 24;
+const FULL_TURN_RADIANS = 2 * Math.PI;
+
+/** In paint order: within one face, a darker shade may be painted over a lighter one. */
+export const Shade = { Light: 0, Medium: 1, Dark: 2, Hole: 3 } as const;
+export type ShadeIndex = (typeof Shade)[keyof typeof Shade];
+
+export interface Circle {
+  axis: Axis;
+  center: Vector;
+  radius: number;
+}
+
+/** An edge between two vertices of the same `circle` is drawn as a true arc. */
+export type Vertex = Vector & { circle?: Circle };
+
+export type Loop = readonly Vertex[];
+
+/** A flat polygon. Seen from outside, its boundary runs counterclockwise and its holes clockwise. */
+export type Facet = readonly Loop[];
+
+/** Facets that share vertex objects, drawn with one outline around them all. */
+export interface Surface {
+  facets: readonly Facet[];
+  /** Replaces the shade that the facets' normals would give. */
+  shade?: ShadeIndex;
+}
+
+/** The unit of visibility and draw order. Its surfaces never overlap each other in any view. */
+export interface Face {
+  surfaces: readonly Surface[];
+  offset: Vector;
+}
+
+/** A part's faces at `quarterTurnCount` 0, listed back to front as seen from the front right. */
+export type Shape = readonly Face[];
+
+export function createFace(...surfaces: Surface[]): Face {
+  return { surfaces, offset: ORIGIN };
+}
+
+export function translateShape(shape: Shape, offset: Partial<Vector>): Shape {
+  const translation = { ...ORIGIN, ...offset };
+  return shape.map((face) => ({ ...face, offset: addVectors(face.offset, translation) }));
+}
+
+/** Moves a shape that was built around the origin to the center of a box of `size`. */
+export function centerInBox(shape: Shape, size: Vector): Shape {
+  return translateShape(shape, scaleVector(size, 0.5));
+}
+
+export function reverseLoop(loop: Loop): Loop {
+  return [...loop].reverse();
+}
+
+/** The same face as seen from inside the part. */
+export function invertFace({ surfaces, offset }: Face): Face {
+  return {
+    surfaces: surfaces.map(({ facets }) => ({
+      facets: facets.map((facet) => facet.map(reverseLoop)),
+    })),
+    offset,
+  };
+}
+
+export function listEdges<Corner>(loop: readonly Corner[]): [start: Corner, end: Corner][] {
+  return loop.map((start, index) => [start, loop[(index + 1) % loop.length]]);
+}
+
+/** The outward unit normal, by Newell's method. */
+export function calculateNormal(facet: Facet): Vector {
+  const normal = { ...ORIGIN };
+  for (const [start, end] of facet.flatMap(listEdges)) {
+    normal.x += (start.y - end.y) * (start.z + end.z);
+    normal.y += (start.z - end.z) * (start.x + end.x);
+    normal.z += (start.x - end.x) * (start.y + end.y);
+  }
+  return scaleVector(normal, 1 / Math.hypot(normal.x, normal.y, normal.z));
+}
+
+/** `radians` runs counterclockwise as seen from the positive end of the circle's axis. */
+export function createCircleVertex(circle: Circle, radians: number): Vertex {
+  const cosine = circle.radius * Math.cos(radians);
+  const sine = circle.radius * Math.sin(radians);
+  const offsetByAxis = {
+    x: { x: 0, y: cosine, z: sine },
+    y: { x: sine, y: 0, z: cosine },
+    z: { x: cosine, y: sine, z: 0 },
+  };
+  return { ...addVectors(circle.center, offsetByAxis[circle.axis]), circle };
+}
+
+export function createRing(circle: Circle): Loop {
+  return Array.from({ length: CIRCLE_SEGMENT_COUNT }, (_, index) =>
+    createCircleVertex(circle, (FULL_TURN_RADIANS * index) / CIRCLE_SEGMENT_COUNT),
+  );
+}
