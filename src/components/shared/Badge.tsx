@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import type { Tone } from '@/theme/colors';
+import { radii, spacing } from '@/theme/theme';
+
+import { AppText } from './AppText';
+
+interface BadgeProps {
+  label: string;
+  tone: Tone;
+  icon?: LucideIcon;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Badge({ label, tone, icon: Icon, style }: BadgeProps): ReactElement {
+  const { background, foreground } = useTheme().tones[tone];
+  return (
+    <View style={[styles.pill, { backgroundColor: background }, style]}>
+      {Icon ? <Icon size={13} strokeWidth={2.75} color={foreground} /> : null}
+      <AppText variant="badge" style={[styles.label, { color: foreground }]}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,30 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <CircleAlert size={16} color={colors.danger} />
+      <AppText
+        role="alert"
+        aria-live="polite"
+        variant="captionStrong"
+        color="danger"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  message: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toaster } from 'sonner-native';
+
+import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
+import { MIN_TARGET_POINTS, radii, spacing, type Theme } from '@/theme/theme';
+import { MAX_FONT_SCALE, typography } from '@/theme/typography';
+
+/** Clears the tab bar and a screen's main button, so that a toast blocks neither. */
+const BOTTOM_OFFSET_POINTS = 84;
+
+export function ToastHost(): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={bottom + BOTTOM_OFFSET_POINTS}
+      swipeToDismissDirection="left"
+      visibleToasts={2}
+      // The iOS window overlay is modal to VoiceOver, and sheets are in the tree anyway.
+      fullWindowOverlay={false}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      icons={{
+        success: <CircleCheck size={20} color={colors.heroAccent} />,
+        error: <CircleAlert size={20} color={colors.onHero} />,
+      }}
+      toastOptions={{
+        style: styles.toast,
+        toastContentStyle: styles.content,
+        textContainerStyle: styles.textRow,
+        titleStyle: styles.title,
+        buttonsStyle: styles.buttons,
+      }}
+    />
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    toast: { paddingVertical: spacing.xs, borderRadius: radii.card, backgroundColor: colors.hero },
+    content: { alignItems: 'center', gap: spacing.md, minHeight: MIN_TARGET_POINTS },
+    textRow: { flexDirection: 'row', alignItems: 'center' },
+    title: { ...typography.bodyStrong, flex: 1, fontWeight: 'normal', color: colors.onHero },
+    buttons: { marginTop: 0 },
+  });

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles } from '@/hooks/useStyles';
+import { radii, spacing, type Theme } from '@/theme/theme';
+
+import { AppText } from '../AppText';
+import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  onDismiss: () => void;
+  /** The buttons, which are stacked with the main one first. */
+  children: ReactNode;
+}
+
+export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay onDismiss={onDismiss}>
+      <View style={[styles.container, { marginTop: top, marginBottom: bottom }]}>
+        <View role="alertdialog" aria-label={title} style={styles.panel}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.stack}>
+            <OverlayTitle title={title} />
+            <AppText color="textSecondary">{message}</AppText>
+          </ScrollView>
+          <View style={styles.stack}>{children}</View>
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: spacing.xl,
+      pointerEvents: 'box-none',
+    },
+    panel: {
+      flexShrink: 1,
+      gap: spacing.xl,
+      width: '100%',
+      maxWidth: 400,
+      padding: spacing.xl,
+      borderRadius: radii.sheet,
+      backgroundColor: colors.card,
+    },
+    stack: { gap: spacing.sm },
+  });

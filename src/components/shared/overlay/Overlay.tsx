@@ -1,0 +1,61 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { useDependencies } from '@/hooks/useDependencies';
+import { useTheme } from '@/hooks/useTheme';
+
+import { useOverlayStack } from './OverlayHost';
+
+const FADE_DURATION_MS = 150;
+
+interface OverlayProps {
+  /** Called on a tap outside, on hardware Back and on the screen reader's escape gesture. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** `children` render in `OverlayHost`, so they see none of the contexts that a screen provides. */
+export function Overlay(props: OverlayProps): ReactElement {
+  const key = useId();
+  // Runs before the portal mounts `children`, so a field with `autoFocus` keeps its keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <OverlayLayer key={key} {...props} />
+    </Portal>
+  );
+}
+
+function OverlayLayer({ onDismiss, children }: OverlayProps): ReactElement {
+  const { colors } = useTheme();
+  const { isCovered } = useOverlayStack();
+  const { interceptHardwareBack } = useDependencies();
+
+  const handleBackPress = useEffectEvent(onDismiss);
+  // Subscribes once, because the latest subscriber, the topmost overlay, handles Back.
+  useEffect(() => interceptHardwareBack(() => handleBackPress()), [interceptHardwareBack]);
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(FADE_DURATION_MS)}
+      exiting={FadeOut.duration(FADE_DURATION_MS)}
+      aria-hidden={isCovered}
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, styles.layer, { backgroundColor: colors.scrim }]}
+    >
+      <Pressable
+        aria-hidden
+        focusable={false}
+        onPress={() => onDismiss()}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { overflow: 'hidden' },
+});

@@ -1,0 +1,54 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { TextButton } from './TextButton';
+
+const UNDO_DURATION_MS = 7000;
+
+// A toast is a live region, which only Android announces.
+function announceOnIos(message: string): void {
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
+
+// The message is the toast's id, so a repeated message replaces its toast.
+export function showToast(message: string): void {
+  toast.success(message, { id: message });
+  announceOnIos(message);
+}
+
+export function showErrorToast(message: string): void {
+  toast.error(message, { id: message });
+  announceOnIos(message);
+}
+
+/** Returns a function that dismisses the toast, for when `onUndo` no longer applies. */
+export function showUndoToast(message: string, onUndo: () => void): () => void {
+  const toastId = toast.success(message, {
+    duration: UNDO_DURATION_MS,
+    action: <TextButton label="Undo" color="heroAccent" onPress={undoAction} />,
+  });
+  announceOnIos(message);
+
+  function dismissToast(): void {
+    toast.dismiss(toastId);
+  }
+
+  function undoAction(): void {
+    dismissToast();
+    onUndo();
+  }
+
+  return dismissToast;
+}
+
+/** For a message that is shown only once: it stays until the user dismisses it. */
+export function showNoticeToast(message: string): void {
+  toast.error(message, {
+    id: message,
+    duration: Infinity,
+    action: <TextButton label="OK" color="heroAccent" onPress={() => toast.dismiss(message)} />,
+  });
+  announceOnIos(message);
+}
