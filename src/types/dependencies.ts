@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { ImageStore, PhotoPicker } from './photos';
 import type { Repository } from './repository';
 import type { BundledCatalog } from './workshop';
@@ -12,6 +14,9 @@ export interface AppDependencies {
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake: (tag: string) => () => void;
   openSystemSettings: () => void;
+  focusScreenReader: (view: HostInstance) => void;
+  /** Replaces Android's Back with `onBack` until the returned function is called. */
+  interceptHardwareBack: (onBack: () => void) => () => void;
   getCurrentTime: () => Date;
   generateId: () => string;
 }

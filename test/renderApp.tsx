@@ -1,0 +1,63 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
+
+import type { AppDependencies } from '@/types/dependencies';
+import type { WorkshopChanges } from '@/types/workshop';
+
+import { App } from '../App';
+import { createTestDependencies } from './createTestDependencies';
+
+// Toasts live in a module-level store, which would carry them into the next test.
+afterEach(() => {
+  act(() => {
+    toast.dismiss();
+  });
+});
+
+/** Lets queued writes finish and their results render. */
+export async function flushUpdates() {
+  await act(async () => {});
+}
+
+async function launchApp(dependencies: AppDependencies) {
+  render(<App dependencies={dependencies} />);
+  await flushUpdates();
+}
+
+/** Launches the whole app, with its real navigator, on `data` and the bundled catalog. */
+export async function renderApp(
+  data: WorkshopChanges = {},
+  overrides: Partial<AppDependencies> = {},
+) {
+  const dependencies = { ...createTestDependencies(data), ...overrides };
+  await launchApp(dependencies);
+  return dependencies;
+}
+
+/** Force-closes the app, so that it writes nothing while it unmounts, and launches it again. */
+export async function relaunchApp(dependencies: AppDependencies) {
+  const saveAll = jest.spyOn(dependencies.repository, 'saveAll').mockResolvedValue();
+  screen.unmount();
+  await flushUpdates();
+  saveAll.mockRestore();
+  await launchApp(dependencies);
+}
+
+export async function pressControl(role: string | RegExp, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushUpdates();
+}
+
+export async function pressButton(name: string | RegExp) {
+  await pressControl('button', name);
+}
+
+/** On iOS a tab is a button named "Vault, tab, 2 of 4". */
+export async function openTab(name: string) {
+  await pressControl(/^(tab|button)$/, new RegExp(`^${name}(, tab|$)`));
+}
+
+export async function typeText(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}
