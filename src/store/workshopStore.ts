@@ -47,6 +47,7 @@ export function createWorkshopStore(
   }
 
   async function loadWorkshop(): Promise<void> {
+    store.setState({ status: 'loading' });
     try {
       const { data, unsavedChanges, hasCorruptData } = await launchWorkshop(
         repository,
@@ -90,10 +91,7 @@ export function createWorkshopStore(
   const store = createStore<WorkshopState>(() => ({
     status: 'loading',
     data: EMPTY_WORKSHOP_DATA,
-    load: () => {
-      store.setState({ status: 'loading' });
-      return enqueueTask(loadWorkshop);
-    },
+    load: () => enqueueTask(loadWorkshop),
     dispatch: (rule, input) => {
       // The time of the tap, however long the queue is.
       const context = { now: getCurrentTime(), generateId };

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { NewerFormatError } from '@/types/repository';
 import {
   COLLECTION_NAMES,
@@ -6,6 +8,7 @@ import {
   type CollectionName,
   type WorkshopData,
 } from '@/types/workshop';
+import { memoizeByReference } from '@/utils/collections';
 
 import type { StoredEntries } from './entryReader';
 import type { Change } from './journal';
@@ -31,6 +34,10 @@ interface ParsedCollection {
   repairChanges: Change[];
 }
 
+const getCompiledSchema = memoizeByReference((schema: z.ZodType<object, object>) =>
+  z.compile(schema),
+);
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -44,9 +51,9 @@ function parsePage(collection: CollectionName, value = ''): ParsedPage {
   if (!Array.isArray(candidates)) {
     return { records: [], isValid: false };
   }
-  const records = candidates
-    .map((candidate) => RECORD_SCHEMAS[collection].safeParse(candidate).data)
-    .filter((record) => record !== undefined);
+  const records = candidates.filter((candidate) =>
+    z.validate(getCompiledSchema(RECORD_SCHEMAS[collection]), candidate),
+  );
   return { records, isValid: records.length === candidates.length };
 }
 
