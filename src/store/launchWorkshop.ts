@@ -2,6 +2,7 @@ import { loadAllCollections } from '@/repositories/loadAllCollections';
 import { applyCatalogUpdate, isCatalogCurrent } from '@/services/catalogUpdate';
 import { pauseInterruptedBuilds } from '@/services/sessions/lifecycle';
 import { clearBannerDismissal } from '@/services/settings';
+import { archiveStepLogs } from '@/services/stepLogArchive';
 import type { OpenResult, Repository } from '@/types/repository';
 import type { BundledCatalog, WorkshopChanges, WorkshopData } from '@/types/workshop';
 
@@ -40,6 +41,7 @@ export async function launchWorkshop(
     ...catalogChanges,
     ...pauseInterruptedBuilds(data),
     ...clearBannerDismissal(data),
+    ...archiveStepLogs(data),
   };
   return { data: { ...data, ...unsavedChanges }, unsavedChanges, hasCorruptData };
 }

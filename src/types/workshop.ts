@@ -23,7 +23,9 @@ export const RECORD_SCHEMAS = {
   favorites: favoriteSchema,
   sessions: buildSessionSchema,
   partChecks: partCheckSchema,
+  /** Only the recent logs and those of unfinished sessions. `getAllStepLogs` adds the rest. */
   stepLogs: stepLogSchema,
+  archivedStepLogs: stepLogSchema,
   notes: benchNoteSchema,
   history: historyEntrySchema,
   /** At most one record. */
@@ -51,6 +53,7 @@ export const EMPTY_WORKSHOP_DATA: WorkshopData = {
   sessions: [],
   partChecks: [],
   stepLogs: [],
+  archivedStepLogs: [],
   notes: [],
   history: [],
   settings: [],

@@ -1,6 +1,7 @@
 import { createRepository } from '@/repositories/createRepository';
 import { RECORDS_PER_PAGE } from '@/repositories/storage/pages';
 import { completeStep } from '@/services/sessions/stepProgress';
+import { getAllStepLogs } from '@/services/stepLogArchive';
 import { MAX_DRAFT_TEXT_LENGTH } from '@/types/draft';
 import {
   MAX_NOTE_LENGTH,
@@ -64,12 +65,17 @@ test('stores 50,000 step logs, 1,000 entries and 200 blueprints in values under 
 
 test('writes at most 256 KB for the Next that fills a page with the 50,000th log', async () => {
   const data = createLargeData(49_999);
-  const storage = await createSeededStorage(data);
+  const recentLogCount = RECORDS_PER_PAGE.stepLogs - 1;
+  const storage = await createSeededStorage({
+    ...data,
+    archivedStepLogs: data.stepLogs.slice(0, -recentLogCount),
+    stepLogs: data.stepLogs.slice(-recentLogCount),
+  });
   const store = await launchStore(storage);
 
   await store.dispatch(completeStep, { blueprintId: data.blueprints[0].id, stepIndex: 1 });
 
-  expect(store.getData().stepLogs).toHaveLength(50_000);
+  expect(getAllStepLogs(store.getData())).toHaveLength(50_000);
   expect(sumBy(storage.writtenByteCounts, (byteCount) => byteCount)).toBeLessThanOrEqual(256_000);
 });
 
@@ -89,6 +95,7 @@ describe.each([
   const text = character.repeat(MAX_STEP_TEXT_LENGTH);
   const step = createStep({ id, blueprintId: id, text, imageUri: id });
   const stepPart = { stepId: id, partId: id, quantity: 999 };
+  const stepLog = createStepLog({ id, sessionId: id, blueprintId: id, stepId: id });
   const largestRecords = {
     blueprints: createBlueprint({ id, title, description: character.repeat(1000) }),
     parts: part,
@@ -97,7 +104,8 @@ describe.each([
     favorites: createFavorite({ blueprintId: id }),
     sessions: createSession({ id, blueprintId: id }),
     partChecks: createPartCheck({ sessionId: id, partId: id }),
-    stepLogs: createStepLog({ id, sessionId: id, blueprintId: id, stepId: id }),
+    stepLogs: stepLog,
+    archivedStepLogs: stepLog,
     notes: createNote({ blueprintId: id, text: character.repeat(MAX_NOTE_LENGTH) }),
     history: createHistoryEntry({ id, blueprintId: id, titleSnapshot: title }),
     settings: { contentVersion: 2 ** 52, bannerDismissedAt: START_TIME, fadesEarlierPieces: false },

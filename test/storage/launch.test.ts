@@ -1,5 +1,6 @@
 import { toggleFavorite } from '@/services/favorites';
 import { dismissBanner } from '@/services/settings';
+import { ARCHIVE_THRESHOLD_LOG_COUNT } from '@/services/stepLogArchive';
 import { createData, createFavorite, createSession } from '@test/factories';
 import { createFakeStorage } from '@test/fakes/createFakeStorage';
 
@@ -52,6 +53,18 @@ describe('launch', () => {
     await launchStore(storage, { getCurrentTime: () => new Date('2026-03-10T12:05:00.000Z') });
 
     expect((await readStoredData(storage)).sessions).toEqual([{ ...session, state: 'paused' }]);
+  });
+
+  test('archives the step logs of ended sessions', async () => {
+    const stepLogs = createStepLogs(ARCHIVE_THRESHOLD_LOG_COUNT);
+    const storage = await createSeededStorage({ stepLogs });
+
+    await launchStore(storage);
+
+    expect(await readStoredData(storage)).toMatchObject({
+      stepLogs: [],
+      archivedStepLogs: stepLogs,
+    });
   });
 
   test('clears the dismissal of the banner', async () => {

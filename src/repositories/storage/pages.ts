@@ -20,6 +20,7 @@ export const RECORDS_PER_PAGE: Record<CollectionName, number> = {
   sessions: 50,
   partChecks: 200,
   stepLogs: 200,
+  archivedStepLogs: 500,
   notes: 50,
   history: 100,
   settings: 10,
