@@ -8,7 +8,7 @@ export type ChecklistData = Pick<WorkshopData, 'parts' | 'sessions' | 'partCheck
 /** Keyed by `partId`. */
 export type ReadyChecks = ReadonlyMap<string, PartCheck>;
 
-const NO_READY_CHECKS: ReadyChecks = new Map();
+export const NO_READY_CHECKS: ReadyChecks = new Map();
 
 const lookUpChecks = createLookup<PartCheck>((check) => check.sessionId);
 
@@ -21,6 +21,13 @@ const indexReadyChecks = memoizeByReference(
 export function getReadyChecks(data: ChecklistData, blueprintId: string): ReadyChecks {
   const session = findUnfinishedSession(data, blueprintId);
   return session ? indexReadyChecks(lookUpChecks(data.partChecks, session.id)) : NO_READY_CHECKS;
+}
+
+/** The parts that have stayed ready since `snapshot`. Checking a part again makes a new record. */
+export function getUnchangedPartIds(snapshot: ReadyChecks, readyChecks: ReadyChecks): Set<string> {
+  return new Set(
+    [...snapshot.keys()].filter((partId) => snapshot.get(partId) === readyChecks.get(partId)),
+  );
 }
 
 export function getUncheckedParts(data: ChecklistData, blueprintId: string): Part[] {

@@ -1,6 +1,5 @@
 import { formatStuds } from './measurements';
 import {
-  AXIS_NAMES,
   getCenter,
   type HorizontalAxis,
   type Interval,

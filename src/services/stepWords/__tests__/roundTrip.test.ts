@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
 import { getLibraryPart, LIBRARY_PARTS } from '@/services/partLibrary';
