@@ -4,6 +4,7 @@ import {
   type HalfPlane,
 } from '@/services/diagram/halfPlane';
 import { sumBy } from '@/utils/collections';
+import { clamp } from '@/utils/math';
 
 import { createNode, linkNodes, unlinkNodes, type FaceNode, type Overlap } from './occlusionGraph';
 import { countPixels, type Run } from './rasterizeFace';
@@ -18,6 +19,7 @@ interface CycleLink {
 
 /** An outline covers an error of this size. */
 const NEGLIGIBLE_PIXEL_COUNT = 2;
+const MAX_CLIP_MARGIN_LDU = 6;
 
 /** The signed distances of the centers of the run's first and last pixels. */
 function getEndDistances(run: Run, halfPlane: HalfPlane): number[] {
@@ -34,8 +36,21 @@ function reachesOutside(run: Run, halfPlane: HalfPlane): boolean {
   return getEndDistances(run, halfPlane).some((distance) => distance < 0);
 }
 
-/** A half-plane that holds all of `coveringRuns` and none of `coveredRuns`. */
-function findSeparatingClip({ node, coveringRuns, coveredRuns }: CycleLink): HalfPlane | undefined {
+/** Starts before `coveringRuns` by a margin for the outlines there, if `coveredRuns` leave room. */
+function createClip(
+  { node, coveringRuns, coveredRuns }: CycleLink,
+  normalIndex: number,
+): HalfPlane {
+  const getOffsets = (run: Run): number[] => getEndDistances(run, { normalIndex, offset: 0 });
+  const coveringStart = Math.floor(Math.min(...coveringRuns.flatMap(getOffsets)));
+  const coveredEnd = Math.ceil(Math.max(...coveredRuns.flatMap(getOffsets)));
+  const margin = clamp(Math.ceil((coveringStart - coveredEnd) / 2), 0, MAX_CLIP_MARGIN_LDU);
+  return { normalIndex, offset: Math.max(coveringStart - margin, node.clip?.offset ?? -Infinity) };
+}
+
+/** A half-plane that holds all of the link's `coveringRuns` and none of its `coveredRuns`. */
+function findSeparatingClip(link: CycleLink): HalfPlane | undefined {
+  const { node, coveredRuns } = link;
   // Glass would darken where it is drawn twice.
   if (node.face.isTransparent) {
     return undefined;
@@ -43,13 +58,7 @@ function findSeparatingClip({ node, coveringRuns, coveredRuns }: CycleLink): Hal
   // A record has one clip, so a clipped face can only be clipped further in the same direction.
   const normalIndexes = node.clip ? [node.clip.normalIndex] : [...HALF_PLANE_NORMALS.keys()];
   return normalIndexes
-    .map((normalIndex) => {
-      const distances = coveringRuns.flatMap((run) =>
-        getEndDistances(run, { normalIndex, offset: 0 }),
-      );
-      const offset = Math.floor(Math.min(...distances));
-      return { normalIndex, offset: Math.max(offset, node.clip?.offset ?? offset) };
-    })
+    .map((normalIndex) => createClip(link, normalIndex))
     .find((clip) => !coveredRuns.some((run) => reachesInside(run, clip)));
 }
 

@@ -3,14 +3,14 @@ import { encodeView } from '@/services/diagram/viewEncoding';
 import { VIEW_INDEXES, type Assembly, type CompiledView, type ViewIndex } from '@/types/geometry';
 
 import { sortBackToFront } from './drawOrder';
-import { assignLayers } from './layers';
+import { createFaceRecords } from './faceRecords';
 import { buildOcclusionGraph } from './occlusionGraph';
 import { listSceneFaces } from './sceneFaces';
 
 function compileView(assembly: Assembly, viewIndex: ViewIndex): CompiledView {
   const stepCount = getLastStepIndex(assembly);
   const nodes = buildOcclusionGraph(listSceneFaces(assembly, viewIndex), stepCount);
-  return encodeView(assignLayers(sortBackToFront(nodes), stepCount));
+  return encodeView(createFaceRecords(sortBackToFront(nodes), stepCount));
 }
 
 /** Indexed by `ViewIndex`. The placements' `stepIndex` starts at 1 and never decreases. */

@@ -1,0 +1,101 @@
+import type { FaceRecord } from '@/services/diagram/viewEncoding';
+
+import type { FaceNode } from './occlusionGraph';
+import { compactLayers, countPaths, raiseLayers, type LayeredFace } from './stepLayers';
+
+/**
+ * A face that changes layer costs another record, so faces keep their layers from step to step.
+ * Only a step with more paths than this has its layers compacted.
+ */
+const COMPACTION_PATH_COUNT = 190;
+
+type StepRange = Pick<FaceRecord, 'firstStepIndex' | 'lastStepIndex'>;
+
+/** A node, its state in the step being processed, and its records so far. */
+interface TrackedFace extends LayeredFace, StepRange {
+  node: FaceNode;
+  overlaps: readonly (StepRange & { back: TrackedFace })[];
+  records: FaceRecord[];
+}
+
+function includesStep({ firstStepIndex, lastStepIndex }: StepRange, stepIndex: number): boolean {
+  return firstStepIndex <= stepIndex && stepIndex <= lastStepIndex;
+}
+
+function trackFaces(sortedNodes: readonly FaceNode[]): TrackedFace[] {
+  const colorHexes = [...new Set(sortedNodes.map(({ face }) => face.colorHex))];
+  const trackedFaces = new Map<FaceNode, TrackedFace>();
+  for (const node of sortedNodes) {
+    const colorIndex = colorHexes.indexOf(node.face.colorHex);
+    const overlaps = [...node.behind].flatMap(([backNode, overlap]) => {
+      const back = trackedFaces.get(backNode);
+      const lastStepIndex = Math.min(backNode.lastStepIndex, overlap.lastStepIndex);
+      return back ? [{ back, firstStepIndex: back.firstStepIndex, lastStepIndex }] : [];
+    });
+    trackedFaces.set(node, {
+      node,
+      overlaps,
+      firstStepIndex: node.face.stepIndex,
+      lastStepIndex: node.lastStepIndex,
+      paintIds: [
+        ...new Set(
+          node.face.template.regions.map(({ shade }) => shade * colorHexes.length + colorIndex),
+        ),
+      ],
+      behind: [],
+      isForeground: false,
+      layerIndex: 0,
+      records: [],
+    });
+  }
+  return [...trackedFaces.values()];
+}
+
+/** The foreground is the step's own pieces, and whatever covers a face of the foreground. */
+function enterStep(face: TrackedFace, stepIndex: number): void {
+  face.behind = face.overlaps
+    .filter((overlap) => includesStep(overlap, stepIndex))
+    .map(({ back }) => back);
+  face.isForeground =
+    face.firstStepIndex === stepIndex || face.behind.some((back) => back.isForeground);
+}
+
+function recordStep(
+  { node, layerIndex, isForeground, records }: TrackedFace,
+  stepIndex: number,
+): void {
+  if (records.at(-1)?.layerIndex !== layerIndex) {
+    records.push({
+      placementIndex: node.face.placementIndex,
+      faceIndex: node.face.faceIndex,
+      layerIndex,
+      firstStepIndex: stepIndex,
+      lastStepIndex: stepIndex,
+      foregroundStepIndexes: [],
+      clip: node.clip,
+    });
+  }
+  const record = records[records.length - 1];
+  record.lastStepIndex = stepIndex;
+  if (isForeground && node.face.stepIndex < stepIndex) {
+    record.foregroundStepIndexes = [...record.foregroundStepIndexes, stepIndex];
+  }
+}
+
+/** Gives each face, in each step that shows it, a layer above those of the faces that it covers. */
+export function createFaceRecords(
+  sortedNodes: readonly FaceNode[],
+  stepCount: number,
+): FaceRecord[] {
+  const faces = trackFaces(sortedNodes);
+  for (let stepIndex = 1; stepIndex <= stepCount; stepIndex += 1) {
+    const stepFaces = faces.filter((face) => includesStep(face, stepIndex));
+    stepFaces.forEach((face) => enterStep(face, stepIndex));
+    raiseLayers(stepFaces);
+    if (countPaths(stepFaces) > COMPACTION_PATH_COUNT) {
+      compactLayers(stepFaces);
+    }
+    stepFaces.forEach((face) => recordStep(face, stepIndex));
+  }
+  return faces.flatMap(({ records }) => records);
+}
