@@ -1,7 +1,5 @@
 export interface PickedPhoto {
   uri: string;
-  width: number;
-  height: number;
 }
 
 export type PhotoPickResult =
@@ -18,5 +16,6 @@ export interface ImageStore {
   saveImage(photo: PickedPhoto): Promise<string>;
   /** The URI at which expo-image finds a stored `imageUri`. */
   resolveImageUri(imageUri: string): string;
+  /** Does nothing if the file is missing. */
   deleteImage(imageUri: string): Promise<void>;
 }

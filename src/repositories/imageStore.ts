@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { ImageStore, PickedPhoto } from '@/types/photos';
+
+import { encodeJpeg } from './encodeJpeg';
+
+const IMAGE_DIRECTORY_NAME = 'step-images';
+const MAX_EDGE_PIXELS = 1600;
+
+function getImageFile(imageUri: string): File {
+  return new File(Paths.document, imageUri);
+}
+
+async function saveImage(photo: PickedPhoto): Promise<string> {
+  const cachedFile = new File(await encodeJpeg(photo.uri, MAX_EDGE_PIXELS));
+  const imageUri = `${IMAGE_DIRECTORY_NAME}/${randomUUID()}.jpg`;
+  new Directory(Paths.document, IMAGE_DIRECTORY_NAME).create({ idempotent: true });
+  await cachedFile.move(getImageFile(imageUri));
+  return imageUri;
+}
+
+function resolveImageUri(imageUri: string): string {
+  return getImageFile(imageUri).uri;
+}
+
+async function deleteImage(imageUri: string): Promise<void> {
+  const file = getImageFile(imageUri);
+  if (file.exists) {
+    file.delete();
+  }
+}
+
+export const imageStore: ImageStore = { saveImage, resolveImageUri, deleteImage };

@@ -1,0 +1,33 @@
+import { findBlueprint, getSessions } from '@/services/lookups';
+import { EMPTY_WORKSHOP_DATA, type WorkshopChanges, type WorkshopData } from '@/types/workshop';
+
+import { deleteDraft } from './draftStorage';
+import {
+  omitUnchangedCollections,
+  replaceBlueprintContent,
+  replaceBlueprintRecords,
+  replaceMatchingRecords,
+} from './recordChanges';
+
+/** For user blueprints only. Its step logs and history entries stay. */
+export function deleteBlueprint(
+  data: WorkshopData,
+  { blueprintId }: { blueprintId: string },
+): WorkshopChanges {
+  if (findBlueprint(data, blueprintId)?.source !== 'user') {
+    return {};
+  }
+  const sessionIds = new Set(getSessions(data, blueprintId).map((session) => session.id));
+  return omitUnchangedCollections(data, {
+    ...replaceBlueprintContent(data, blueprintId, EMPTY_WORKSHOP_DATA),
+    ...deleteDraft(data, { blueprintId }),
+    favorites: replaceBlueprintRecords(data.favorites, blueprintId, []),
+    notes: replaceBlueprintRecords(data.notes, blueprintId, []),
+    sessions: replaceBlueprintRecords(data.sessions, blueprintId, []),
+    partChecks: replaceMatchingRecords(
+      data.partChecks,
+      ({ sessionId }) => sessionIds.has(sessionId),
+      [],
+    ),
+  });
+}

@@ -1,0 +1,34 @@
+import type { BlueprintDraft, DraftStep } from '@/types/draft';
+
+import { stepFormSchema } from './formSchemas';
+
+export const NO_PARTS_MESSAGE = 'Add at least one part.';
+export const NO_STEPS_MESSAGE = 'Add at least one step.';
+
+export interface ListError {
+  list: 'parts' | 'steps';
+  rowIndex: number;
+  message: string;
+}
+
+export function getStepError(step: DraftStep, rowIndex: number): string | undefined {
+  const { error } = stepFormSchema.safeParse(step);
+  return error && `Step ${rowIndex + 1}: ${error.issues[0].message}`;
+}
+
+/** A part needs no check here: it enters the draft only through its validated form. */
+export function findFirstListError({ parts, steps }: BlueprintDraft): ListError | undefined {
+  if (parts.length === 0) {
+    return { list: 'parts', rowIndex: 0, message: NO_PARTS_MESSAGE };
+  }
+  if (steps.length === 0) {
+    return { list: 'steps', rowIndex: 0, message: NO_STEPS_MESSAGE };
+  }
+  for (const [rowIndex, step] of steps.entries()) {
+    const message = getStepError(step, rowIndex);
+    if (message) {
+      return { list: 'steps', rowIndex, message };
+    }
+  }
+  return undefined;
+}
