@@ -1,0 +1,57 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { ModelDiagram } from '@/components/diagram/ModelDiagram';
+import { IconButton } from '@/components/shared/IconButton';
+import type { Size } from '@/services/diagram/rectangle';
+import { normalizeTurnCount } from '@/services/diagram/space';
+import { VIEW_INDEXES, type ModelGeometry } from '@/types/geometry';
+
+const SWIPE_THRESHOLD_POINTS = 20;
+
+interface TurnableModelProps extends Size {
+  geometry: ModelGeometry;
+}
+
+export function TurnableModel({ geometry, width, height }: TurnableModelProps): ReactElement {
+  const [viewIndex, setViewIndex] = useState(geometry.stepViewIndexes[0]);
+
+  function turnModel(direction: 1 | -1): void {
+    setViewIndex((current) => VIEW_INDEXES[normalizeTurnCount(current + direction)]);
+  }
+
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_THRESHOLD_POINTS, SWIPE_THRESHOLD_POINTS])
+    .failOffsetY([-SWIPE_THRESHOLD_POINTS, SWIPE_THRESHOLD_POINTS])
+    .onEnd(({ translationX }) => turnModel(translationX < 0 ? 1 : -1));
+
+  return (
+    <View>
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <View accessible role="img" aria-label="Finished model">
+          <ModelDiagram geometry={geometry} viewIndex={viewIndex} width={width} height={height} />
+        </View>
+      </GestureDetector>
+      <View style={styles.buttons}>
+        <IconButton label="Turn left" icon={RotateCw} onPress={() => turnModel(1)} />
+        <IconButton label="Turn right" icon={RotateCcw} onPress={() => turnModel(-1)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+});

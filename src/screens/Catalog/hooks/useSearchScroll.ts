@@ -1,0 +1,45 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
+
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import type { Blueprint } from '@/types/records';
+
+interface SearchScroll {
+  gridRef: RefObject<FlashListRef<Blueprint> | null>;
+  /** Lets the search field stay at the top of the viewport, however few results remain. */
+  minContentHeight: number;
+  measureViewport: (event: LayoutChangeEvent) => void;
+  /** For the view that holds everything above the search field. */
+  measureOverview: (event: LayoutChangeEvent) => void;
+  scrollToSearch: () => void;
+}
+
+/** Scrolls the search field to the top when the keyboard opens, so that results show above it. */
+export function useSearchScroll(): SearchScroll {
+  const gridRef = useRef<FlashListRef<Blueprint>>(null);
+  const isMotionReduced = useReducedMotion();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [overviewHeight, setOverviewHeight] = useState(0);
+
+  const scrollToSearch = useCallback(() => {
+    gridRef.current?.scrollToOffset({ offset: overviewHeight, animated: !isMotionReduced });
+  }, [overviewHeight, isMotionReduced]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = KeyboardEvents.addListener('keyboardWillShow', scrollToSearch);
+      return () => subscription.remove();
+    }, [scrollToSearch]),
+  );
+
+  return {
+    gridRef,
+    minContentHeight: overviewHeight + viewportHeight,
+    measureViewport: (event) => setViewportHeight(event.nativeEvent.layout.height),
+    measureOverview: (event) => setOverviewHeight(event.nativeEvent.layout.height),
+    scrollToSearch,
+  };
+}

@@ -1,0 +1,37 @@
+import { useMemo, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BlueprintGrid } from '@/components/blueprint/BlueprintGrid';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { useWorkshop } from '@/hooks/useWorkshop';
+import { listCategoryBlueprints } from '@/services/catalogSearch/order';
+import { spacing } from '@/theme/theme';
+import type { RootScreenProps } from '@/types/navigation';
+import { formatCount } from '@/utils/format';
+import { CATEGORY_LABELS } from '@/utils/labels';
+
+export function CategoryCollectionScreen({
+  route,
+}: RootScreenProps<'CategoryCollection'>): ReactElement {
+  const { category } = route.params;
+  const { bottom } = useSafeAreaInsets();
+  const allBlueprints = useWorkshop((data) => data.blueprints);
+  const blueprints = useMemo(
+    () => listCategoryBlueprints(allBlueprints, category),
+    [allBlueprints, category],
+  );
+
+  return (
+    <Screen isFullWidth>
+      <ScreenHeader
+        title={CATEGORY_LABELS[category]}
+        subtitle={`${formatCount(blueprints.length, 'model')} · easiest first`}
+      />
+      <BlueprintGrid
+        blueprints={blueprints}
+        contentStyle={{ paddingBottom: bottom + spacing.md }}
+      />
+    </Screen>
+  );
+}
