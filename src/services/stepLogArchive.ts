@@ -1,14 +1,6 @@
-import type { StepLog } from '@/types/records';
 import type { WorkshopChanges, WorkshopData } from '@/types/workshop';
 
 export const ARCHIVE_THRESHOLD_LOG_COUNT = 1000;
-
-/** Returns a new array, which is not in chronological order. */
-export function getAllStepLogs(
-  data: Pick<WorkshopData, 'stepLogs' | 'archivedStepLogs'>,
-): StepLog[] {
-  return data.archivedStepLogs.concat(data.stepLogs);
-}
 
 /**
  * Runs at launch. Next copies and compares all of `stepLogs`, so it must not grow with the history.

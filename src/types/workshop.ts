@@ -23,7 +23,7 @@ export const RECORD_SCHEMAS = {
   favorites: favoriteSchema,
   sessions: buildSessionSchema,
   partChecks: partCheckSchema,
-  /** Only the recent logs and those of unfinished sessions. `getAllStepLogs` adds the rest. */
+  /** The recent logs and those of unfinished sessions. The others are in `archivedStepLogs`. */
   stepLogs: stepLogSchema,
   archivedStepLogs: stepLogSchema,
   notes: benchNoteSchema,

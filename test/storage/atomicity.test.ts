@@ -1,5 +1,8 @@
 import { RECORDS_PER_PAGE } from '@/repositories/storage/pages';
 import { applyCatalogUpdate } from '@/services/catalogUpdate';
+import { deleteBlueprint } from '@/services/editor/deleteBlueprint';
+import { createDraft, pruneStepParts } from '@/services/editor/drafts';
+import { saveBlueprint } from '@/services/editor/saveBlueprint';
 import { completeStep } from '@/services/sessions/stepProgress';
 import {
   BLUEPRINT_ID,
@@ -21,17 +24,23 @@ import {
   readStoredValues,
 } from './storedData';
 
+/** With the catalog's steps this is just over one page, so removing steps also removes a page. */
+const STEP_COUNT = RECORDS_PER_PAGE.steps - 15;
+const LATER_CHANGES = { notes: [createNote({ blueprintId: BUNDLED_ID })] };
+
 const ACTIONS = {
   Next: (data, _, context) =>
     completeStep(data, { blueprintId: BUNDLED_ID, stepIndex: 9 }, context),
   Finish: (data, _, context) =>
     completeStep(data, { blueprintId: BLUEPRINT_ID, stepIndex: STEP_COUNT }, context),
+  Save: (data, _, context) => {
+    const draft = createDraft(data, BLUEPRINT_ID);
+    const edits = { title: 'Edited', parts: draft.parts.slice(1), steps: draft.steps.slice(0, 9) };
+    return saveBlueprint(data, pruneStepParts({ ...draft, ...edits }), context);
+  },
+  Delete: (data) => deleteBlueprint(data, { blueprintId: BLUEPRINT_ID }),
   'a catalog update': (data) => applyCatalogUpdate(data, createCatalog(2, 3)),
 };
-
-/** With the catalog's steps this is just over one page, so removing steps also removes a page. */
-const STEP_COUNT = RECORDS_PER_PAGE.steps - 15;
-const LATER_CHANGES = { notes: [createNote({ blueprintId: BUNDLED_ID })] };
 
 function createInitialStorage() {
   return createSeededStorage(createBlueprintContent({ stepCount: STEP_COUNT }), {

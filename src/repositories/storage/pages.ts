@@ -4,7 +4,7 @@ import type { Change } from './journal';
 import { getPageKey } from './keys';
 
 /** Android writes a value of about 2 MB, and then rejects every read of it. */
-export const MAX_VALUE_BYTES = 1_000_000;
+const MAX_VALUE_BYTES = 1_000_000;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /**
@@ -24,7 +24,7 @@ export const RECORDS_PER_PAGE: Record<CollectionName, number> = {
   notes: 50,
   history: 100,
   settings: 10,
-  drafts: 10,
+  drafts: 3,
   draftParts: 100,
   draftSteps: 25,
   draftStepParts: 200,

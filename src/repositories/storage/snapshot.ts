@@ -15,7 +15,7 @@ import type { Change } from './journal';
 import { findPageIndexes, getPageKey, getUnusedBackupKey, VERSION_KEY } from './keys';
 import { countPages, RECORDS_PER_PAGE, serializePage } from './pages';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export interface Snapshot {
   data: WorkshopData;
@@ -51,9 +51,8 @@ function parsePage(collection: CollectionName, value = ''): ParsedPage {
   if (!Array.isArray(candidates)) {
     return { records: [], isValid: false };
   }
-  const records = candidates.filter((candidate) =>
-    z.validate(getCompiledSchema(RECORD_SCHEMAS[collection]), candidate),
-  );
+  const schema = getCompiledSchema(RECORD_SCHEMAS[collection]);
+  const records = candidates.filter((candidate) => z.validate(schema, candidate));
   return { records, isValid: records.length === candidates.length };
 }
 
