@@ -52,5 +52,7 @@ export function measureVisibleFractions(assembly: Assembly, viewIndex: ViewIndex
   for (const stack of buildDepthStacks(faces)) {
     countStack(stack, faces, counters);
   }
-  return counters.map(({ pixelCount, visiblePixelCount }) => visiblePixelCount / pixelCount);
+  return counters.map(
+    ({ pixelCount, visiblePixelCount }) => visiblePixelCount / Math.max(pixelCount, 1),
+  );
 }

@@ -21,12 +21,15 @@ export interface StrokeWidths {
 const WHITE = '#FFFFFF';
 const SHADOW_COLOR = '#03050C';
 const GLASS_TINT_COLOR = '#8FC6E8';
-/** No part comes in a color near these two. */
+/** Each is far in hue and brightness from every color that it outlines. */
 const HIGHLIGHT_ON_LIGHT_COLOR = '#E6007E';
 const HIGHLIGHT_ON_DARK_COLOR = '#FFE600';
 
-const GLASS_OPACITY = 0.58;
-const FADE_RATIO = 0.5;
+const GLASS_OPACITY = 0.64;
+const FADE_RATIO = 0.48;
+const GLASS_OUTLINE_STRENGTH = 0.62;
+/** Makes up for some of the fading, so that earlier studs can still be counted. */
+const FADED_OUTLINE_STRENGTH = 1.25;
 /** Below this brightness a color has no room for a darker shade, and is lightened first. */
 const BLACK_BRIGHTNESS = 0.12;
 /** Below this brightness a dark outline would not show. */
@@ -59,31 +62,45 @@ function listShades(baseColor: string): string[] {
   ];
 }
 
+/** `strength` scales the outline's contrast with the fill; 1 is the regular outline. */
+function getOutlineColor(baseColor: string, strength: number): string {
+  return getBrightness(baseColor) < DARK_BRIGHTNESS
+    ? mixColors(baseColor, WHITE, 0.4 * strength)
+    : mixColors(baseColor, SHADOW_COLOR, 0.7 * strength);
+}
+
+function getNewOutlineColor(baseColor: string, fadeColor?: string): string {
+  const brightness = getBrightness(baseColor);
+  if (!fadeColor) {
+    return brightness < MEDIUM_BRIGHTNESS ? HIGHLIGHT_ON_DARK_COLOR : HIGHLIGHT_ON_LIGHT_COLOR;
+  }
+  if (getBrightness(fadeColor) < MEDIUM_BRIGHTNESS) {
+    return brightness < MEDIUM_BRIGHTNESS ? WHITE : SHADOW_COLOR;
+  }
+  return brightness < DARK_BRIGHTNESS ? mixColors(baseColor, WHITE, 0.6) : SHADOW_COLOR;
+}
+
 function createPaint({ colorHex, shade, isNew }: PaintKey, fadeColor?: string): Paint {
   const baseColor = getBaseColor(colorHex);
-  const brightness = getBrightness(baseColor);
-  const isDark = brightness < DARK_BRIGHTNESS;
   const isGlass = isTransparentColor(colorHex);
   const fill = listShades(baseColor)[shade];
   const fillOpacity = isGlass ? GLASS_OPACITY : 1;
-  if (isNew && fadeColor) {
-    return { fill, fillOpacity, stroke: isDark ? mixColors(baseColor, WHITE, 0.7) : SHADOW_COLOR };
-  }
   if (isNew) {
-    const stroke =
-      brightness < MEDIUM_BRIGHTNESS ? HIGHLIGHT_ON_DARK_COLOR : HIGHLIGHT_ON_LIGHT_COLOR;
-    return { fill, fillOpacity, stroke };
+    return { fill, fillOpacity, stroke: getNewOutlineColor(baseColor, fadeColor) };
   }
-  const darkOutline = mixColors(baseColor, SHADOW_COLOR, isGlass ? 0.45 : 0.7);
-  const stroke = isDark ? mixColors(baseColor, WHITE, 0.42) : darkOutline;
   if (fadeColor) {
-    return {
-      fill: mixColors(fill, fadeColor, FADE_RATIO),
-      fillOpacity,
-      stroke: mixColors(stroke, fadeColor, FADE_RATIO),
-    };
+    const stroke = mixColors(
+      getOutlineColor(baseColor, FADED_OUTLINE_STRENGTH),
+      fadeColor,
+      FADE_RATIO,
+    );
+    return { fill: mixColors(fill, fadeColor, FADE_RATIO), fillOpacity, stroke };
   }
-  return { fill, fillOpacity, stroke };
+  return {
+    fill,
+    fillOpacity,
+    stroke: getOutlineColor(baseColor, isGlass ? GLASS_OUTLINE_STRENGTH : 1),
+  };
 }
 
 const paintCache = new Map<string, Paint>();

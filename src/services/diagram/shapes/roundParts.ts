@@ -8,7 +8,7 @@ import { createTopStuds, OPEN_STUD } from './studs';
 
 const FOOT_RADIUS_LDU = 8;
 const FOOT_HEIGHT_LDU = 4.5;
-const CONE_TOP_RADIUS_LDU = { narrow: 6.5, wide: 9 };
+const CONE_TOP_RADIUS_LDU = { narrow: 7, wide: 9 };
 
 /** A round 1 × 1 part stands on a narrower foot, which fits between four studs. */
 function createFootProfile(radius: number): Profile {

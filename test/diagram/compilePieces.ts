@@ -1,4 +1,4 @@
-import { compileViews } from '../../compileViews';
+import { compileViews } from '../../catalog/visibility/compileViews';
 
 export const RED = '#C91A09';
 export const GLASS = '#AEEFEC';

@@ -48,7 +48,7 @@ const GROUPS = [
 ];
 const PIECES_PER_STEP = 4;
 
-export function getFootprint({ code, quarterTurnCount }) {
+function getFootprint({ code, quarterTurnCount }) {
   const { sizeX, sizeZ } = getLibraryPart(code);
   return quarterTurnCount % 2 === 0 ? [sizeX, sizeZ] : [sizeZ, sizeX];
 }

@@ -1,0 +1,58 @@
+import { decodeView } from '@/services/diagram/viewEncoding';
+import { getLastStepIndex } from '@/services/diagram/pieces';
+import { VIEW_INDEXES } from '@/types/geometry';
+import { measureStepAccuracy, MIN_ACCURACY } from '@test/diagram/compareImages';
+import { compilePieces, createPiece } from '@test/diagram/compilePieces';
+import { createRandomPieces, INTERLOCKED_GROUPS } from '@test/diagram/randomPieces';
+
+describe.each([1, 2, 3])('a random assembly of every part, seed %i', (seed) => {
+  let geometry;
+  beforeAll(() => {
+    geometry = compilePieces(createRandomPieces(seed));
+  });
+
+  it.each(VIEW_INDEXES)('matches the z-buffer when finished, in view %i', (viewIndex) => {
+    expect(
+      measureStepAccuracy(geometry, viewIndex, getLastStepIndex(geometry)),
+    ).toBeGreaterThanOrEqual(MIN_ACCURACY);
+  });
+
+  it.each(VIEW_INDEXES)(
+    'matches the z-buffer behind glass in a middle step, in view %i',
+    (viewIndex) => {
+      const accuracy = measureStepAccuracy(geometry, viewIndex, 5 * seed + viewIndex, {
+        omitsGlass: true,
+      });
+
+      expect(accuracy).toBeGreaterThanOrEqual(MIN_ACCURACY);
+    },
+  );
+});
+
+describe('interlocked pieces', () => {
+  it.each(Object.entries(INTERLOCKED_GROUPS))('draws %s correctly in every view', (_, pieces) => {
+    const geometry = compilePieces(pieces);
+
+    const accuracies = VIEW_INDEXES.map((viewIndex) =>
+      measureStepAccuracy(geometry, viewIndex, pieces.length),
+    );
+
+    expect(Math.min(...accuracies)).toBeGreaterThanOrEqual(MIN_ACCURACY);
+  });
+});
+
+describe('a cycle in the draw order', () => {
+  function listClippedRecords(pieces) {
+    return decodeView(compilePieces(pieces).views[0]).filter(({ clip }) => clip);
+  }
+
+  it('is broken by drawing part of a face again', () => {
+    expect(listClippedRecords(INTERLOCKED_GROUPS['a tile through an arch'])).not.toHaveLength(0);
+  });
+
+  it('does not occur in a staggered stack of bricks', () => {
+    expect(
+      listClippedRecords([createPiece('3001', [0, 0, 0]), createPiece('3001', [1, 3, 1])]),
+    ).toHaveLength(0);
+  });
+});

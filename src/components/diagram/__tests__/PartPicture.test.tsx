@@ -1,0 +1,18 @@
+import { render, screen } from '@testing-library/react-native';
+import { Path, Rect } from 'react-native-svg';
+
+import { PartPicture } from '../PartPicture';
+
+describe('PartPicture', () => {
+  it('draws the three faces of a library tile in any color', () => {
+    render(<PartPicture code="3069" colorHex="#123abc" size={48} />);
+
+    expect(screen.UNSAFE_getAllByType(Path)).toHaveLength(3);
+  });
+
+  it.each([undefined, 'no-such-part'])('draws a swatch of the color for code %s', (code) => {
+    render(<PartPicture code={code} colorHex="#123ABC" size={48} />);
+
+    expect(screen.UNSAFE_getAllByType(Rect).map(({ props }) => props.fill)).toContain('#123ABC');
+  });
+});

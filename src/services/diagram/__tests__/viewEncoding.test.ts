@@ -1,0 +1,36 @@
+import { decodeView, encodeView } from '../viewEncoding';
+
+const largestRecord = {
+  placementIndex: 4095,
+  faceIndex: 127,
+  layerIndex: 1023,
+  firstStepIndex: 1023,
+  lastStepIndex: 1023,
+  foregroundStepIndexes: [],
+};
+
+describe('view encoding', () => {
+  it('restores records with and without optional words', () => {
+    const clippedRecord = {
+      ...largestRecord,
+      firstStepIndex: 2,
+      foregroundStepIndexes: [3, 9],
+      clip: { normalIndex: 5, offset: -120 },
+    };
+    const records = [clippedRecord, largestRecord];
+
+    expect(decodeView(encodeView(records))).toEqual(records);
+  });
+
+  it('stores a plain record in two 32-bit integers', () => {
+    const [faceWord, stepWord, ...otherWords] = encodeView([largestRecord]);
+
+    expect([faceWord, stepWord, ...otherWords]).toEqual([...Int32Array.of(faceWord, stepWord)]);
+  });
+
+  it('rejects a value that overflows its field', () => {
+    expect(() => encodeView([{ ...largestRecord, placementIndex: 4096 }])).toThrow(
+      'placementIndex is 4096, but a compiled view stores 0 to 4095.',
+    );
+  });
+});
