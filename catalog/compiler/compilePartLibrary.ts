@@ -5,15 +5,7 @@ import { PART_SPECS } from '../data/partSpecs';
 
 export function compilePartLibrary(): PartLibrary {
   return {
-    parts: PART_SPECS.map(({ code, kind, name, sizeX, sizeZ, heightPlates, topStudCells }) => ({
-      code,
-      kind,
-      name,
-      sizeX,
-      sizeZ,
-      heightPlates,
-      topStudCells,
-    })),
+    parts: PART_SPECS.map(({ knownColors, ...libraryPart }) => libraryPart),
     colors: COLORS.map(getColorSpec),
   };
 }

@@ -1,24 +1,18 @@
 import { z } from 'zod';
 
+import { PLATE_HEIGHT_LDU, STUD_PITCH_LDU } from '@/services/diagram/space';
 import { type Cell, type LibraryPart, PART_KINDS } from '@/types/partLibrary';
 
 import { type Color, getColorsByLdrawCode } from './colorSpecs';
 import { shortenPartName } from './partNames';
 import { readCsvRows } from './readCsvRows';
 
-export const STUD_PITCH_LDU = 20;
-export const PLATE_HEIGHT_LDU = 8;
-
 /** The one brick whose hole is cross-shaped. parts.csv lists round holes only. */
 export const AXLE_BRICK_CODE = '32064';
 const AXLE_BRICK_HOLE_OFFSET_LDU = 20;
 
-/** A library part with the facts that only the compiler needs. */
+/** A library part with the fact that only the compiler needs. */
 export interface PartSpec extends LibraryPart {
-  /** The cells that touch the base plane and accept a stud. */
-  bottomCells: readonly Cell[];
-  /** The distance of each hole's center from the left face. Holes run along z. */
-  holeOffsetsLdu: readonly number[];
   knownColors: readonly Color[];
 }
 

@@ -36,6 +36,10 @@ export interface LibraryPart {
   sizeZ: number;
   heightPlates: number;
   topStudCells: readonly Cell[];
+  /** The cells that touch the base plane and accept a stud. */
+  bottomCells: readonly Cell[];
+  /** The distance of each hole's center from the left face. Holes run along z. */
+  holeOffsetsLdu: readonly number[];
 }
 
 export interface LibraryColor {

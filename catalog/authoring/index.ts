@@ -1,0 +1,8 @@
+export type { Color } from '../data/colorSpecs';
+export * from './fills';
+export * from './parts';
+export * from './roofs';
+export { axle, pin, wheel } from './sideParts';
+export { splitSteps, stage, step, type StepWords } from './steps';
+export * from './transforms';
+export type * from './types';
