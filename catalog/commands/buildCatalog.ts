@@ -1,0 +1,24 @@
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { renderPng } from '../raster/renderPng';
+import { compileAssets, listOrphanedAssets } from './catalogAssets';
+import { ASSETS_DIRECTORY } from './paths';
+
+function writeAsset(assetPath: string, content: string | Buffer): void {
+  const filePath = path.join(ASSETS_DIRECTORY, assetPath);
+  mkdirSync(path.dirname(filePath), { recursive: true });
+  writeFileSync(filePath, content);
+}
+
+const assets = compileAssets();
+for (const [assetPath, svg] of assets.imageSvgs) {
+  writeAsset(assetPath, renderPng(svg));
+}
+for (const [assetPath, text] of assets.textFiles) {
+  writeAsset(assetPath, text);
+}
+for (const assetPath of listOrphanedAssets(assets)) {
+  rmSync(path.join(ASSETS_DIRECTORY, assetPath));
+}
+console.log(`Wrote ${assets.imageSvgs.size + assets.textFiles.size} files to assets/catalog/.`);
