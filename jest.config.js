@@ -15,6 +15,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
     moduleNameMapper: {

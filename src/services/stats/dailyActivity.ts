@@ -1,0 +1,45 @@
+import type { StepLog } from '@/types/records';
+import type { WorkshopData } from '@/types/workshop';
+import { groupBy, memoizeByReference, sumBy } from '@/utils/collections';
+
+import { parseEpochDay, type EpochDay } from './epochDays';
+
+const ISO_DATE_LENGTH = 'yyyy-MM-dd'.length;
+
+/** Step logs that share a day and a blueprint. */
+export interface LogSummary {
+  day: EpochDay;
+  blueprintId: string;
+  stepCount: number;
+  lastLogTimeMs: number;
+}
+
+/** Has a key for each day with a step log. A blueprint can have two summaries on one day. */
+export type DailyActivity = ReadonlyMap<EpochDay, readonly LogSummary[]>;
+
+export type StepLogData = Pick<WorkshopData, 'stepLogs' | 'archivedStepLogs'>;
+
+function summarizeDay(day: EpochDay, dayLogs: readonly StepLog[]): LogSummary[] {
+  return [...groupBy(dayLogs, (log) => log.blueprintId)].map(([blueprintId, logs]) => ({
+    day,
+    blueprintId,
+    stepCount: logs.length,
+    lastLogTimeMs: Date.parse(logs[logs.length - 1].completedAt),
+  }));
+}
+
+/** A log counts for the date that it was written with, so a change of time zone never moves it. */
+const summarizeLogs = memoizeByReference((logs: readonly StepLog[]): LogSummary[] => {
+  const logsByDate = groupBy(logs, (log) => log.completedAt.slice(0, ISO_DATE_LENGTH));
+  return [...logsByDate].flatMap(([date, dayLogs]) => summarizeDay(parseEpochDay(date), dayLogs));
+});
+
+/** The archive changes only at launch, so summarizing it separately reads its logs only once. */
+export function getDailyActivity({ stepLogs, archivedStepLogs }: StepLogData): DailyActivity {
+  const summaries = summarizeLogs(archivedStepLogs).concat(summarizeLogs(stepLogs));
+  return groupBy(summaries, (summary) => summary.day);
+}
+
+export function sumStepCounts(summaries: readonly LogSummary[]): number {
+  return sumBy(summaries, (summary) => summary.stepCount);
+}
