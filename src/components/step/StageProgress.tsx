@@ -1,0 +1,104 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { ProgressBar } from '@/components/shared/ProgressBar';
+import { Touchable } from '@/components/shared/Touchable';
+import { useTheme } from '@/hooks/useTheme';
+import type { Instructions } from '@/services/stepViewer/instructions';
+import {
+  countCompletedSteps,
+  countStageSteps,
+  describeStageProgress,
+} from '@/services/stepViewer/stageProgress';
+import { spacing } from '@/theme/theme';
+
+/** Two lines of text at this scale fit the height of a button, so the row never grows. */
+const MAX_ROW_FONT_SCALE = 1.2;
+
+interface StageProgressProps {
+  instructions: Instructions;
+  stepIndex: number;
+  currentStep?: number;
+  onShowStep: (stepIndex: number) => void;
+  onOpenList: () => void;
+}
+
+interface ProgressLinkProps {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
+}
+
+/** Shows how far the build has come or, without a `currentStep`, where the displayed step is. */
+export function StageProgress({
+  instructions,
+  stepIndex,
+  currentStep = stepIndex,
+  onShowStep,
+  onOpenList,
+}: StageProgressProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      {/* The text below and the step list say the same in far fewer screen reader stops. */}
+      <View aria-hidden style={styles.bars}>
+        {instructions.stages.map((stage) => (
+          <ProgressBar
+            key={stage.firstStepIndex}
+            label={stage.name}
+            percent={(100 * countCompletedSteps(stage, currentStep)) / countStageSteps(stage)}
+            style={{ flex: countStageSteps(stage) }}
+          />
+        ))}
+      </View>
+      <View style={styles.row}>
+        {currentStep === stepIndex ? (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+            style={styles.caption}
+          >
+            {describeStageProgress(instructions, currentStep)}
+          </AppText>
+        ) : (
+          <ProgressLink
+            label={`Return to step ${currentStep}`}
+            icon={Undo2}
+            onPress={() => onShowStep(currentStep)}
+          />
+        )}
+        <ProgressLink label="All steps" icon={ListOrdered} onPress={onOpenList} />
+      </View>
+    </View>
+  );
+}
+
+function ProgressLink({ label, icon: Icon, onPress }: ProgressLinkProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.link}>
+      <Icon size={17} color={colors.accent} />
+      <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  bars: { flexDirection: 'row', gap: 3, marginBottom: -spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  caption: { flexShrink: 1 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

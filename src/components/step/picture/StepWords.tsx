@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PartPicture } from '@/components/diagram/PartPicture';
+import { AppText } from '@/components/shared/AppText';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { describeStep } from '@/services/stepWords/describeStep';
+import { spacing } from '@/theme/theme';
+import type { ModelGeometry } from '@/types/geometry';
+
+import { StepScrollView } from '../page/StepScrollView';
+import { TOOLBAR_INSET_POINTS } from './PictureToolbar';
+
+interface StepWordsProps {
+  geometry: ModelGeometry;
+  stepIndex: number;
+}
+
+export function StepWords({ geometry, stepIndex }: StepWordsProps): ReactElement {
+  const { isTablet } = useScreenLayout();
+  const descriptions = describeStep(geometry, stepIndex);
+  const placements = geometry.placements.filter((placement) => placement.stepIndex === stepIndex);
+  return (
+    <View style={styles.frame}>
+      <StepScrollView contentStyle={styles.content}>
+        {descriptions.map((description, index) => (
+          <View key={index} accessible style={styles.row}>
+            <PartPicture {...geometry.parts[placements[index].partId]} size={44} />
+            <View style={styles.text}>
+              <AppText variant="captionStrong" color="textSecondary">
+                Piece {index + 1} of {descriptions.length}
+              </AppText>
+              <AppText variant={isTablet ? 'step' : 'body'}>{description}</AppText>
+            </View>
+          </View>
+        ))}
+      </StepScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, marginBottom: TOOLBAR_INSET_POINTS + spacing.xs },
+  content: { gap: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import {
+  invertZoom,
+  isZoomed,
+  toggleZoom,
+  type Zoom,
+  type ZoomLimits,
+} from '@/services/viewport/zoom';
+
+import { createZoomGesture, ZOOM_TIMING } from './zoomGesture';
+
+interface ZoomViewProps {
+  zoom: Zoom;
+  limits: ZoomLimits;
+  onZoomChange: (zoom: Zoom) => void;
+  /** Content that stays sharp when scaled, such as a photo. */
+  children?: ReactNode;
+  /** Content that has to be redrawn: it fills the viewport with what `drawnZoom` shows. */
+  renderRegion?: (drawnZoom: Zoom) => ReactNode;
+}
+
+function getZoomStyle({ scale, x, y }: Zoom): Pick<ViewStyle, 'transform'> {
+  'worklet';
+  return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+}
+
+/**
+ * The outer layer follows the fingers and is never reset. A redrawn region sits in an inner layer
+ * with the inverse of its zoom, and both change in one React commit, so redrawing moves nothing.
+ * At rest the two layers cancel out, and the region is shown pixel for pixel.
+ */
+export function ZoomView({
+  zoom,
+  limits,
+  onZoomChange,
+  children,
+  renderRegion,
+}: ZoomViewProps): ReactElement {
+  const liveZoom = useSharedValue({ ...zoom });
+  const liveStyle = useAnimatedStyle(() => getZoomStyle(liveZoom.get()));
+  const [settledZoom, setSettledZoom] = useState(zoom);
+  // Of an animation's two ends, the wider region is the one that covers the viewport throughout.
+  const drawnZoom = zoom.scale > settledZoom.scale ? settledZoom : zoom;
+
+  useEffect(() => {
+    const settleZoom = (): void => setSettledZoom(zoom);
+    liveZoom.set(withTiming({ ...zoom }, ZOOM_TIMING, () => scheduleOnRN(settleZoom)));
+  }, [liveZoom, zoom]);
+
+  function commitZoom(releasedZoom: Zoom): void {
+    setSettledZoom(releasedZoom);
+    onZoomChange(releasedZoom);
+  }
+
+  const gesture = createZoomGesture({
+    liveZoom,
+    limits,
+    pansWithOneFinger: isZoomed(zoom),
+    onRelease: commitZoom,
+    onDoubleTap: (point) => onZoomChange(toggleZoom(zoom, point, limits)),
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <Animated.View style={[styles.layer, liveStyle]}>
+          {children}
+          <View style={[styles.layer, getZoomStyle(invertZoom(drawnZoom))]}>
+            {renderRegion?.(drawnZoom)}
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', width: '100%', height: '100%', transformOrigin: 'left top' },
+});

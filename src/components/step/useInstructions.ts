@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import { useWorkshop } from '@/hooks/useWorkshop';
+import { loadGeometry } from '@/repositories/bundledCatalog';
+import { findBlueprint, getSteps } from '@/services/lookups';
+import type { Instructions } from '@/services/stepViewer/instructions';
+
+/** Undefined when damaged storage has lost the blueprint or all of its steps. */
+export function useInstructions(blueprintId: string): Instructions | undefined {
+  const blueprint = useWorkshop((data) => findBlueprint(data, blueprintId));
+  const steps = useWorkshop((data) => getSteps(data, blueprintId));
+  const parts = useWorkshop((data) => data.parts);
+  const stepParts = useWorkshop((data) => data.stepParts);
+
+  return useMemo(() => {
+    if (!blueprint || steps.length === 0) {
+      return undefined;
+    }
+    const geometry = loadGeometry(blueprint.id);
+    const stages = geometry?.stages ?? [
+      { name: blueprint.title, firstStepIndex: 1, lastStepIndex: steps.length },
+    ];
+    return { blueprint, steps, stages, geometry, parts, stepParts };
+  }, [blueprint, steps, parts, stepParts]);
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { MissingSteps } from '@/components/step/MissingSteps';
+import { StepViewer } from '@/components/step/StepViewer';
+import { useInstructions } from '@/components/step/useInstructions';
+import type { Instructions } from '@/services/stepViewer/instructions';
+import type { RootScreenProps } from '@/types/navigation';
+
+import { AdvanceButton } from './components/AdvanceButton';
+import { BuildHeader } from './components/BuildHeader';
+import { useBuildSteps } from './hooks/useBuildSteps';
+import { useBuildVisit } from './hooks/useBuildVisit';
+
+export function BuildStepsScreen({ route }: RootScreenProps<'BuildSteps'>): ReactElement {
+  const instructions = useInstructions(route.params.blueprintId);
+  return instructions ? <Build instructions={instructions} /> : <MissingSteps />;
+}
+
+function Build({ instructions }: { instructions: Instructions }): ReactElement {
+  const { blueprint, steps } = instructions;
+  const build = useBuildSteps(blueprint.id, steps.length);
+  useBuildVisit(blueprint.id);
+
+  return (
+    <StepViewer
+      instructions={instructions}
+      stepIndex={build.stepIndex}
+      currentStep={build.currentStep}
+      header={
+        <BuildHeader
+          instructions={instructions}
+          stepIndex={build.stepIndex}
+          onActivity={build.recordActivity}
+        />
+      }
+      mainButton={<AdvanceButton build={build} />}
+      onShowStep={build.showStep}
+      onSwipeForward={build.advanceStep}
+      onViewChange={build.recordActivity}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { findPart, getStepParts } from '@/services/lookups';
+import { getColorName } from '@/services/partLibrary';
+import type { ModelGeometry, Stage } from '@/types/geometry';
+import type { Blueprint, Part, Step } from '@/types/records';
+import type { WorkshopData } from '@/types/workshop';
+
+/** What the step viewer shows of one blueprint. `steps` and `stages` are never empty. */
+export interface Instructions extends Pick<WorkshopData, 'parts' | 'stepParts'> {
+  blueprint: Blueprint;
+  steps: readonly Step[];
+  stages: readonly Stage[];
+  /** Bundled blueprints only. */
+  geometry?: ModelGeometry;
+}
+
+/** The parts that a step uses, each with the step's own `quantity`. */
+export function listUsedParts(
+  content: Pick<WorkshopData, 'parts' | 'stepParts'>,
+  stepId: string,
+): Part[] {
+  return getStepParts(content, stepId).flatMap(({ partId, quantity }) => {
+    const part = findPart(content, partId);
+    return part ? [{ ...part, quantity }] : [];
+  });
+}
+
+export function describeUsedPart({ quantity, colorHex, name }: Part): string {
+  return `${quantity} ${getColorName(colorHex)} ${name}`;
+}
