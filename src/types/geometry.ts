@@ -34,7 +34,7 @@ export interface Stage {
   lastStepIndex: number;
 }
 
-/** The faces of one view, ordered back to front by the compiler. */
+/** The visible faces of one view and their draw order, as packed integers. */
 export type CompiledView = readonly number[];
 
 export interface ModelGeometry extends Assembly {
@@ -42,6 +42,8 @@ export interface ModelGeometry extends Assembly {
   stages: readonly Stage[];
   /** The view of step `n` is at index `n - 1`. */
   stepViewIndexes: readonly ViewIndex[];
+  /** The view of the thumbnail, and the first view of the finished model. */
+  bestViewIndex: ViewIndex;
   /** Indexed by `ViewIndex`. */
   views: readonly CompiledView[];
 }

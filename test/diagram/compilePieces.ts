@@ -26,5 +26,11 @@ export function createAssembly(pieces) {
 
 export function compilePieces(pieces) {
   const assembly = createAssembly(pieces);
-  return { ...assembly, stages: [], stepViewIndexes: [], views: compileViews(assembly) };
+  return {
+    ...assembly,
+    stages: [],
+    stepViewIndexes: [],
+    bestViewIndex: 0,
+    views: compileViews(assembly),
+  };
 }

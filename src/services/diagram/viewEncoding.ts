@@ -1,4 +1,5 @@
 import type { CompiledView } from '@/types/geometry';
+import { groupBy } from '@/utils/collections';
 
 import type { HalfPlane } from './halfPlane';
 
@@ -27,15 +28,25 @@ function createBitField(name: string, shift: number, bitCount: number): BitField
   return { name, shift, mask: 2 ** bitCount - 1 };
 }
 
-// No word uses the sign bit: Hermes stores an int32 literal in 4 bytes, and any other number in 8.
-const PLACEMENT = createBitField('placementIndex', 0, 12);
-const FACE = createBitField('faceIndex', 12, 7);
-const LAYER = createBitField('layerIndex', 19, 10);
-const HAS_CLIP = createBitField('hasClip', 29, 1);
+/** A piece word applies to the face words after it; the other two, to the face word before them. */
+const WordType = { Piece: 0, Face: 1, Foreground: 2, Clip: 3 } as const;
 
-const FIRST_STEP = createBitField('firstStepIndex', 0, 10);
-const LAST_STEP = createBitField('lastStepIndex', 10, 10);
-const FOREGROUND_COUNT = createBitField('foregroundStepCount', 20, 10);
+// No word uses the sign bit: Hermes stores an int32 literal in 4 bytes, and any other number in 8.
+const WORD_TYPE = createBitField('wordType', 0, 2);
+
+const PLACEMENT = createBitField('placementIndex', 2, 12);
+const FIRST_STEP = createBitField('firstStepIndex', 14, 10);
+
+const FACE = createBitField('faceIndex', 2, 7);
+const LAST_STEP = createBitField('lastStepIndex', 9, 10);
+const LAYER = createBitField('layerIndex', 19, 10);
+
+const FOREGROUND_STEP = createBitField('foregroundStepIndex', 2, 10);
+const FOREGROUND_STEP_COUNT = createBitField('foregroundStepCount', 12, 10);
+
+const CLIP_NORMAL = createBitField('clip.normalIndex', 2, 3);
+const CLIP_OFFSET = createBitField('clip.offset', 5, 20);
+const CLIP_OFFSET_BIAS = 2 ** 19;
 
 export const MAX_LAYER_COUNT = LAYER.mask + 1;
 
@@ -50,40 +61,96 @@ function unpackField({ shift, mask }: BitField, word: number): number {
   return (word >> shift) & mask;
 }
 
+/** One word for each run of consecutive steps. */
+function encodeForeground(stepIndexes: readonly number[]): number[] {
+  const lastIndexes = stepIndexes.filter((stepIndex) => !stepIndexes.includes(stepIndex + 1));
+  return stepIndexes
+    .filter((stepIndex) => !stepIndexes.includes(stepIndex - 1))
+    .map(
+      (firstIndex, runIndex) =>
+        WordType.Foreground |
+        packField(FOREGROUND_STEP, firstIndex) |
+        packField(FOREGROUND_STEP_COUNT, lastIndexes[runIndex] - firstIndex + 1),
+    );
+}
+
+function decodeForeground(word: number): number[] {
+  const firstIndex = unpackField(FOREGROUND_STEP, word);
+  return Array.from(
+    { length: unpackField(FOREGROUND_STEP_COUNT, word) },
+    (_, index) => firstIndex + index,
+  );
+}
+
+function encodeClip({ normalIndex, offset }: HalfPlane): number {
+  return (
+    WordType.Clip |
+    packField(CLIP_NORMAL, normalIndex) |
+    packField(CLIP_OFFSET, offset + CLIP_OFFSET_BIAS)
+  );
+}
+
+function decodeClip(word: number): HalfPlane {
+  return {
+    normalIndex: unpackField(CLIP_NORMAL, word),
+    offset: unpackField(CLIP_OFFSET, word) - CLIP_OFFSET_BIAS,
+  };
+}
+
+function encodePiece({ placementIndex, firstStepIndex }: FaceRecord): number {
+  return (
+    WordType.Piece | packField(PLACEMENT, placementIndex) | packField(FIRST_STEP, firstStepIndex)
+  );
+}
+
+function encodeFace(record: FaceRecord): number[] {
+  const faceWord =
+    WordType.Face |
+    packField(FACE, record.faceIndex) |
+    packField(LAST_STEP, record.lastStepIndex) |
+    packField(LAYER, record.layerIndex);
+  const clipWords = record.clip ? [encodeClip(record.clip)] : [];
+  return [faceWord, ...encodeForeground(record.foregroundStepIndexes), ...clipWords];
+}
+
+function decodeFace(pieceWord: number, faceWord: number): FaceRecord {
+  return {
+    placementIndex: unpackField(PLACEMENT, pieceWord),
+    firstStepIndex: unpackField(FIRST_STEP, pieceWord),
+    faceIndex: unpackField(FACE, faceWord),
+    lastStepIndex: unpackField(LAST_STEP, faceWord),
+    layerIndex: unpackField(LAYER, faceWord),
+    foregroundStepIndexes: [],
+  };
+}
+
+/** Regroups the records by piece. Their order has no meaning, since layers give the draw order. */
 export function encodeView(records: readonly FaceRecord[]): CompiledView {
-  return records.flatMap(({ clip, foregroundStepIndexes, ...record }) => {
-    const faceWord =
-      packField(PLACEMENT, record.placementIndex) |
-      packField(FACE, record.faceIndex) |
-      packField(LAYER, record.layerIndex) |
-      packField(HAS_CLIP, clip ? 1 : 0);
-    const stepWord =
-      packField(FIRST_STEP, record.firstStepIndex) |
-      packField(LAST_STEP, record.lastStepIndex) |
-      packField(FOREGROUND_COUNT, foregroundStepIndexes.length);
-    const clipWords = clip ? [clip.normalIndex, clip.offset] : [];
-    return [faceWord, stepWord, ...foregroundStepIndexes, ...clipWords];
-  });
+  return [...groupBy(records, encodePiece)].flatMap(([pieceWord, pieceRecords]) => [
+    pieceWord,
+    ...pieceRecords.flatMap(encodeFace),
+  ]);
 }
 
 export function decodeView(view: CompiledView): FaceRecord[] {
   const records: FaceRecord[] = [];
-  let index = 0;
-  while (index < view.length) {
-    const faceWord = view[index];
-    const stepWord = view[index + 1];
-    const clipIndex = index + 2 + unpackField(FOREGROUND_COUNT, stepWord);
-    const hasClip = unpackField(HAS_CLIP, faceWord) === 1;
-    records.push({
-      placementIndex: unpackField(PLACEMENT, faceWord),
-      faceIndex: unpackField(FACE, faceWord),
-      layerIndex: unpackField(LAYER, faceWord),
-      firstStepIndex: unpackField(FIRST_STEP, stepWord),
-      lastStepIndex: unpackField(LAST_STEP, stepWord),
-      foregroundStepIndexes: view.slice(index + 2, clipIndex),
-      clip: hasClip ? { normalIndex: view[clipIndex], offset: view[clipIndex + 1] } : undefined,
-    });
-    index = hasClip ? clipIndex + 2 : clipIndex;
+  let pieceWord = 0;
+  for (const word of view) {
+    const record = records[records.length - 1];
+    switch (unpackField(WORD_TYPE, word)) {
+      case WordType.Piece:
+        pieceWord = word;
+        break;
+      case WordType.Face:
+        records.push(decodeFace(pieceWord, word));
+        break;
+      case WordType.Foreground:
+        record.foregroundStepIndexes = record.foregroundStepIndexes.concat(decodeForeground(word));
+        break;
+      case WordType.Clip:
+        record.clip = decodeClip(word);
+        break;
+    }
   }
   return records;
 }

@@ -14,7 +14,7 @@ describe('view encoding', () => {
     const clippedRecord = {
       ...largestRecord,
       firstStepIndex: 2,
-      foregroundStepIndexes: [3, 9],
+      foregroundStepIndexes: [3, 4, 5, 9],
       clip: { normalIndex: 5, offset: -120 },
     };
     const records = [clippedRecord, largestRecord];
@@ -22,10 +22,16 @@ describe('view encoding', () => {
     expect(decodeView(encodeView(records))).toEqual(records);
   });
 
-  it('stores a plain record in two 32-bit integers', () => {
-    const [faceWord, stepWord, ...otherWords] = encodeView([largestRecord]);
+  it('stores one integer for a piece and one for each of its faces', () => {
+    const records = [0, 1, 2].map((faceIndex) => ({ ...largestRecord, faceIndex }));
 
-    expect([faceWord, stepWord, ...otherWords]).toEqual([...Int32Array.of(faceWord, stepWord)]);
+    expect(encodeView(records)).toHaveLength(4);
+  });
+
+  it('uses only 32-bit integers', () => {
+    const words = encodeView([largestRecord]);
+
+    expect(words).toEqual([...Int32Array.from(words)]);
   });
 
   it('rejects a value that overflows its field', () => {

@@ -13,18 +13,7 @@ import { revolveProfile } from './revolve';
 import { createTopStuds, OPEN_STUD } from './studs';
 
 const AXLE_HOLE_CODE = '32064';
-/** These have a hole under each stud. The others have one between each two studs. */
-const HOLE_UNDER_STUD_CODES = ['6541', '32000'];
 const HOLE_DISTANCE_FROM_TOP_LDU = 10;
-
-function listHoleCenters(part: LibraryPart, size: Vector): Vector[] {
-  const holeCount = HOLE_UNDER_STUD_CODES.includes(part.code) ? part.sizeX : part.sizeX - 1;
-  return Array.from({ length: holeCount }, (_, index) => ({
-    x: size.x / 2 + (index - (holeCount - 1) / 2) * STUD_PITCH_LDU,
-    y: size.y - HOLE_DISTANCE_FROM_TOP_LDU,
-    z: 0,
-  }));
-}
 
 function createPinHoleBody(size: Vector, centers: readonly Vector[]): Shape {
   const bore = revolveProfile('z', [
@@ -52,7 +41,11 @@ function createAxleHoleBody(size: Vector, center: Vector): Shape {
 }
 
 export function createHoleBrick(part: LibraryPart, size: Vector): Shape {
-  const centers = listHoleCenters(part, size);
+  const centers = part.holeOffsetsLdu.map((x) => ({
+    x,
+    y: size.y - HOLE_DISTANCE_FROM_TOP_LDU,
+    z: 0,
+  }));
   const body =
     part.code === AXLE_HOLE_CODE
       ? createAxleHoleBody(size, centers[0])
