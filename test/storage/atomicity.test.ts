@@ -1,3 +1,5 @@
+import { createRepository } from '@/repositories/createRepository';
+import { loadAllCollections } from '@/repositories/loadAllCollections';
 import { RECORDS_PER_PAGE } from '@/repositories/storage/pages';
 import { applyCatalogUpdate } from '@/services/catalogUpdate';
 import { deleteBlueprint } from '@/services/editor/deleteBlueprint';
@@ -94,6 +96,22 @@ describe.each(Object.entries(ACTIONS))('%s', (_, rule) => {
     expect([...states].map((state) => JSON.parse(state))).toEqual([dataBefore, dataAfter]);
   });
 
+  test('keeps that state through the first save after the crash', async () => {
+    for (const writeIndex of writeIndexes) {
+      const { storage } = await runAction((target) => target.crashAtWrite(writeIndex));
+      const restartedStorage = storage.restartProcess();
+      const repository = createRepository(restartedStorage);
+      const dataAfterCrash = await loadAllCollections(repository);
+
+      await repository.saveAll(LATER_CHANGES);
+
+      expect(await readStoredData(restartedStorage)).toEqual({
+        ...dataAfterCrash,
+        ...LATER_CHANGES,
+      });
+    }
+  });
+
   describe.each([
     ['any one write fails', 1],
     ['the disk fills up at any write', Infinity],
@@ -180,4 +198,20 @@ describe('the rollback of a Finish whose commit was rejected', () => {
       expect(await readStoredData(storage)).toEqual({ ...dataBefore, ...LATER_CHANGES });
     }
   });
+});
+
+test('keeps the journal until the iOS manifest lists a restored file', async () => {
+  const notes = [createNote({ text: 'Too long for the manifest. '.repeat(50) })];
+  const storage = await createSeededStorage({ notes });
+  const repository = createRepository(storage);
+  jest.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('Rejected commit'));
+  await expect(repository.save('notes', [])).rejects.toThrow();
+  // The first rollback writes the file, but not the manifest.
+  storage.failWrites(1, 1);
+  await expect(repository.save('notes', [])).rejects.toThrow();
+
+  storage.crashAtWrite(2);
+  await repository.save('favorites', [createFavorite()]);
+
+  expect((await readStoredData(storage)).notes).toEqual(notes);
 });

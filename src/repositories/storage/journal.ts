@@ -78,7 +78,7 @@ export function createTransactionWriter(
   /** Each step is forgotten only once it succeeds, so a failed rollback is repeated. */
   async function resolveJournal(): Promise<void> {
     if (rollbackWrites.length > 0) {
-      // Rewriting the marker makes iOS persist its index of keys before the journal is removed.
+      // Rewriting the marker makes iOS persist its manifest of keys before the journal is removed.
       await applyWrites(storage, [...rollbackWrites, OPEN_TRANSACTION]);
       rollbackWrites = [];
     }
