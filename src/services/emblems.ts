@@ -1,5 +1,5 @@
-import type { Category } from '@/types/records';
 import type { LibraryPart } from '@/types/partLibrary';
+import type { Category } from '@/types/records';
 
 import { getPartBounds } from './diagram/bounds';
 import { mergeBounds, scaleBounds, translateBounds, type Bounds } from './diagram/rectangle';
@@ -51,9 +51,10 @@ const EMBLEM_PLACEMENTS: Record<Category, readonly EmblemPlacement[]> = {
   ],
   micro: [
     ['3031', 1, 0, 0, 0],
-    ['3003', 0, 0, 1, 0],
-    ['3942', 2, 0, 4, 0],
-    ['3039', 0, 2, 1, 1],
+    ['3062', 2, 1, 1, 2],
+    ['3005', 2, 3, 1, 1],
+    ['54200', 0, 3, 4, 1],
+    ['3942', 0, 0.5, 4, 1.5],
   ],
 };
 

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { useDependencies } from '@/hooks/useDependencies';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing, type Theme } from '@/theme/theme';
@@ -14,6 +15,8 @@ const MIN_CAPTIONED_WIDTH_POINTS = 160;
 interface StepPhotoProps {
   imageUri: string;
   contentFit: ImageContentFit;
+  /** Decodes the photo at full size, so that it stays sharp when scaled up. */
+  isZoomable?: boolean;
   /** Shown when the file is missing or unreadable. */
   placeholder?: ReactElement;
   style?: StyleProp<ViewStyle>;
@@ -23,6 +26,7 @@ interface StepPhotoProps {
 export function StepPhoto({
   imageUri,
   contentFit,
+  isZoomable = false,
   placeholder = <MissingPhoto />,
   style,
 }: StepPhotoProps): ReactElement {
@@ -42,6 +46,7 @@ export function StepPhoto({
           // A disk cache would keep a copy of the photo after its file is deleted.
           cachePolicy="memory"
           contentFit={contentFit}
+          allowDownscaling={!isZoomable}
           onError={() => setFailedImageUri(imageUri)}
           style={StyleSheet.absoluteFill}
         />
@@ -53,14 +58,14 @@ export function StepPhoto({
 function MissingPhoto(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const [width, setWidth] = useState(0);
-  const hasCaption = width >= MIN_CAPTIONED_WIDTH_POINTS;
+  const { size, onLayout } = useLayoutSize();
+  const hasCaption = (size?.width ?? 0) >= MIN_CAPTIONED_WIDTH_POINTS;
   return (
     <View
       accessible
       role="img"
       aria-label="Photo not found"
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onLayout={onLayout}
       style={[StyleSheet.absoluteFill, styles.placeholder]}
     >
       <ImageOff size={hasCaption ? 36 : 20} strokeWidth={1.75} color={colors.textSecondary} />

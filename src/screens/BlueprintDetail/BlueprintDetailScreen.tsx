@@ -1,15 +1,16 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FavoriteButton } from '@/components/blueprint/FavoriteButton';
+import { AppText } from '@/components/shared/AppText';
 import { BottomBar } from '@/components/shared/BottomBar';
-import { Card } from '@/components/shared/Card';
-import { Chip } from '@/components/shared/Chip';
+import { FieldError } from '@/components/shared/FieldError';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useWorkshop } from '@/hooks/useWorkshop';
-import { findBlueprint, findOpenSession } from '@/services/lookups';
+import { isBuildable } from '@/services/buildability';
+import { findBlueprint } from '@/services/lookups';
 import { spacing } from '@/theme/theme';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -20,15 +21,14 @@ import { BuildButtons } from './components/BuildButtons';
 import { FactsCard } from './components/FactsCard';
 import { MissingBlueprint } from './components/MissingBlueprint';
 import { ModelPicture } from './components/ModelPicture';
-import { SessionActions } from './components/SessionActions';
+import { PreviewButton } from './components/PreviewButton';
 
-export function BlueprintDetailScreen({
-  navigation,
-  route,
-}: RootScreenProps<'BlueprintDetail'>): ReactElement {
+export function BlueprintDetailScreen({ route }: RootScreenProps<'BlueprintDetail'>): ReactElement {
   const { blueprintId } = route.params;
   const blueprint = useWorkshop((data) => findBlueprint(data, blueprintId));
-  const hasOpenSession = useWorkshop((data) => findOpenSession(data, blueprintId) !== undefined);
+  const canBuild = useWorkshop((data) => isBuildable(data, blueprintId));
+  // With large text, a fixed note would leave the scroll view almost no height.
+  const isNoteFixed = !useScreenLayout().hasLargeText;
   if (!blueprint) {
     return <MissingBlueprint />;
   }
@@ -38,11 +38,7 @@ export function BlueprintDetailScreen({
       <ScreenHeader
         trailing={
           <>
-            <Chip
-              label="Preview steps"
-              icon={BookOpen}
-              onPress={() => navigation.navigate('StepPreview', { blueprintId })}
-            />
+            {canBuild ? <PreviewButton blueprintId={blueprintId} /> : null}
             <FavoriteButton blueprintId={blueprintId} />
           </>
         }
@@ -51,25 +47,29 @@ export function BlueprintDetailScreen({
         <ModelPicture blueprint={blueprint} />
         <BlueprintHeading blueprint={blueprint} />
         <FactsCard blueprint={blueprint} />
-        {hasOpenSession ? (
-          <Card>
-            <SessionActions blueprintId={blueprintId} />
-          </Card>
+        {blueprint.description ? (
+          <AppText color="textSecondary">{blueprint.description}</AppText>
         ) : null}
-        {blueprint.source === 'user' ? (
-          <Card>
-            <AuthorActions blueprintId={blueprintId} />
-          </Card>
-        ) : null}
+        {blueprint.source === 'user' ? <AuthorActions blueprintId={blueprintId} /> : null}
+        {isNoteFixed ? null : <BenchNote blueprintId={blueprintId} />}
       </ScrollView>
       <BottomBar>
-        <BenchNote blueprintId={blueprintId} />
-        <BuildButtons blueprintId={blueprintId} />
+        {isNoteFixed ? <BenchNote blueprintId={blueprintId} /> : null}
+        {canBuild ? (
+          <BuildButtons blueprintId={blueprintId} />
+        ) : (
+          <FieldError message="This blueprint needs at least one part and one step. Tap Edit to add them." />
+        )}
       </BottomBar>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -25,8 +25,8 @@ function interleaveLists<Item>(lists: readonly Item[][]): Item[] {
 }
 
 /**
- * Interleaves the user's blueprints, newest first, with the four categories. Two categories start
- * at their largest model, so that the first screenful has both large and quick builds.
+ * Alternates two user blueprints, newest first, with one model of each category. Two categories
+ * start at their largest model, so that the first screenful has both large and quick builds.
  */
 export const orderCatalog = memoizeByReference((blueprints: readonly Blueprint[]): Blueprint[] => {
   const bundledBlueprints = blueprints.filter((blueprint) => blueprint.source === 'bundled');
@@ -34,7 +34,8 @@ export const orderCatalog = memoizeByReference((blueprints: readonly Blueprint[]
     .filter((blueprint) => blueprint.source === 'user')
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
   return interleaveLists([
-    userBlueprints,
+    userBlueprints.filter((_, index) => index % 2 === 0),
+    userBlueprints.filter((_, index) => index % 2 === 1),
     listCategoryBlueprints(bundledBlueprints, 'architecture').reverse(),
     listCategoryBlueprints(bundledBlueprints, 'robots'),
     listCategoryBlueprints(bundledBlueprints, 'micro'),

@@ -1,9 +1,11 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { OptionRow } from '@/components/shared/OptionRow';
+import { Card } from '@/components/shared/Card';
+import { TextButton } from '@/components/shared/TextButton';
 import { showToast } from '@/components/shared/toasts';
 import { useBlueprintActions } from '@/hooks/useBlueprintActions';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -13,9 +15,12 @@ export function AuthorActions({ blueprintId }: { blueprintId: string }): ReactEl
   const navigation = useRootNavigation();
   const confirm = useConfirm();
   const { deleteBlueprint, duplicateBlueprint } = useBlueprintActions();
+  const [isDuplicating, setIsDuplicating] = useState(false);
 
   async function openDuplicate(): Promise<void> {
+    setIsDuplicating(true);
     const copyId = await duplicateBlueprint(blueprintId);
+    setIsDuplicating(false);
     if (copyId !== undefined) {
       navigation.replace('BlueprintDetail', { blueprintId: copyId });
       showToast('Blueprint duplicated');
@@ -37,14 +42,18 @@ export function AuthorActions({ blueprintId }: { blueprintId: string }): ReactEl
   }
 
   return (
-    <>
-      <OptionRow
+    <Card style={styles.card}>
+      <TextButton
         label="Edit"
         icon={Pencil}
         onPress={() => navigation.navigate('BlueprintEditor', { blueprintId })}
       />
-      <OptionRow label="Duplicate" icon={Copy} onPress={openDuplicate} />
-      <OptionRow label="Delete" icon={Trash} isDestructive onPress={confirmDelete} />
-    </>
+      <TextButton label="Duplicate" icon={Copy} disabled={isDuplicating} onPress={openDuplicate} />
+      <TextButton label="Delete" icon={Trash} color="danger" onPress={confirmDelete} />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', padding: 2 },
+});

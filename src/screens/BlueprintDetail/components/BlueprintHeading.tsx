@@ -11,7 +11,7 @@ import { CATEGORY_LABELS } from '@/utils/labels';
 const MAX_LARGE_TITLE_LENGTH = 36;
 
 export function BlueprintHeading({ blueprint }: { blueprint: Blueprint }): ReactElement {
-  const { title, description, category, difficulty, source } = blueprint;
+  const { title, category, difficulty, source } = blueprint;
   return (
     <View style={styles.container}>
       <View style={styles.tags}>
@@ -24,7 +24,6 @@ export function BlueprintHeading({ blueprint }: { blueprint: Blueprint }): React
       <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'figure' : 'title'}>
         {title}
       </AppText>
-      {description ? <AppText color="textSecondary">{description}</AppText> : null}
     </View>
   );
 }

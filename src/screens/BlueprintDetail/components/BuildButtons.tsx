@@ -4,12 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
-import { FieldError } from '@/components/shared/FieldError';
 import { useBuildProgress } from '@/hooks/useBuildProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { useWorkshop } from '@/hooks/useWorkshop';
-import { isBuildable } from '@/services/buildability';
 import { spacing } from '@/theme/theme';
 import type { BuildSession } from '@/types/records';
 
@@ -20,41 +17,31 @@ const MAIN_BUTTON_LABELS: Record<BuildSession['state'], string> = {
   completed: 'Build again',
 };
 
+/** Side by side where both fit; otherwise the main button is on top. */
 export function BuildButtons({ blueprintId }: { blueprintId: string }): ReactElement {
   const navigation = useRootNavigation();
   const { state } = useBuildProgress(blueprintId);
-  const canBuild = useWorkshop((data) => isBuildable(data, blueprintId));
-  const { isShort, hasLargeText } = useScreenLayout();
-  const isSingleRow = isShort && !hasLargeText;
-
+  const { isNarrow } = useScreenLayout();
   return (
-    <>
-      {canBuild ? null : (
-        <FieldError message="This blueprint needs at least one part and one step. Edit it to add them." />
-      )}
-      <View style={[styles.buttons, isSingleRow && styles.row]}>
-        <Button
-          label={MAIN_BUTTON_LABELS[state]}
-          icon={isSingleRow ? undefined : Play}
-          disabled={!canBuild}
-          onPress={() => navigation.navigate('BuildSteps', { blueprintId })}
-          style={isSingleRow ? styles.rowButton : undefined}
-        />
-        <Button
-          label="Parts Checklist"
-          variant="secondary"
-          icon={isSingleRow ? undefined : ListChecks}
-          disabled={!canBuild}
-          onPress={() => navigation.navigate('PartsChecklist', { blueprintId })}
-          style={isSingleRow ? styles.rowButton : undefined}
-        />
-      </View>
-    </>
+    <View style={styles.row}>
+      <Button
+        label={MAIN_BUTTON_LABELS[state]}
+        icon={isNarrow ? undefined : Play}
+        onPress={() => navigation.navigate('BuildSteps', { blueprintId })}
+        style={styles.button}
+      />
+      <Button
+        label="Parts Checklist"
+        variant="secondary"
+        icon={isNarrow ? undefined : ListChecks}
+        onPress={() => navigation.navigate('PartsChecklist', { blueprintId })}
+        style={styles.button}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm },
-  row: { flexDirection: 'row-reverse' },
-  rowButton: { flex: 1, paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -8,10 +8,12 @@ import { StatRow, type Stat } from '@/components/shared/StatRow';
 import { useBuildProgress } from '@/hooks/useBuildProgress';
 import { useTheme } from '@/hooks/useTheme';
 import { useWorkshop } from '@/hooks/useWorkshop';
-import { countPieces } from '@/services/lookups';
+import { countPieces, findOpenSession } from '@/services/lookups';
 import { spacing } from '@/theme/theme';
 import type { Blueprint, BuildSession } from '@/types/records';
 import { formatNumber, pluralizeNoun } from '@/utils/format';
+
+import { SessionActions } from './SessionActions';
 
 const STATE_LABELS: Record<BuildSession['state'], string> = {
   not_started: 'Not started',
@@ -28,6 +30,7 @@ export function FactsCard({ blueprint }: { blueprint: Blueprint }): ReactElement
   const { tones } = useTheme();
   const { state, stepCount, percent } = useBuildProgress(blueprint.id);
   const pieceCount = useWorkshop((data) => countPieces(data, blueprint.id));
+  const hasOpenSession = useWorkshop((data) => findOpenSession(data, blueprint.id) !== undefined);
   return (
     <Card style={styles.card}>
       <StatRow
@@ -49,6 +52,7 @@ export function FactsCard({ blueprint }: { blueprint: Blueprint }): ReactElement
         />
         <AppText variant="captionStrong">{percent}%</AppText>
       </View>
+      {hasOpenSession ? <SessionActions blueprintId={blueprint.id} /> : null}
     </Card>
   );
 }

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { BrickIllustration } from '@/components/illustration/BrickIllustration';
-import { EmptyState } from '@/components/shared/EmptyState';
+import { EmptyScreenContent } from '@/components/illustration/EmptyScreenContent';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 
@@ -10,17 +8,11 @@ export function MissingBlueprint(): ReactElement {
   return (
     <Screen>
       <ScreenHeader />
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          illustration={<BrickIllustration name="pile" size={160} />}
-          title="This blueprint is gone"
-          message="Any builds you finished are still in History."
-        />
-      </ScrollView>
+      <EmptyScreenContent
+        illustrationName="pile"
+        title="This blueprint is gone"
+        message="Any builds you finished are still in History."
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

@@ -1,14 +1,18 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import RefreshCcw from 'lucide-react-native/icons/refresh-ccw';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { OptionRow } from '@/components/shared/OptionRow';
+import { TextButton } from '@/components/shared/TextButton';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useStyles } from '@/hooks/useStyles';
 import { useDispatch } from '@/hooks/useWorkshop';
 import { discardBuild, restartBuild } from '@/services/sessions/lifecycle';
+import { spacing, type Theme } from '@/theme/theme';
 
 export function SessionActions({ blueprintId }: { blueprintId: string }): ReactElement {
+  const styles = useStyles(createStyles);
   const navigation = useRootNavigation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
@@ -40,9 +44,21 @@ export function SessionActions({ blueprintId }: { blueprintId: string }): ReactE
   }
 
   return (
-    <>
-      <OptionRow label="Start over" icon={RefreshCcw} onPress={confirmRestart} />
-      <OptionRow label="Discard build" icon={CircleX} isDestructive onPress={confirmDiscard} />
-    </>
+    <View style={styles.row}>
+      <TextButton label="Start over" icon={RefreshCcw} onPress={confirmRestart} />
+      <TextButton label="Discard build" icon={CircleX} color="danger" onPress={confirmDiscard} />
+    </View>
   );
 }
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-around',
+      marginBottom: -spacing.md,
+      borderTopWidth: 1,
+      borderColor: colors.divider,
+    },
+  });

@@ -6,21 +6,19 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { ModelDiagram } from '@/components/diagram/ModelDiagram';
 import { IconButton } from '@/components/shared/IconButton';
-import type { Size } from '@/services/diagram/rectangle';
-import { normalizeTurnCount } from '@/services/diagram/space';
-import { VIEW_INDEXES, type ModelGeometry } from '@/types/geometry';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { turnView } from '@/services/viewport/camera';
+import type { ModelGeometry } from '@/types/geometry';
 
 const SWIPE_THRESHOLD_POINTS = 20;
 
-interface TurnableModelProps extends Size {
-  geometry: ModelGeometry;
-}
-
-export function TurnableModel({ geometry, width, height }: TurnableModelProps): ReactElement {
-  const [viewIndex, setViewIndex] = useState(geometry.stepViewIndexes[0]);
+/** Fills its parent. */
+export function TurnableModel({ geometry }: { geometry: ModelGeometry }): ReactElement {
+  const { size, onLayout } = useLayoutSize();
+  const [viewIndex, setViewIndex] = useState(geometry.bestViewIndex);
 
   function turnModel(direction: 1 | -1): void {
-    setViewIndex((current) => VIEW_INDEXES[normalizeTurnCount(current + direction)]);
+    setViewIndex((current) => turnView(current, direction));
   }
 
   const swipeGesture = Gesture.Pan()
@@ -30,17 +28,23 @@ export function TurnableModel({ geometry, width, height }: TurnableModelProps): 
     .onEnd(({ translationX }) => turnModel(translationX < 0 ? 1 : -1));
 
   return (
-    <View>
+    <>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <View accessible role="img" aria-label="Finished model">
-          <ModelDiagram geometry={geometry} viewIndex={viewIndex} width={width} height={height} />
+        <View
+          accessible
+          role="img"
+          aria-label="Finished model"
+          onLayout={onLayout}
+          style={StyleSheet.absoluteFill}
+        >
+          {size ? <ModelDiagram geometry={geometry} viewIndex={viewIndex} {...size} /> : null}
         </View>
       </GestureDetector>
       <View style={styles.buttons}>
         <IconButton label="Turn left" icon={RotateCw} onPress={() => turnModel(1)} />
         <IconButton label="Turn right" icon={RotateCcw} onPress={() => turnModel(-1)} />
       </View>
-    </View>
+    </>
   );
 }
 

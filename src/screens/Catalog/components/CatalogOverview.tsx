@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DraftCards } from '@/components/draft/DraftCards';
 import { IconButton } from '@/components/shared/IconButton';
 import { TabHeader } from '@/components/shared/TabHeader';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -35,6 +36,7 @@ export const CatalogOverview = memo(function CatalogOverview(): ReactElement {
       />
       <View style={styles.cards}>
         {bannerBlueprint ? <ResumeBanner blueprint={bannerBlueprint} /> : null}
+        <DraftCards />
         <View style={styles.tiles}>
           {summaries.map((summary) => (
             <CategoryTile key={summary.category} summary={summary} />
@@ -48,6 +50,6 @@ export const CatalogOverview = memo(function CatalogOverview(): ReactElement {
 const styles = StyleSheet.create({
   // Cancels the grid's side padding, because `TabHeader` has its own.
   container: { marginHorizontal: -spacing.lg },
-  cards: { gap: GAP_POINTS, paddingHorizontal: spacing.lg },
+  cards: { gap: GAP_POINTS, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP_POINTS },
 });

@@ -8,6 +8,7 @@ import { Chip } from '@/components/shared/Chip';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { SheetFooter } from '@/components/shared/overlay/SheetFooter';
 import { SheetScrollView } from '@/components/shared/overlay/SheetScrollView';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import {
   CATALOG_FILTERS,
   isSingleChoice,
@@ -57,13 +58,15 @@ export function FilterSheet({ groups, search, onClose }: FilterSheetProps): Reac
 }
 
 function FilterOptions({ group, search }: FilterOptionsProps): ReactElement {
+  const { hasLargeText } = useScreenLayout();
+  const options = CATALOG_FILTERS.filter((filter) => filter.group === group);
   return (
     <View style={styles.group}>
       <AppText role="heading" variant="bodyStrong">
         {group}
       </AppText>
       <View style={styles.options}>
-        {CATALOG_FILTERS.filter((filter) => filter.group === group).map((filter) => {
+        {options.map((filter) => {
           const isActive = search.filters.includes(filter);
           return (
             <Chip
@@ -75,6 +78,7 @@ function FilterOptions({ group, search }: FilterOptionsProps): ReactElement {
               icon={isActive ? Check : undefined}
               surface="inset"
               onPress={() => search.toggleFilter(filter)}
+              style={hasLargeText ? styles.wideOption : styles.option}
             />
           );
         })}
@@ -85,7 +89,15 @@ function FilterOptions({ group, search }: FilterOptionsProps): ReactElement {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm, paddingBottom: spacing.xs },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
+  // Fixed widths, so that a check mark moves no other option.
+  option: { width: '48.8%' },
+  wideOption: { width: '100%' },
   clearButton: { flexGrow: 1 },
   showButton: { flexGrow: 3 },
 });

@@ -54,7 +54,7 @@ export function SearchControls({ search, onShowResults }: SearchControlsProps): 
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 6 },
+  container: { gap: spacing.sm, paddingVertical: 6 },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   searchField: { flex: 1 },
 });

@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, type RefObject } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Blueprint } from '@/types/records';
 
@@ -21,8 +22,9 @@ interface SearchScroll {
 export function useSearchScroll(): SearchScroll {
   const gridRef = useRef<FlashListRef<Blueprint>>(null);
   const isMotionReduced = useReducedMotion();
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [overviewHeight, setOverviewHeight] = useState(0);
+  const viewport = useLayoutSize();
+  const overview = useLayoutSize();
+  const overviewHeight = overview.size?.height ?? 0;
 
   const scrollToSearch = useCallback(() => {
     gridRef.current?.scrollToOffset({ offset: overviewHeight, animated: !isMotionReduced });
@@ -37,9 +39,9 @@ export function useSearchScroll(): SearchScroll {
 
   return {
     gridRef,
-    minContentHeight: overviewHeight + viewportHeight,
-    measureViewport: (event) => setViewportHeight(event.nativeEvent.layout.height),
-    measureOverview: (event) => setOverviewHeight(event.nativeEvent.layout.height),
+    minContentHeight: overviewHeight + (viewport.size?.height ?? 0),
+    measureViewport: viewport.onLayout,
+    measureOverview: overview.onLayout,
     scrollToSearch,
   };
 }

@@ -1,0 +1,146 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { ModelDiagram } from '@/components/diagram/ModelDiagram';
+import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
+import { createBlueprintContent, createData, createSession } from '@test/factories';
+import { openBlueprint } from '@test/openBlueprint';
+import { pressButton, renderApp } from '@test/renderApp';
+
+jest.mock('@/components/diagram/ModelDiagram', () => ({ ModelDiagram: jest.fn(() => null) }));
+
+const [BUNDLED_BLUEPRINT] = bundledCatalog.blueprints;
+const CONTENT = createBlueprintContent();
+const PAUSED_BUILD = createData(CONTENT, { sessions: [createSession({ currentStep: 3 })] });
+
+async function launchDetail(data, title = 'Test Crane') {
+  const dependencies = await renderApp(data);
+  await openBlueprint(title);
+  return dependencies;
+}
+
+describe('facts', () => {
+  it.each(['8 pieces', '20 minutes', '4 steps'])('include "%s"', async (label) => {
+    await launchDetail(CONTENT);
+
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['not_started', 'Not started', 'Start Build'],
+    ['paused', 'Paused', 'Resume Build'],
+    ['completed', 'Completed', 'Build again'],
+  ] as const)('present a %s session as "%s", with "%s"', async (state, text, name) => {
+    await launchDetail(createData(CONTENT, { sessions: [createSession({ state })] }));
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+});
+
+describe('a bundled model', () => {
+  it.each([
+    ['Turn left', 1],
+    ['Turn right', 3],
+  ])('shows the neighboring corner on "%s"', async (name, quarterTurnCount) => {
+    await launchDetail({}, BUNDLED_BLUEPRINT.title);
+    const layoutEvent = { nativeEvent: { layout: { width: 300, height: 200 } } };
+    fireEvent(screen.getByLabelText('Finished model'), 'layout', layoutEvent);
+
+    await pressButton(name);
+
+    const expectedViewIndex =
+      (loadGeometry(BUNDLED_BLUEPRINT.id).bestViewIndex + quarterTurnCount) % 4;
+    expect(jest.mocked(ModelDiagram).mock.lastCall[0].viewIndex).toBe(expectedViewIndex);
+  });
+
+  it('offers no Edit, Duplicate or Delete', async () => {
+    await launchDetail({}, BUNDLED_BLUEPRINT.title);
+
+    expect(screen.queryByRole('button', { name: /^(Edit|Duplicate|Delete)$/ })).toBeNull();
+  });
+
+  it('can be favorited', async () => {
+    await launchDetail({}, BUNDLED_BLUEPRINT.title);
+
+    await pressButton('Favorite');
+
+    expect(screen.getByRole('button', { name: 'Favorite' })).toBeSelected();
+  });
+});
+
+describe('a user blueprint', () => {
+  it('opens its copy after Duplicate', async () => {
+    await launchDetail(CONTENT);
+
+    await pressButton('Duplicate');
+
+    expect(screen.getByRole('heading', { name: 'Test Crane (copy)' })).toBeOnTheScreen();
+  });
+
+  it('returns to the Catalog after Delete', async () => {
+    await launchDetail(CONTENT);
+
+    await pressButton('Delete');
+    await pressButton('Delete blueprint');
+
+    expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
+  });
+
+  it('stays open when Delete fails', async () => {
+    const { repository } = await launchDetail(CONTENT);
+    repository.failNextWrite();
+
+    await pressButton('Delete');
+    await pressButton('Delete blueprint');
+
+    expect(screen.getByRole('heading', { name: 'Test Crane' })).toBeOnTheScreen();
+  });
+
+  it.each(['parts', 'steps'])('cannot be started without %s', async (collection) => {
+    await launchDetail({ ...CONTENT, [collection]: [] });
+
+    expect(screen.queryByRole('button', { name: 'Start Build' })).toBeNull();
+    expect(screen.getByText(/needs at least one part and one step/)).toBeOnTheScreen();
+  });
+});
+
+describe('build actions', () => {
+  it('previews the steps without creating a session', async () => {
+    const { repository } = await launchDetail(CONTENT);
+
+    await pressButton('Preview steps');
+
+    expect(screen.getByText('Instruction 1')).toBeOnTheScreen();
+    expect(await repository.load('sessions')).toEqual([]);
+  });
+
+  it('opens step 1 after Start over', async () => {
+    await launchDetail(PAUSED_BUILD);
+
+    await pressButton('Start over');
+    await pressButton('Start over');
+
+    expect(screen.getByText('Instruction 1')).toBeOnTheScreen();
+  });
+
+  it('offers Start Build after Discard build', async () => {
+    await launchDetail(PAUSED_BUILD);
+
+    await pressButton('Discard build');
+    await pressButton('Discard build');
+
+    expect(screen.getByRole('button', { name: 'Start Build' })).toBeOnTheScreen();
+  });
+
+  it.each(['Start over', 'Discard build', 'Delete'])(
+    'keeps the session when "%s" is canceled',
+    async (name) => {
+      const { repository } = await launchDetail(PAUSED_BUILD);
+
+      await pressButton(name);
+      await pressButton('Cancel');
+
+      expect(await repository.load('sessions')).toEqual(PAUSED_BUILD.sessions);
+    },
+  );
+});
