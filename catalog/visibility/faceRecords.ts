@@ -1,4 +1,4 @@
-import type { FaceRecord } from '@/services/diagram/viewEncoding';
+import { includesStep, type FaceRecord, type StepRange } from '@/services/diagram/viewEncoding';
 
 import type { FaceNode } from './occlusionGraph';
 import { compactLayers, countPaths, raiseLayers, type LayeredFace } from './stepLayers';
@@ -9,17 +9,11 @@ import { compactLayers, countPaths, raiseLayers, type LayeredFace } from './step
  */
 const COMPACTION_PATH_COUNT = 190;
 
-type StepRange = Pick<FaceRecord, 'firstStepIndex' | 'lastStepIndex'>;
-
 /** A node, its state in the step being processed, and its records so far. */
 interface TrackedFace extends LayeredFace, StepRange {
   node: FaceNode;
   overlaps: readonly (StepRange & { back: TrackedFace })[];
   records: FaceRecord[];
-}
-
-function includesStep({ firstStepIndex, lastStepIndex }: StepRange, stepIndex: number): boolean {
-  return firstStepIndex <= stepIndex && stepIndex <= lastStepIndex;
 }
 
 function trackFaces(sortedNodes: readonly FaceNode[]): TrackedFace[] {
@@ -60,6 +54,15 @@ function enterStep(face: TrackedFace, stepIndex: number): void {
     face.firstStepIndex === stepIndex || face.behind.some((back) => back.isForeground);
 }
 
+function appendStep(ranges: StepRange[], stepIndex: number): void {
+  const lastRange = ranges.at(-1);
+  if (lastRange?.lastStepIndex === stepIndex - 1) {
+    lastRange.lastStepIndex = stepIndex;
+  } else {
+    ranges.push({ firstStepIndex: stepIndex, lastStepIndex: stepIndex });
+  }
+}
+
 function recordStep(
   { node, layerIndex, isForeground, records }: TrackedFace,
   stepIndex: number,
@@ -71,14 +74,14 @@ function recordStep(
       layerIndex,
       firstStepIndex: stepIndex,
       lastStepIndex: stepIndex,
-      foregroundStepIndexes: [],
+      foregroundRanges: [],
       clip: node.clip,
     });
   }
   const record = records[records.length - 1];
   record.lastStepIndex = stepIndex;
   if (isForeground && node.face.stepIndex < stepIndex) {
-    record.foregroundStepIndexes = [...record.foregroundStepIndexes, stepIndex];
+    appendStep(record.foregroundRanges, stepIndex);
   }
 }
 

@@ -6,7 +6,7 @@ import { compilePieces } from '@test/diagram/compilePieces';
 import { measureWorstCost } from '@test/diagram/measureWorstCost';
 import { createTownPieces } from '@test/diagram/townPieces';
 
-// One missing face of a 1 × 2 brick is 0.05% of this picture, far below the general tolerance.
+// One missing face is so small in this picture that the general tolerance would accept it.
 const MIN_ACCURACY_WITHOUT_HOLES = 0.9999;
 
 describe('a model of 1,200 pieces', () => {

@@ -9,7 +9,7 @@ import {
   type RegionPath,
 } from './paths';
 import { getLastStepIndex, getPieceFace, getPieces } from './pieces';
-import { decodeView, MAX_LAYER_COUNT, type FaceRecord } from './viewEncoding';
+import { decodeView, includesStep, MAX_LAYER_COUNT, type FaceRecord } from './viewEncoding';
 
 export interface StepFace extends FacePath {
   placementIndex: number;
@@ -56,13 +56,14 @@ export function listStepFaces(
   const pieces = getPieces(geometry, viewIndex);
   const colorIndexes = getColorIndexes(geometry);
   return getRecords(geometry, viewIndex)
-    .filter((record) => record.firstStepIndex <= stepIndex && stepIndex <= record.lastStepIndex)
+    .filter((record) => includesStep(record, stepIndex))
     .map((record) => {
       const { placementIndex } = record;
       const piece = pieces[placementIndex];
       const isNew = marksNewPieces && piece.stepIndex === stepIndex;
       const isForeground =
-        isNew || (marksNewPieces && record.foregroundStepIndexes.includes(stepIndex));
+        isNew ||
+        (marksNewPieces && record.foregroundRanges.some((range) => includesStep(range, stepIndex)));
       const layerIndex = record.layerIndex + (isForeground ? MAX_LAYER_COUNT : 0);
       const sublayerIndex = 2 * layerIndex + (isNew ? 1 : 0);
       const batchIndex = sublayerIndex * pieces.length + colorIndexes[placementIndex];

@@ -3,19 +3,30 @@ import { groupBy } from '@/utils/collections';
 
 import type { HalfPlane } from './halfPlane';
 
+/** Includes both ends. */
+export interface StepRange {
+  firstStepIndex: number;
+  lastStepIndex: number;
+}
+
 /** An instruction to draw one face in a range of steps. */
-export interface FaceRecord {
+export interface FaceRecord extends StepRange {
   placementIndex: number;
   /** The index in the part's shape. */
   faceIndex: number;
   /** Faces of one layer can be drawn in any order, so those of one paint are joined. */
   layerIndex: number;
-  firstStepIndex: number;
-  lastStepIndex: number;
   /** The later steps in which this face has to be drawn after the new pieces. */
-  foregroundStepIndexes: readonly number[];
+  foregroundRanges: StepRange[];
   /** Set where only part of the face is drawn, to break a cycle in the draw order. */
   clip?: HalfPlane;
+}
+
+export function includesStep(
+  { firstStepIndex, lastStepIndex }: StepRange,
+  stepIndex: number,
+): boolean {
+  return firstStepIndex <= stepIndex && stepIndex <= lastStepIndex;
 }
 
 interface BitField {
@@ -61,25 +72,20 @@ function unpackField({ shift, mask }: BitField, word: number): number {
   return (word >> shift) & mask;
 }
 
-/** One word for each run of consecutive steps. */
-function encodeForeground(stepIndexes: readonly number[]): number[] {
-  const lastIndexes = stepIndexes.filter((stepIndex) => !stepIndexes.includes(stepIndex + 1));
-  return stepIndexes
-    .filter((stepIndex) => !stepIndexes.includes(stepIndex - 1))
-    .map(
-      (firstIndex, runIndex) =>
-        WordType.Foreground |
-        packField(FOREGROUND_STEP, firstIndex) |
-        packField(FOREGROUND_STEP_COUNT, lastIndexes[runIndex] - firstIndex + 1),
-    );
+function encodeForeground({ firstStepIndex, lastStepIndex }: StepRange): number {
+  return (
+    WordType.Foreground |
+    packField(FOREGROUND_STEP, firstStepIndex) |
+    packField(FOREGROUND_STEP_COUNT, lastStepIndex - firstStepIndex + 1)
+  );
 }
 
-function decodeForeground(word: number): number[] {
-  const firstIndex = unpackField(FOREGROUND_STEP, word);
-  return Array.from(
-    { length: unpackField(FOREGROUND_STEP_COUNT, word) },
-    (_, index) => firstIndex + index,
-  );
+function decodeForeground(word: number): StepRange {
+  const firstStepIndex = unpackField(FOREGROUND_STEP, word);
+  return {
+    firstStepIndex,
+    lastStepIndex: firstStepIndex + unpackField(FOREGROUND_STEP_COUNT, word) - 1,
+  };
 }
 
 function encodeClip({ normalIndex, offset }: HalfPlane): number {
@@ -110,7 +116,7 @@ function encodeFace(record: FaceRecord): number[] {
     packField(LAST_STEP, record.lastStepIndex) |
     packField(LAYER, record.layerIndex);
   const clipWords = record.clip ? [encodeClip(record.clip)] : [];
-  return [faceWord, ...encodeForeground(record.foregroundStepIndexes), ...clipWords];
+  return [faceWord, ...record.foregroundRanges.map(encodeForeground), ...clipWords];
 }
 
 function decodeFace(pieceWord: number, faceWord: number): FaceRecord {
@@ -120,7 +126,7 @@ function decodeFace(pieceWord: number, faceWord: number): FaceRecord {
     faceIndex: unpackField(FACE, faceWord),
     lastStepIndex: unpackField(LAST_STEP, faceWord),
     layerIndex: unpackField(LAYER, faceWord),
-    foregroundStepIndexes: [],
+    foregroundRanges: [],
   };
 }
 
@@ -145,7 +151,7 @@ export function decodeView(view: CompiledView): FaceRecord[] {
         records.push(decodeFace(pieceWord, word));
         break;
       case WordType.Foreground:
-        record.foregroundStepIndexes = record.foregroundStepIndexes.concat(decodeForeground(word));
+        record.foregroundRanges.push(decodeForeground(word));
         break;
       case WordType.Clip:
         record.clip = decodeClip(word);

@@ -6,7 +6,7 @@ const largestRecord = {
   layerIndex: 1023,
   firstStepIndex: 1023,
   lastStepIndex: 1023,
-  foregroundStepIndexes: [],
+  foregroundRanges: [],
 };
 
 describe('view encoding', () => {
@@ -14,7 +14,10 @@ describe('view encoding', () => {
     const clippedRecord = {
       ...largestRecord,
       firstStepIndex: 2,
-      foregroundStepIndexes: [3, 4, 5, 9],
+      foregroundRanges: [
+        { firstStepIndex: 3, lastStepIndex: 5 },
+        { firstStepIndex: 9, lastStepIndex: 9 },
+      ],
       clip: { normalIndex: 5, offset: -120 },
     };
     const records = [clippedRecord, largestRecord];
