@@ -82,7 +82,10 @@ function FallingBrick({
   };
 
   return (
-    <Animated.View style={[styles.brick, { top, left: x * (area.width - size) }, animatedStyle]}>
+    <Animated.View
+      testID="falling-brick"
+      style={[styles.brick, { top, left: x * (area.width - size) }, animatedStyle]}
+    >
       <PartPicture
         code={PART_CODES[index % PART_CODES.length]}
         colorHex={colorHexes[index % colorHexes.length]}

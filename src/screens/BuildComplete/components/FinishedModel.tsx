@@ -51,7 +51,7 @@ function ModelPicture({ entry, area }: { entry: HistoryEntry; area: Size }): Rea
       {geometry ? (
         <ModelDiagram
           geometry={geometry}
-          viewIndex={0}
+          viewIndex={geometry.bestViewIndex}
           width={area.width * DIAGRAM_TO_AREA_RATIO}
           height={area.height * DIAGRAM_TO_AREA_RATIO}
         />

@@ -1,0 +1,218 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { StepDiagram } from '@/components/diagram/StepDiagram';
+import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
+import { getModelBounds } from '@/services/diagram/bounds';
+import { describeStep } from '@/services/stepWords/describeStep';
+import { createBlueprintContent, createStep } from '@test/factories';
+import { LARGEST_BLUEPRINT } from '@test/largestBlueprint';
+import { pressButton, pressControl, relaunchApp } from '@test/renderApp';
+import {
+  getDisplayedStep,
+  layOutPicture,
+  performGesture,
+  resumeBuild,
+  swipePage,
+} from '@test/stepViewer';
+
+jest.mock('@/components/diagram/StepDiagram', () => ({ StepDiagram: jest.fn(() => null) }));
+
+const GEOMETRY = loadGeometry(LARGEST_BLUEPRINT.id);
+const STEP_INDEX = GEOMETRY.stepViewIndexes.length - 2;
+
+async function openDiagram(blueprintId = LARGEST_BLUEPRINT.id, currentStep = STEP_INDEX) {
+  const dependencies = await resumeBuild({ blueprintId, currentStep });
+  await layOutPicture();
+  return dependencies;
+}
+
+async function openPhoto() {
+  const steps = [createStep({ imageUri: 'photo.jpg' }), createStep({ id: 'last', index: 2 })];
+  await resumeBuild({}, { ...createBlueprintContent(), steps });
+  await layOutPicture();
+}
+
+function getDiagramProps() {
+  return jest.mocked(StepDiagram).mock.lastCall[0];
+}
+
+async function pinchPicture(scale) {
+  await performGesture('zoom-pinch', { scale, focalX: 144, focalY: 120 }, { scale: 1 });
+}
+
+describe('rendering', () => {
+  it('renders the diagram once on Next', async () => {
+    await openDiagram();
+    jest.mocked(StepDiagram).mockClear();
+
+    await pressButton('Next');
+
+    expect(StepDiagram).toHaveBeenCalledTimes(1);
+  });
+
+  it.each(['Notes', 'All steps'])('does not render the diagram on "%s"', async (name) => {
+    await openDiagram();
+    jest.mocked(StepDiagram).mockClear();
+
+    await pressButton(name);
+
+    expect(StepDiagram).not.toHaveBeenCalled();
+  });
+});
+
+it('shows the whole model in one tap', async () => {
+  await openDiagram();
+
+  await pressButton('Show whole model');
+
+  const { viewBox, viewIndex } = getDiagramProps();
+  const modelBounds = getModelBounds(GEOMETRY, viewIndex, STEP_INDEX);
+  expect(viewBox.width).toBeGreaterThan(modelBounds.width);
+  expect(viewBox.height).toBeGreaterThan(modelBounds.height);
+});
+
+describe('turning', () => {
+  it('reaches all four corners', async () => {
+    await openDiagram();
+    const viewIndexes = [];
+
+    while (viewIndexes.length < 4) {
+      await pressButton('Turn left');
+      viewIndexes.push(getDiagramProps().viewIndex);
+    }
+
+    expect(viewIndexes.sort()).toEqual([0, 1, 2, 3]);
+  });
+
+  it("gives way to the next step's own view", async () => {
+    await openDiagram();
+    await pressButton('Turn right');
+
+    await pressButton('Next');
+
+    expect(getDiagramProps().viewIndex).toBe(GEOMETRY.stepViewIndexes[STEP_INDEX]);
+  });
+
+  it('counts as active time', async () => {
+    const { repository, advanceClock } = await openDiagram();
+    advanceClock(30);
+
+    await pressButton('Turn left');
+
+    expect(await repository.load('sessions')).toMatchObject([{ activeSeconds: 30 }]);
+  });
+
+  it('has a badge only on the step that turned the model', async () => {
+    const findTurnOffset = ({ id }) =>
+      loadGeometry(id).stepViewIndexes.findIndex((viewIndex, _, [first]) => viewIndex !== first);
+    const blueprint = bundledCatalog.blueprints.find((candidate) => findTurnOffset(candidate) > 0);
+    await openDiagram(blueprint.id, findTurnOffset(blueprint));
+    expect(screen.queryByText(/^Model turned/)).toBeNull();
+
+    await pressButton('Next');
+
+    expect(screen.getByText(/^Model turned/)).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  ['a diagram', () => openDiagram()],
+  ['a photo', openPhoto],
+])('zooming %s', (_name, openPicture) => {
+  it.each([
+    ['a pinch', () => pinchPicture(2)],
+    ['a double tap', () => performGesture('zoom-double-tap', {})],
+    ['the button', () => pressButton('Zoom in')],
+  ])('works by %s', async (_method, zoomIn) => {
+    await openPicture();
+
+    await zoomIn();
+
+    expect(screen.getByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();
+  });
+
+  it('keeps a swipe from changing the step', async () => {
+    await openPicture();
+    const stepIndex = getDisplayedStep();
+    await pinchPicture(2);
+
+    await swipePage(-120);
+
+    expect(getDisplayedStep()).toBe(stepIndex);
+  });
+});
+
+describe('the zoomed diagram', () => {
+  it('is redrawn when a pinch is released', async () => {
+    await openDiagram();
+    const { viewBox } = getDiagramProps();
+
+    await pinchPicture(2);
+
+    expect(getDiagramProps().viewBox.width).toBeCloseTo(viewBox.width / 2);
+  });
+
+  it('is redrawn when a pan is released', async () => {
+    await openDiagram();
+    await pinchPicture(2);
+    const { viewBox, width } = getDiagramProps();
+
+    await performGesture('zoom-pan', { translationX: -width / 4 }, { translationX: 0 });
+
+    expect(getDiagramProps().viewBox.x).toBeCloseTo(viewBox.x + viewBox.width / 4);
+  });
+
+  it("has the step's own frame again after leaving the step", async () => {
+    await openDiagram();
+    const { viewBox } = getDiagramProps();
+    await pinchPicture(2);
+
+    await pressButton('Next');
+    await pressButton('Back');
+
+    expect(getDiagramProps().viewBox).toEqual(viewBox);
+  });
+});
+
+it('keeps fading switched off after a relaunch', async () => {
+  const dependencies = await openDiagram();
+  await pressControl('switch', 'Fade earlier pieces');
+
+  await relaunchApp(dependencies);
+  await pressButton(/^Resume /);
+  await layOutPicture();
+
+  expect(getDiagramProps().fadesEarlierPieces).toBe(false);
+});
+
+describe('the step in words', () => {
+  const nextDescriptions = describeStep(GEOMETRY, STEP_INDEX + 1);
+
+  it('stays on screen from step to step once requested', async () => {
+    await openDiagram();
+
+    await pressButton('In words');
+    await pressButton('Next');
+
+    expect(screen.getAllByText(nextDescriptions[0])[0]).toBeOnTheScreen();
+  });
+
+  it("is the diagram's accessible name", async () => {
+    await openDiagram(LARGEST_BLUEPRINT.id, STEP_INDEX + 1);
+
+    expect(
+      screen.getByRole('img', { name: `Diagram. ${nextDescriptions.join(' ')}` }),
+    ).toBeOnTheScreen();
+  });
+
+  it('is announced with each step', async () => {
+    await openDiagram();
+
+    await pressButton('Next');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining(nextDescriptions.join(' ')),
+    );
+  });
+});
