@@ -56,6 +56,6 @@ export function isDraftChanged(draft: BlueprintDraft, baseline: BlueprintDraft):
     hasSameFields({ ...draft, parts, steps, stepParts }, baseline) &&
     hasSameRecords(draft.parts, parts) &&
     hasSameRecords(draft.steps, steps) &&
-    hasSameRecords(draft.stepParts, stepParts)
+    steps.every(({ id }) => hasSameRecords(getStepParts(draft, id), getStepParts(baseline, id)))
   );
 }

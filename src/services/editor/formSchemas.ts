@@ -24,8 +24,8 @@ function createTrimmedTextSchema(subject: string, maxLength: number): z.ZodStrin
 }
 
 /** Digits only: `Number` alone would accept "1.5" and "1e3". */
-function createIntegerSchema(maximum: number): z.ZodType<number, string> {
-  const message = `Enter a whole number from 1 to ${maximum}.`;
+function createIntegerSchema(subject: string, maximum: number): z.ZodType<number, string> {
+  const message = `${subject} must be a whole number from 1 to ${maximum}.`;
   return z
     .string()
     .trim()
@@ -34,7 +34,7 @@ function createIntegerSchema(maximum: number): z.ZodType<number, string> {
     .refine((value) => value >= 1 && value <= maximum, message);
 }
 
-export const quantityFieldSchema = createIntegerSchema(MAX_PART_QUANTITY);
+export const quantityFieldSchema = createIntegerSchema('The quantity', MAX_PART_QUANTITY);
 
 export const colorFieldSchema = z
   .string()
@@ -50,7 +50,7 @@ export const detailsFormSchema = z.object({
   title: createTrimmedTextSchema('The title', MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
   category: blueprintSchema.shape.category,
   difficulty: blueprintSchema.shape.difficulty,
-  estMinutes: createIntegerSchema(MAX_EST_MINUTES),
+  estMinutes: createIntegerSchema('The minutes', MAX_EST_MINUTES),
 });
 
 export const partFormSchema = z.object({
@@ -79,5 +79,5 @@ export const stepFormSchema = z.object({
 export function createPositionFormSchema(
   stepCount: number,
 ): z.ZodType<{ position: number }, { position: string }> {
-  return z.object({ position: createIntegerSchema(stepCount) });
+  return z.object({ position: createIntegerSchema('The position', stepCount) });
 }

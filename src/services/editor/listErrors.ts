@@ -1,13 +1,17 @@
 import type { BlueprintDraft, DraftStep } from '@/types/draft';
+import { MAX_PART_COUNT, MAX_STEP_COUNT } from '@/types/records';
+import { formatCount } from '@/utils/format';
 
 import { stepFormSchema } from './formSchemas';
 
 export const NO_PARTS_MESSAGE = 'Add at least one part.';
 export const NO_STEPS_MESSAGE = 'Add at least one step.';
+export const PART_LIMIT_MESSAGE = `A blueprint can have up to ${formatCount(MAX_PART_COUNT, 'part')}.`;
+export const STEP_LIMIT_MESSAGE = `A blueprint can have up to ${formatCount(MAX_STEP_COUNT, 'step')}.`;
 
 export interface ListError {
   list: 'parts' | 'steps';
-  rowIndex: number;
+  rowId?: string;
   message: string;
 }
 
@@ -19,15 +23,15 @@ export function getStepError(step: DraftStep, rowIndex: number): string | undefi
 /** A part needs no check here: it enters the draft only through its validated form. */
 export function findFirstListError({ parts, steps }: BlueprintDraft): ListError | undefined {
   if (parts.length === 0) {
-    return { list: 'parts', rowIndex: 0, message: NO_PARTS_MESSAGE };
+    return { list: 'parts', message: NO_PARTS_MESSAGE };
   }
   if (steps.length === 0) {
-    return { list: 'steps', rowIndex: 0, message: NO_STEPS_MESSAGE };
+    return { list: 'steps', message: NO_STEPS_MESSAGE };
   }
   for (const [rowIndex, step] of steps.entries()) {
     const message = getStepError(step, rowIndex);
     if (message) {
-      return { list: 'steps', rowIndex, message };
+      return { list: 'steps', rowId: step.id, message };
     }
   }
   return undefined;

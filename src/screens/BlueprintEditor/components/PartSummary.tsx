@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PartPicture } from '@/components/diagram/PartPicture';
+import { AppText } from '@/components/shared/AppText';
+import { useStyles } from '@/hooks/useStyles';
+import { getColorName } from '@/services/partLibrary';
+import { radii, spacing, type Theme } from '@/theme/theme';
+import type { Part } from '@/types/records';
+
+const PICTURE_SIZE_POINTS = 40;
+
+interface PartSummaryProps {
+  part: Part;
+  /** Replaces the part's code. */
+  status?: string;
+}
+
+export function PartSummary({ part, status }: PartSummaryProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const colorName = getColorName(part.colorHex);
+  return (
+    <View style={styles.row}>
+      <View style={styles.picture}>
+        <PartPicture code={part.code} colorHex={part.colorHex} size={PICTURE_SIZE_POINTS} />
+      </View>
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {part.name}
+        </AppText>
+        <View style={styles.captions}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {part.code && !status ? `${colorName} · ${part.code}` : colorName}
+          </AppText>
+          {status ? <AppText variant="captionStrong">{status}</AppText> : null}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    row: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+    },
+    picture: { padding: spacing.xs, borderRadius: radii.inset, backgroundColor: colors.inset },
+    text: { flex: 1 },
+    captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  });

@@ -1,0 +1,81 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/shared/AppText';
+import { BottomBar } from '@/components/shared/BottomBar';
+import { Button } from '@/components/shared/Button';
+import { SearchField } from '@/components/shared/SearchField';
+import { NO_PARTS_MESSAGE } from '@/services/editor/listErrors';
+import { spacing } from '@/theme/theme';
+import type { Part } from '@/types/records';
+import { sumBy } from '@/utils/collections';
+import { formatCount } from '@/utils/format';
+
+import type { EditorProps } from '../../editorStore';
+import { useAddPart } from '../../hooks/useAddPart';
+import { usePartSearch } from '../../hooks/usePartSearch';
+import { EditorList } from '../EditorList';
+import { EmptyList } from '../EmptyList';
+import { PartRow } from './PartRow';
+
+function describeParts(parts: readonly Part[]): string {
+  if (parts.length === 0) {
+    return 'No parts match. Try a name, color or code.';
+  }
+  const pieceCount = sumBy(parts, (part) => part.quantity);
+  return `${formatCount(parts.length, 'part')} · ${formatCount(pieceCount, 'piece')}`;
+}
+
+export function PartsSegment({ editor }: EditorProps): ReactElement {
+  const parts = useStore(editor, ({ draft }) => draft.parts);
+  const { isSearchable, query, setQuery, matchingParts } = usePartSearch(parts);
+  const addPart = useAddPart(editor);
+
+  const header = (
+    <View style={styles.header}>
+      {isSearchable ? (
+        <SearchField label="Search your parts" value={query} onChangeText={setQuery} />
+      ) : null}
+      <AppText variant="captionStrong" color="textSecondary" style={styles.summary}>
+        {describeParts(matchingParts)}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <>
+      {parts.length === 0 ? (
+        <EmptyList
+          editor={editor}
+          title="No parts yet"
+          message="Pick from the brick library, or name the parts of any other kit."
+          error={NO_PARTS_MESSAGE}
+        />
+      ) : (
+        <EditorList
+          editor={editor}
+          rows={matchingParts}
+          renderRow={({ item }) => <PartRow editor={editor} part={item} />}
+          header={header}
+        />
+      )}
+      <BottomBar>
+        <Button
+          label="Add part"
+          icon={Plus}
+          onPress={() => {
+            setQuery('');
+            addPart();
+          }}
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  summary: { paddingHorizontal: spacing.xs },
+});

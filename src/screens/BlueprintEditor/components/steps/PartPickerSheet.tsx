@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { BrickIllustration } from '@/components/illustration/BrickIllustration';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { Sheet } from '@/components/shared/overlay/Sheet';
+import { SearchField } from '@/components/shared/SearchField';
+import { sortPartsForStep } from '@/services/editor/assignments';
+import { findStepRowIndex } from '@/services/editor/stepEdits';
+import { spacing } from '@/theme/theme';
+
+import type { StepProps } from '../../editorStore';
+import { useAddPart } from '../../hooks/useAddPart';
+import { usePartSearch } from '../../hooks/usePartSearch';
+import { FormFooter } from '../FormFooter';
+import { StepPartRow } from './StepPartRow';
+
+interface PartPickerProps extends StepProps {
+  onDone: () => void;
+}
+
+export function PartPickerSheet({ editor, stepId }: StepProps): ReactElement {
+  const rowIndex = useStore(editor, ({ draft }) => findStepRowIndex(draft, stepId));
+
+  function closeSheet(): void {
+    editor.setState({ partPickerStepId: undefined });
+  }
+
+  return (
+    <Sheet isOpen isTall title={`Parts for step ${rowIndex + 1}`} onClose={closeSheet}>
+      <PartPicker editor={editor} stepId={stepId} onDone={closeSheet} />
+    </Sheet>
+  );
+}
+
+function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
+  const addPart = useAddPart(editor);
+  const parts = useStore(editor, ({ draft }) => draft.parts);
+  // The order follows the step parts at opening, so that no row moves while it is tapped.
+  const [stepParts] = useState(() => editor.getState().draft.stepParts);
+  const sortedParts = useMemo(
+    () => sortPartsForStep({ parts, stepParts }, stepId),
+    [parts, stepParts, stepId],
+  );
+  const { isSearchable, query, setQuery, matchingParts } = usePartSearch(sortedParts);
+
+  return (
+    <>
+      {isSearchable ? (
+        <View style={styles.search}>
+          <SearchField
+            label="Search your parts"
+            surface="inset"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      ) : null}
+      <FlashList
+        data={matchingParts}
+        keyExtractor={(part) => part.id}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <StepPartRow editor={editor} stepId={stepId} part={item} />
+          </View>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<BrickIllustration name={query ? 'search' : 'pile'} size={120} />}
+            title={query ? 'No parts match' : 'No parts yet'}
+            message="Tap New part to add one to the parts list."
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      <FormFooter
+        addLabel="New part"
+        onAdd={() => {
+          setQuery('');
+          addPart();
+        }}
+        onDone={onDone}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: 6 },
+});

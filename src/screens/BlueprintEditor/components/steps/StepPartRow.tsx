@@ -1,0 +1,94 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/shared/AppText';
+import { FieldError } from '@/components/shared/FieldError';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import {
+  countUnassignedPieces,
+  describeUnassignedCount,
+  getAssignedQuantity,
+} from '@/services/editor/assignments';
+import { quantityFieldSchema } from '@/services/editor/formSchemas';
+import { formatPartName } from '@/services/editor/partEdits';
+import { setStepPart } from '@/services/editor/stepEdits';
+import { spacing } from '@/theme/theme';
+import type { Part } from '@/types/records';
+
+import { updateDraft, type StepProps } from '../../editorStore';
+import { QuantityInput } from '../fields/QuantityInput';
+import { Stepper } from '../fields/Stepper';
+import { PartSummary } from '../PartSummary';
+
+interface StepPartRowProps extends StepProps {
+  part: Part;
+  /** The quantity can be typed. That needs a parent that scrolls it above the keyboard. */
+  hasInput?: boolean;
+}
+
+/** The quantity of one part in one step, and how many of it remain unassigned. */
+export const StepPartRow = memo(function StepPartRow({
+  editor,
+  stepId,
+  part,
+  hasInput = false,
+}: StepPartRowProps): ReactElement {
+  const { hasLargeText } = useScreenLayout();
+  const quantity = useStore(editor, ({ draft }) => getAssignedQuantity(draft, stepId, part.id));
+  const unassignedCount = useStore(editor, ({ draft }) => countUnassignedPieces(draft, part));
+  const error = useStore(editor, ({ quantityError }) =>
+    hasInput && quantityError?.partId === part.id ? quantityError : undefined,
+  );
+  const partName = formatPartName(part);
+
+  function changeQuantity(nextQuantity: number): void {
+    editor.setState({ quantityError: undefined });
+    const stepPart = { stepId, partId: part.id, quantity: nextQuantity };
+    updateDraft(editor, (draft) => setStepPart(draft, stepPart));
+  }
+
+  function changeText(text: string): void {
+    const result = quantityFieldSchema.safeParse(text);
+    if (result.success) {
+      changeQuantity(result.data);
+    } else {
+      const [{ message }] = result.error.issues;
+      editor.setState({ quantityError: { partId: part.id, text, message } });
+    }
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={!hasLargeText && styles.row}>
+        <PartSummary part={part} status={describeUnassignedCount(unassignedCount)} />
+        <Stepper subject={partName} quantity={quantity} minQuantity={0} onChange={changeQuantity}>
+          {hasInput ? (
+            <QuantityInput
+              label={`Quantity of ${partName}`}
+              value={error?.text ?? String(quantity)}
+              onChangeText={changeText}
+              error={error?.message}
+            />
+          ) : (
+            <AppText
+              variant="subheading"
+              color={quantity > 0 ? 'accent' : 'textSecondary'}
+              isCentered
+              style={styles.quantity}
+            >
+              {quantity}
+            </AppText>
+          )}
+        </Stepper>
+      </View>
+      {error ? <FieldError message={error.message} /> : null}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  quantity: { minWidth: 34, paddingHorizontal: 2 },
+});

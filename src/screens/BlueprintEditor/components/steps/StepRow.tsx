@@ -1,0 +1,109 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { StepPhoto } from '@/components/blueprint/StepPhoto';
+import { PartPicture } from '@/components/diagram/PartPicture';
+import { AppText } from '@/components/shared/AppText';
+import { IconButton } from '@/components/shared/IconButton';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useStyles } from '@/hooks/useStyles';
+import { countStepPieces } from '@/services/editor/assignments';
+import { getStepError } from '@/services/editor/listErrors';
+import { radii, spacing, type Theme } from '@/theme/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
+import type { DraftStep } from '@/types/draft';
+import { formatCount } from '@/utils/format';
+
+import type { EditorProps } from '../../editorStore';
+import { useAssignedParts } from '../../hooks/useAssignedParts';
+import { EditorRow } from '../EditorRow';
+
+const MAX_PICTURE_COUNT = 4;
+const PICTURE_SIZE_POINTS = 26;
+
+interface StepRowProps extends EditorProps {
+  step: DraftStep;
+  rowIndex: number;
+}
+
+export const StepRow = memo(function StepRow({
+  editor,
+  step,
+  rowIndex,
+}: StepRowProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { hasLargeText } = useScreenLayout();
+  const showsListErrors = useStore(editor, (state) => state.showsListErrors);
+  const pieceCount = useStore(editor, ({ draft }) => countStepPieces(draft, step.id));
+  const parts = useAssignedParts(editor, step.id);
+  const stepIndex = rowIndex + 1;
+  const hasText = step.text.trim() !== '';
+  const text = hasText ? step.text.trim() : 'No instruction yet';
+  const piecesText = pieceCount > 0 ? formatCount(pieceCount, 'piece') : 'No parts';
+
+  return (
+    <EditorRow
+      label={`Edit step ${stepIndex}, ${piecesText}${step.imageUri ? ', photo' : ''}: ${text}`}
+      onPress={() => editor.setState({ editedStepId: step.id })}
+      error={showsListErrors ? getStepError(step, rowIndex) : undefined}
+      action={
+        <IconButton
+          label={`Actions for step ${stepIndex}`}
+          icon={EllipsisVertical}
+          variant="plain"
+          color="textSecondary"
+          onPress={() => editor.setState({ actionsStepId: step.id })}
+        />
+      }
+    >
+      <View style={styles.indexBadge}>
+        <AppText
+          variant="subheading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.index}
+        >
+          {stepIndex}
+        </AppText>
+      </View>
+      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+        <View style={styles.text}>
+          <AppText color={hasText ? 'text' : 'textSecondary'} numberOfLines={2}>
+            {text}
+          </AppText>
+          <View style={styles.parts}>
+            {parts.slice(0, MAX_PICTURE_COUNT).map(({ id, code, colorHex }) => (
+              <PartPicture key={id} code={code} colorHex={colorHex} size={PICTURE_SIZE_POINTS} />
+            ))}
+            <AppText variant="caption" color="textSecondary">
+              {piecesText}
+            </AppText>
+          </View>
+        </View>
+        {step.imageUri ? (
+          <StepPhoto imageUri={step.imageUri} contentFit="cover" style={styles.photo} />
+        ) : null}
+      </View>
+    </EditorRow>
+  );
+});
+
+const createStyles = ({ tones }: Theme) =>
+  StyleSheet.create({
+    indexBadge: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      minWidth: 36,
+      minHeight: 36,
+      paddingHorizontal: 6,
+      borderRadius: radii.pill,
+      backgroundColor: tones.blue.background,
+    },
+    index: { color: tones.blue.foreground },
+    content: { flex: 1, gap: spacing.sm },
+    inlineContent: { flexDirection: 'row', alignItems: 'center' },
+    text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+    parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+    photo: { width: 52, height: 52, borderRadius: radii.small },
+  });

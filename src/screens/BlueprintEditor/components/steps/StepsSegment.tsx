@@ -1,0 +1,52 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { BottomBar } from '@/components/shared/BottomBar';
+import { Button } from '@/components/shared/Button';
+import { NO_STEPS_MESSAGE } from '@/services/editor/listErrors';
+import type { DraftStep } from '@/types/draft';
+
+import type { EditorProps } from '../../editorStore';
+import { EditorList } from '../EditorList';
+import { EmptyList } from '../EmptyList';
+import { StepRow } from './StepRow';
+import { TotalsHint } from './TotalsHint';
+
+interface StepsSegmentProps extends EditorProps {
+  onAddStep: (rowIndex: number) => void;
+}
+
+export function StepsSegment({ editor, onAddStep }: StepsSegmentProps): ReactElement {
+  const steps = useStore(editor, ({ draft }) => draft.steps);
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<DraftStep>) => (
+      <StepRow editor={editor} step={item} rowIndex={index} />
+    ),
+    [editor],
+  );
+
+  return (
+    <>
+      {steps.length === 0 ? (
+        <EmptyList
+          editor={editor}
+          title="No steps yet"
+          message="Say what to do, one step at a time. Each can have its parts and a photo."
+          error={NO_STEPS_MESSAGE}
+        />
+      ) : (
+        <EditorList
+          editor={editor}
+          rows={steps}
+          renderRow={renderRow}
+          header={<TotalsHint editor={editor} />}
+        />
+      )}
+      <BottomBar>
+        <Button label="Add step" icon={Plus} onPress={() => onAddStep(steps.length)} />
+      </BottomBar>
+    </>
+  );
+}

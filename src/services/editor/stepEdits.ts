@@ -1,0 +1,108 @@
+import type { BlueprintDraft, DraftStep } from '@/types/draft';
+import type { StepPart } from '@/types/records';
+
+import { pruneStepParts } from './drafts';
+import { replaceMatchingRecords } from './recordChanges';
+
+/** Starts at 0, unlike `Step.index`. */
+export function findStepRowIndex(draft: BlueprintDraft, stepId: string): number {
+  return draft.steps.findIndex((step) => step.id === stepId);
+}
+
+export function findDraftStep(draft: BlueprintDraft, stepId: string): DraftStep | undefined {
+  return draft.steps.find((step) => step.id === stepId);
+}
+
+function insertAtRow(steps: readonly DraftStep[], step: DraftStep, rowIndex: number): DraftStep[] {
+  return [...steps.slice(0, rowIndex), step, ...steps.slice(rowIndex)];
+}
+
+function markImageRemoved(draft: BlueprintDraft, stepId: string): BlueprintDraft {
+  const imageUri = findDraftStep(draft, stepId)?.imageUri;
+  const { removedImageUris = [] } = draft;
+  return imageUri ? { ...draft, removedImageUris: removedImageUris.concat(imageUri) } : draft;
+}
+
+function updateStep(
+  draft: BlueprintDraft,
+  stepId: string,
+  fields: Partial<DraftStep>,
+): BlueprintDraft {
+  const steps = draft.steps.map((step) => (step.id === stepId ? { ...step, ...fields } : step));
+  return { ...draft, steps };
+}
+
+export function insertStep(
+  draft: BlueprintDraft,
+  stepId: string,
+  rowIndex: number,
+): BlueprintDraft {
+  const step = { id: stepId, blueprintId: draft.blueprintId, text: '' };
+  return { ...draft, steps: insertAtRow(draft.steps, step, rowIndex) };
+}
+
+export function moveStep(draft: BlueprintDraft, stepId: string, rowIndex: number): BlueprintDraft {
+  const step = draft.steps[findStepRowIndex(draft, stepId)];
+  const otherSteps = draft.steps.filter((other) => other !== step);
+  return { ...draft, steps: insertAtRow(otherSteps, step, rowIndex) };
+}
+
+export function removeStep(draft: BlueprintDraft, stepId: string): BlueprintDraft {
+  const steps = draft.steps.filter((step) => step.id !== stepId);
+  return pruneStepParts({ ...markImageRemoved(draft, stepId), steps });
+}
+
+/** Undoes `removeStep(earlierDraft, stepId)`, and keeps every edit that followed it. */
+export function restoreStep(
+  draft: BlueprintDraft,
+  earlierDraft: BlueprintDraft,
+  stepId: string,
+): BlueprintDraft {
+  const rowIndex = findStepRowIndex(earlierDraft, stepId);
+  const step = earlierDraft.steps[rowIndex];
+  const stepParts = earlierDraft.stepParts.filter((stepPart) => stepPart.stepId === stepId);
+  const removedImageUris = draft.removedImageUris?.filter((imageUri) => imageUri !== step.imageUri);
+  return pruneStepParts({
+    ...draft,
+    steps: insertAtRow(draft.steps, step, rowIndex),
+    stepParts: draft.stepParts.concat(stepParts),
+    removedImageUris: removedImageUris?.length ? removedImageUris : undefined,
+  });
+}
+
+export function setStepText(draft: BlueprintDraft, stepId: string, text: string): BlueprintDraft {
+  return updateStep(draft, stepId, { text });
+}
+
+export function setStepImage(
+  draft: BlueprintDraft,
+  stepId: string,
+  imageUri: string | undefined,
+): BlueprintDraft {
+  return updateStep(markImageRemoved(draft, stepId), stepId, { imageUri });
+}
+
+/** A `quantity` of 0 removes the part from the step. */
+export function setStepPart(draft: BlueprintDraft, stepPart: StepPart): BlueprintDraft {
+  const stepParts = replaceMatchingRecords(
+    draft.stepParts,
+    ({ stepId, partId }) => stepId === stepPart.stepId && partId === stepPart.partId,
+    stepPart.quantity > 0 ? [stepPart] : [],
+  );
+  return { ...draft, stepParts };
+}
+
+export function isEmptyNewStep(
+  draft: BlueprintDraft,
+  baseline: BlueprintDraft,
+  stepId: string,
+): boolean {
+  const step = findDraftStep(draft, stepId);
+  return (
+    !findDraftStep(baseline, stepId) &&
+    step?.text.trim() === '' &&
+    step.imageUri === undefined &&
+    draft.pendingPhotoStepId !== stepId &&
+    draft.stepParts.every((stepPart) => stepPart.stepId !== stepId)
+  );
+}
