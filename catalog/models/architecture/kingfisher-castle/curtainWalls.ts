@@ -1,0 +1,150 @@
+import {
+  brick,
+  type Color,
+  fillArea,
+  type Group,
+  invertedSlope,
+  mirrorX,
+  type Paint,
+  repeatGroup,
+  rotateGroup,
+  selectLevels,
+  slope,
+  splitSteps,
+  stage,
+  step,
+  tile,
+  translateGroup,
+} from '../../../authoring';
+import { GROUND_Y, paintStone } from './masonry';
+
+const CORBEL_Y = GROUND_Y + 9;
+const WALK_Y = GROUND_Y + 12;
+const CAP_Y = WALK_Y + 4;
+const BANNER_COLORS: readonly Color[] = ['darkGray', 'yellow', 'orange', 'orange'];
+
+const merlon = [
+  brick('1x1', 'lightGray', [1, WALK_Y + 1, 1]),
+  slope('1x1', 'darkGray', [1, CAP_Y, 1], 'front'),
+];
+
+/** A wall from x = 0 that faces front. Each of `bannerXs` is the left edge of a two-stud banner. */
+function createWall(length: number, bannerXs: readonly number[]): Group {
+  const corbels = repeatGroup(
+    invertedSlope('2x2', 'lightGray', [1, CORBEL_Y, 0], 'front'),
+    length / 4,
+    [4, 0, 0],
+  );
+  const paint: Paint = (cell) =>
+    bannerXs.includes(cell.x) || bannerXs.includes(cell.x - 1)
+      ? BANNER_COLORS[cell.courseIndex]
+      : paintStone(cell);
+  const stones = fillArea('brick', `${length}x1`, paint, [0, GROUND_Y, 0], {
+    courseCount: 4,
+    maxLength: 4,
+    around: corbels,
+  });
+  return [
+    stones,
+    corbels,
+    fillArea('plate', `${length}x2`, 'tan', [0, WALK_Y, 0], { on: [stones, corbels] }),
+    repeatGroup(merlon, length / 2, [2, 0, 0]),
+  ];
+}
+
+const leftWall = translateGroup(rotateGroup(createWall(16, [3, 11]), 3), [-10, 0, -9]);
+const rightWall = translateGroup(rotateGroup(createWall(20, [3, 15]), 1), [10, 0, 7]);
+const frontLeftWall = translateGroup(createWall(4, []), [-9, 0, 8]);
+const frontRightWall = mirrorX(frontLeftWall);
+
+export const leftRampart = stage(
+  'Left wall',
+  step(
+    'Run a dark footing forward from the keep, down the left side of the island.',
+    selectLevels(leftWall, GROUND_Y),
+  ),
+  step(
+    'Lay the next course, with two yellow bricks for the fringes of the banners.',
+    selectLevels(leftWall, GROUND_Y + 3),
+  ),
+  step(
+    'Go along again, with orange over each yellow fringe.',
+    selectLevels(leftWall, GROUND_Y + 6),
+  ),
+  splitSteps(
+    [
+      'At the back, lean two brackets out toward the moat, with the banner’s top between them.',
+      'Add two more brackets around the front banner.',
+    ],
+    selectLevels(leftWall, CORBEL_Y),
+  ),
+  step('Lay the guards’ walkway over the brackets.', selectLevels(leftWall, WALK_Y)),
+  step(
+    'Pave the inner half of the walkway.',
+    repeatGroup(tile('1x4', 'tan', [-11, WALK_Y + 1, -9]), 4, [0, 0, 4]),
+  ),
+  step('Line its outer edge with battlements, a stud apart.', selectLevels(leftWall, WALK_Y + 1)),
+  step(
+    'Cap every battlement with a dark stone that slopes toward the moat.',
+    selectLevels(leftWall, CAP_Y),
+  ),
+);
+
+export const frontLeftWallSteps = [
+  step(
+    'Stack a short wall that runs right from the watchtower.',
+    selectLevels(frontLeftWall, GROUND_Y, CORBEL_Y),
+  ),
+  step(
+    'Lean a bracket forward from it, with a small brick on either side.',
+    selectLevels(frontLeftWall, CORBEL_Y),
+  ),
+  step(
+    'Give it a walkway and two capped battlements.',
+    selectLevels(frontLeftWall, WALK_Y, CAP_Y + 1),
+  ),
+];
+
+export const rightRampart = stage(
+  'Right wall',
+  step(
+    'Stack a matching short wall on the right of the gatehouse.',
+    selectLevels(frontRightWall, GROUND_Y, CORBEL_Y),
+  ),
+  step('Add its bracket between two small bricks.', selectLevels(frontRightWall, CORBEL_Y)),
+  step(
+    'Top it with a walkway and a pair of capped battlements.',
+    selectLevels(frontRightWall, WALK_Y, CAP_Y + 1),
+  ),
+  step(
+    'Run the right wall’s footing forward from the star tower.',
+    selectLevels(rightWall, GROUND_Y),
+  ),
+  step(
+    'Add a light course, with yellow fringes for two more banners.',
+    selectLevels(rightWall, GROUND_Y + 3),
+  ),
+  splitSteps(
+    [
+      'Start the third course at the back, with orange over the yellow fringe.',
+      'Fill the stretch between the banners.',
+      'Run the course on to the front, through the other banner.',
+    ],
+    selectLevels(rightWall, GROUND_Y + 6),
+  ),
+  splitSteps(
+    [
+      'At the back, lean two brackets out to the right, with the banner’s top between them.',
+      'Carry the row of brackets through the middle of the wall.',
+      'End the row with the top of the front banner and one last bracket.',
+    ],
+    selectLevels(rightWall, CORBEL_Y),
+  ),
+  step('Top the right wall with its walkway.', selectLevels(rightWall, WALK_Y)),
+  step(
+    'Pave the side that faces the courtyard.',
+    repeatGroup(tile('1x4', 'tan', [10, WALK_Y + 1, -13]), 5, [0, 0, 4]),
+  ),
+  step('Space ten battlements along the edge over the moat.', selectLevels(rightWall, WALK_Y + 1)),
+  step('Give all ten their sloping caps.', selectLevels(rightWall, CAP_Y)),
+);

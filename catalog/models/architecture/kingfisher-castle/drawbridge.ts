@@ -1,0 +1,52 @@
+import {
+  addMirrorX,
+  cone,
+  fillSlopeRow,
+  plate,
+  repeatGroup,
+  roundBrick,
+  roundPlate,
+  slope,
+  stage,
+  step,
+  tile,
+  translateGroup,
+} from '../../../authoring';
+import { GROUND_Y } from './masonry';
+
+const roseBush = [
+  slope('1x2', 'lime', [12, GROUND_Y, -8], 'back'),
+  slope('1x2', 'lime', [12, GROUND_Y, -6], 'front'),
+  roundPlate('1x1', 'pink', [12, GROUND_Y + 3, -7]),
+  roundPlate('1x1', 'red', [12, GROUND_Y + 3, -6]),
+];
+const topiary = [
+  roundPlate('1x1', 'brown', [7, GROUND_Y, 11]),
+  roundBrick('1x1', 'lime', [7, GROUND_Y + 1, 11]),
+  cone('1x1', 'green', [7, GROUND_Y + 4, 11]),
+];
+
+export const drawbridge = stage(
+  'Drawbridge',
+  step(
+    'Lower the drawbridge from the gate to the far bank, and lay four planks a stud apart.',
+    plate('4x8', 'brown', [-2, GROUND_Y, 11]),
+    repeatGroup(tile('4x1', 'tan', [-2, GROUND_Y + 1, 11]), 4, [0, 0, 2]),
+  ),
+  step(
+    'Fill in the darker planks, and ramp the road up to meet them.',
+    repeatGroup(tile('4x1', 'brown', [-2, GROUND_Y + 1, 12]), 4, [0, 0, 2]),
+    fillSlopeRow('4x1', 'tan', [-2, GROUND_Y, 19], 'front'),
+  ),
+  step('Plant a rose bush at the foot of the right wall.', roseBush),
+  step('Plant a second bush nearer the front.', translateGroup(roseBush, [0, 0, 6])),
+  step('Stand a clipped tree on the shore on each side of the gatehouse.', addMirrorX(topiary)),
+  step(
+    'Light a torch on each side of the bridge. The castle is ready for visitors.',
+    addMirrorX([
+      roundPlate('1x1', 'darkGray', [3, GROUND_Y, 18]),
+      roundBrick('1x1', 'brown', [3, GROUND_Y + 1, 18]),
+      cone('1x1', 'orange', [3, GROUND_Y + 4, 18]),
+    ]),
+  ),
+);

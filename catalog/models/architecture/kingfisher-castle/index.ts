@@ -1,0 +1,31 @@
+import type { ModelSource } from '../../../authoring';
+import { leftRampart, rightRampart } from './curtainWalls';
+import { gatehouse } from './gatehouse';
+import { greatHall, hallRoof } from './greatHall';
+import { drawbridge } from './drawbridge';
+import { courtyard } from './courtyard';
+import { highTower, keep } from './keep';
+import { moat } from './moat';
+import { beaconTower, starTower, watchtower } from './towers';
+
+export const model: ModelSource = {
+  title: 'Kingfisher Castle',
+  description:
+    'A moated castle with a drawbridge, a turreted gatehouse and blue spires flying orange pennants. ' +
+    'Inside the walls are a towering keep, a great hall laid for a banquet, and a courtyard with a well, a market stall and trees.',
+  stages: [
+    moat,
+    keep,
+    highTower,
+    greatHall,
+    hallRoof,
+    starTower,
+    leftRampart,
+    watchtower,
+    courtyard,
+    gatehouse,
+    rightRampart,
+    beaconTower,
+    drawbridge,
+  ],
+};
