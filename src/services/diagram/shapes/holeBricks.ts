@@ -1,6 +1,6 @@
 import type { LibraryPart } from '@/types/partLibrary';
 
-import { STUD_PITCH_LDU, type Vector } from '../space';
+import type { Vector } from '../space';
 import {
   COLLAR_DEPTH_LDU,
   COLLAR_RADIUS_LDU,
