@@ -38,10 +38,10 @@ export function RootNavigator(): ReactElement {
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="CategoryCollection" component={CategoryCollectionScreen} />
-          <Stack.Screen name="BlueprintDetail" component={BlueprintDetailScreen} />
           <Stack.Screen name="PartsChecklist" component={PartsChecklistScreen} />
-          {/* A swipe changes the step on these screens, so only the screen's edge goes back. */}
+          {/* These screens have swipes of their own, so only the screen's edge goes back. */}
           <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+            <Stack.Screen name="BlueprintDetail" component={BlueprintDetailScreen} />
             <Stack.Screen name="BuildSteps" component={BuildStepsScreen} />
             <Stack.Screen name="StepPreview" component={StepPreviewScreen} />
           </Stack.Group>

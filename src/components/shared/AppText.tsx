@@ -20,13 +20,14 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  maxFontSizeMultiplier = variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -24,6 +24,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   size?: 'small' | 'regular' | 'large';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -32,6 +33,7 @@ export function Button({
   size = 'regular',
   icon: Icon,
   trailingIcon: TrailingIcon,
+  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
@@ -48,6 +50,7 @@ export function Button({
         variant="button"
         color={content}
         isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[styles.label, size === 'large' && styles.largeLabel]}
       >
         {label}
