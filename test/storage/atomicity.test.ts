@@ -96,7 +96,7 @@ describe.each(Object.entries(ACTIONS))('%s', (_, rule) => {
     expect([...states].map((state) => JSON.parse(state))).toEqual([dataBefore, dataAfter]);
   });
 
-  test('keeps that state through the first save after the crash', async () => {
+  test('keeps the recovered state through the first save after a crash', async () => {
     for (const writeIndex of writeIndexes) {
       const { storage } = await runAction((target) => target.crashAtWrite(writeIndex));
       const restartedStorage = storage.restartProcess();
@@ -128,7 +128,7 @@ describe.each(Object.entries(ACTIONS))('%s', (_, rule) => {
       }
     });
 
-    test('keeps that state when iOS persists the rejected writes later', async () => {
+    test('keeps the reported state when iOS persists the rejected writes later', async () => {
       for (const writeIndex of writeIndexes) {
         const { storage, reportedData } = await failAtWrite(writeIndex);
 
@@ -138,7 +138,7 @@ describe.each(Object.entries(ACTIONS))('%s', (_, rule) => {
       }
     });
 
-    test('applies the next save to that state', async () => {
+    test('applies the next save to the reported state', async () => {
       for (const writeIndex of writeIndexes) {
         const { storage, store, reportedData } = await failAtWrite(writeIndex);
 

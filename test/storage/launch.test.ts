@@ -1,3 +1,4 @@
+import { bundledCatalog } from '@/repositories/bundledCatalog';
 import { toggleFavorite } from '@/services/favorites';
 import { dismissBanner } from '@/services/settings';
 import { ARCHIVE_THRESHOLD_LOG_COUNT } from '@/services/stepLogArchive';
@@ -21,6 +22,15 @@ describe('launch', () => {
 
     const settings = [{ contentVersion: 1, fadesEarlierPieces: true }];
     expect(await readStoredData(storage)).toEqual(createData(createCatalog(), { settings }));
+  });
+
+  test('stores the shipped catalog, whose records all pass validation', async () => {
+    const storage = createFakeStorage();
+
+    await launchStore(storage, { bundledCatalog });
+
+    const { blueprints, parts, steps, stepParts } = bundledCatalog;
+    expect(await readStoredData(storage)).toMatchObject({ blueprints, parts, steps, stepParts });
   });
 
   test('does not report a fresh install as corrupt', async () => {
