@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/shared/EmptyState';
+import { useOpenCatalog } from '@/hooks/useOpenCatalog';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+
+import { BrickIllustration, type IllustrationName } from './BrickIllustration';
+
+interface EmptyScreenContentProps {
+  illustrationName: IllustrationName;
+  title: string;
+  message: string;
+}
+
+/** Fills a screen that has nothing to list, and leads to the catalog. */
+export function EmptyScreenContent({
+  illustrationName,
+  title,
+  message,
+}: EmptyScreenContentProps): ReactElement {
+  const { isShort } = useScreenLayout();
+  const openCatalog = useOpenCatalog();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState
+        illustration={<BrickIllustration name={illustrationName} size={isShort ? 150 : 200} />}
+        title={title}
+        message={message}
+        action={{ label: 'Browse the catalog', onPress: openCatalog }}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,72 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '@/components/shared/AppText';
+import { useStyles } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
+import { radii, spacing, type Theme } from '@/theme/theme';
+
+interface SwipeToDeleteProps {
+  /** A recycled row gets another `itemId`, and must not keep the previous item's offset. */
+  itemId: string;
+  /** The row stays open until the promise resolves. */
+  onDelete: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useLayoutEffect(() => {
+    swipeableRef.current?.reset();
+  }, [itemId]);
+
+  async function deleteAndClose(): Promise<void> {
+    await onDelete();
+    swipeableRef.current?.close();
+  }
+
+  function renderDeletePanel(): ReactElement {
+    return (
+      <View aria-hidden style={styles.panel}>
+        <Trash2 size={22} color={colors.onAccent} />
+        <AppText variant="captionStrong" color="onAccent">
+          Delete
+        </AppText>
+      </View>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootFriction={8}
+      renderRightActions={renderDeletePanel}
+      onSwipeableWillOpen={deleteAndClose}
+      containerStyle={styles.container}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    // The default, `hidden`, would clip the card's shadow.
+    container: { overflow: 'visible' },
+    panel: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      marginLeft: spacing.sm,
+      paddingHorizontal: spacing.xl,
+      borderRadius: radii.card,
+      backgroundColor: colors.danger,
+    },
+  });

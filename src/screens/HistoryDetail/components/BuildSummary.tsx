@@ -1,0 +1,64 @@
+import { format } from 'date-fns/format';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BlueprintCover } from '@/components/blueprint/BlueprintCover';
+import { AppText } from '@/components/shared/AppText';
+import { Badge } from '@/components/shared/Badge';
+import { Card } from '@/components/shared/Card';
+import { StatRow, type Stat } from '@/components/shared/StatRow';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { spacing } from '@/theme/theme';
+import type { HistoryEntry } from '@/types/records';
+import { formatDuration, formatNumber, pluralizeNoun } from '@/utils/format';
+import { CATEGORY_LABELS } from '@/utils/labels';
+
+const COVER_HEIGHT_FRACTION = 0.25;
+
+function listStats({ pieceCount, activeSeconds, sessionCount }: HistoryEntry): Stat[] {
+  return [
+    { value: formatNumber(pieceCount), label: pluralizeNoun(pieceCount, 'piece') },
+    { value: formatDuration(activeSeconds), label: 'building' },
+    { value: formatNumber(sessionCount), label: pluralizeNoun(sessionCount, 'session') },
+  ];
+}
+
+export function BuildSummary({ entry }: { entry: HistoryEntry }): ReactElement {
+  const { height } = useScreenLayout();
+  return (
+    <Card style={styles.card}>
+      <BlueprintCover
+        blueprintId={entry.blueprintId}
+        category={entry.category}
+        style={[styles.cover, { minHeight: height * COVER_HEIGHT_FRACTION }]}
+      />
+      <View style={styles.details}>
+        <AppText role="heading" variant="figure">
+          {entry.titleSnapshot}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {format(entry.finishedAt, "EEEE, MMMM d, yyyy 'at' h:mm a")}
+        </AppText>
+        <View style={styles.badges}>
+          <Badge label="Finished" tone="green" icon={Check} />
+          <Badge label={CATEGORY_LABELS[entry.category]} tone="neutral" />
+        </View>
+        <StatRow stats={listStats(entry)} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: spacing.sm },
+  cover: { flexGrow: 1 },
+  details: { gap: 2, padding: spacing.sm, paddingTop: spacing.md },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+    marginBottom: spacing.md,
+  },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { BrickIllustration } from '@/components/illustration/BrickIllustration';
+import { Button } from '@/components/shared/Button';
+import { useOpenCatalog } from '@/hooks/useOpenCatalog';
+
+import { PICTURE_SIZE_POINTS, StreakHero } from './StreakHero';
+
+export function NoStreakTile({ hasLapsed }: { hasLapsed: boolean }): ReactElement {
+  const openCatalog = useOpenCatalog();
+  return (
+    <StreakHero
+      dayCount={0}
+      message={
+        hasLapsed ? 'Complete a step to start a new streak.' : 'Start a build to begin your streak.'
+      }
+      picture={<BrickIllustration name="chart" size={PICTURE_SIZE_POINTS} />}
+      footer={<Button label="Browse the catalog" variant="secondary" onPress={openCatalog} />}
+    />
+  );
+}

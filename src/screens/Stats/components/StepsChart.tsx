@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import type { ChartDay } from '@/services/stats/chartDays';
+import { MAX_CONTENT_WIDTH_POINTS, spacing } from '@/theme/theme';
+import { MAX_FONT_SCALE } from '@/theme/typography';
+
+import { DayColumn } from './DayColumn';
+
+/** The screen's and the card's padding, on both sides. */
+const HORIZONTAL_INSET_POINTS = 4 * spacing.lg;
+const PLOT_HEIGHT_POINTS = 88;
+const WRAPPED_PLOT_HEIGHT_POINTS = 56;
+const DIGIT_WIDTH_POINTS = 8;
+const DAY_OF_MONTH_DIGIT_COUNT = 2;
+
+/** When the labels don't fit side by side, the days wrap into rows of nearly equal length. */
+function countColumns(dayCount: number, chartWidth: number, labelWidth: number): number {
+  const rowCount = Math.ceil(dayCount / Math.floor(chartWidth / labelWidth));
+  return Math.ceil(dayCount / rowCount);
+}
+
+export function StepsChart({ days }: { days: readonly ChartDay[] }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const chartWidth = Math.min(width, MAX_CONTENT_WIDTH_POINTS) - HORIZONTAL_INSET_POINTS;
+  const maxStepCount = Math.max(1, ...days.map((day) => day.stepCount));
+  const digitCount = Math.max(String(maxStepCount).length, DAY_OF_MONTH_DIGIT_COUNT);
+  const labelWidth = digitCount * DIGIT_WIDTH_POINTS * Math.min(fontScale, MAX_FONT_SCALE);
+  const columnCount = countColumns(days.length, chartWidth, labelWidth);
+  const plotHeight = columnCount === days.length ? PLOT_HEIGHT_POINTS : WRAPPED_PLOT_HEIGHT_POINTS;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="subheading">
+          Steps per day
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          Last {days.length} days
+        </AppText>
+      </View>
+      <View style={styles.columns}>
+        {days.map((day) => (
+          <DayColumn
+            key={day.date.getTime()}
+            day={day}
+            width={Math.floor(chartWidth / columnCount)}
+            pointsPerStep={plotHeight / maxStepCount}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.xl },
+});

@@ -1,0 +1,54 @@
+import Flame from 'lucide-react-native/icons/flame';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useTheme } from '@/hooks/useTheme';
+import { spacing } from '@/theme/theme';
+import { formatCount } from '@/utils/format';
+
+export const PICTURE_SIZE_POINTS = 96;
+
+interface StreakHeroProps {
+  dayCount: number;
+  message: string;
+  picture: ReactNode;
+  footer: ReactNode;
+}
+
+/** The layout of the streak tile, with or without a current streak. */
+export function StreakHero({ dayCount, message, picture, footer }: StreakHeroProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const { hasLargeText } = useScreenLayout();
+  return (
+    <Card style={[styles.card, { backgroundColor: colors.hero }]}>
+      <View style={[styles.summary, hasLargeText && styles.stackedSummary]}>
+        <View style={styles.text}>
+          <View style={styles.dayCount}>
+            {dayCount > 0 ? (
+              <Flame size={28} color={tones.orange.solid} fill={tones.orange.solid} />
+            ) : (
+              <Flame size={28} color={colors.onHeroSecondary} />
+            )}
+            <AppText variant="title" color="onHero" style={styles.text}>
+              {formatCount(dayCount, 'day')}
+            </AppText>
+          </View>
+          <AppText color="onHero">{message}</AppText>
+        </View>
+        {picture}
+      </View>
+      {footer}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedSummary: { flexDirection: 'column-reverse', alignItems: 'stretch' },
+  text: { flexGrow: 1, flexShrink: 1 },
+  dayCount: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 2 },
+});
