@@ -1,12 +1,14 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { BottomBar } from '@/components/shared/BottomBar';
 import { Screen } from '@/components/shared/Screen';
 import type { Instructions } from '@/services/stepViewer/instructions';
 
 import { StepListSheet } from './list/StepListSheet';
 import { StepPage } from './page/StepPage';
 import { StageProgress } from './StageProgress';
-import { StepButtonBar } from './StepButtonBar';
+import { StepButton } from './StepButton';
 import { useStepAnnouncement } from './useStepAnnouncement';
 
 interface StepViewerProps {
@@ -17,7 +19,7 @@ interface StepViewerProps {
   currentStep?: number;
   /** A `StepHeader`. */
   header: ReactNode;
-  /** A `MainStepButton`. */
+  /** A `StepButton`. */
   mainButton: ReactNode;
   onShowStep: (stepIndex: number) => void;
   /** Never called on the last step. */
@@ -39,8 +41,11 @@ export function StepViewer({
 }: StepViewerProps): ReactElement {
   const [isListOpen, setIsListOpen] = useState(false);
   const position = { instructions, stepIndex, currentStep };
-  const showPreviousStep = stepIndex > 1 ? (): void => onShowStep(stepIndex - 1) : undefined;
   useStepAnnouncement(instructions, stepIndex);
+
+  function showPreviousStep(): void {
+    onShowStep(stepIndex - 1);
+  }
 
   function openList(): void {
     setIsListOpen(true);
@@ -54,11 +59,20 @@ export function StepViewer({
       <StepPage
         instructions={instructions}
         stepIndex={stepIndex}
-        onSwipeBack={showPreviousStep}
+        onSwipeBack={stepIndex > 1 ? showPreviousStep : undefined}
         onSwipeForward={stepIndex < instructions.steps.length ? onSwipeForward : undefined}
         onViewChange={onViewChange}
       />
-      <StepButtonBar onBack={showPreviousStep}>{mainButton}</StepButtonBar>
+      <BottomBar direction="row">
+        <StepButton
+          label="Back"
+          direction="back"
+          icon={ChevronLeft}
+          disabled={stepIndex === 1}
+          onPress={showPreviousStep}
+        />
+        {mainButton}
+      </BottomBar>
       <StepListSheet
         {...position}
         isOpen={isListOpen}

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { Badge } from '@/components/shared/Badge';
 import { IconButton } from '@/components/shared/IconButton';
 import { MissingSteps } from '@/components/step/MissingSteps';
-import { MainStepButton } from '@/components/step/StepButtonBar';
+import { StepButton } from '@/components/step/StepButton';
 import { StepHeader } from '@/components/step/StepHeader';
 import { StepViewer } from '@/components/step/StepViewer';
 import { useInstructions } from '@/components/step/useInstructions';
@@ -40,9 +40,9 @@ export function StepPreviewScreen({
       }
       mainButton={
         stepIndex < instructions.steps.length ? (
-          <MainStepButton label="Next" icon={ChevronRight} onPress={showNextStep} />
+          <StepButton label="Next" icon={ChevronRight} onPress={showNextStep} />
         ) : (
-          <MainStepButton label="Close preview" onPress={navigation.goBack} />
+          <StepButton label="Close preview" onPress={navigation.goBack} />
         )
       }
       onShowStep={setStepIndex}

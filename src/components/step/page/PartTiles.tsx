@@ -5,9 +5,10 @@ import { PartPicture } from '@/components/diagram/PartPicture';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
+import { useStyles } from '@/hooks/useStyles';
 import { getColorName } from '@/services/partLibrary';
 import { describeUsedPart } from '@/services/stepViewer/instructions';
-import { radii, spacing } from '@/theme/theme';
+import { radii, spacing, type Theme } from '@/theme/theme';
 import type { Part } from '@/types/records';
 
 export const MAX_COLUMN_COUNT = 4;
@@ -26,13 +27,16 @@ function getPictureSize({ isTablet, isShort }: ScreenLayout, isDense: boolean): 
   if (isTablet) {
     return 76;
   }
-  const size = isShort ? 42 : 56;
-  return isDense ? size - 8 : size;
+  if (isShort) {
+    return isDense ? 36 : 56;
+  }
+  return isDense ? 48 : 62;
 }
 
 export function PartTiles({ parts }: { parts: readonly Part[] }): ReactElement | null {
+  const styles = useStyles(createStyles);
   const screenLayout = useScreenLayout();
-  const { isTablet, isNarrow, hasLargeText } = screenLayout;
+  const { isTablet, isShort, hasLargeText } = screenLayout;
   if (parts.length === 0) {
     return null;
   }
@@ -40,7 +44,7 @@ export function PartTiles({ parts }: { parts: readonly Part[] }): ReactElement |
     parts.length > 1 &&
     (isTablet || !hasLargeText) &&
     parts.every((part) => part.name.length <= MAX_COLUMN_NAME_LENGTH);
-  const isDense = hasColumns && !isTablet && parts.length > (isNarrow ? 2 : 3);
+  const isDense = hasColumns && !isTablet && (isShort || parts.length >= MAX_COLUMN_COUNT);
   return (
     <View style={[styles.tiles, hasColumns && styles.columns]}>
       {parts.map((part) => (
@@ -57,6 +61,7 @@ export function PartTiles({ parts }: { parts: readonly Part[] }): ReactElement |
 }
 
 function PartTile({ part, isColumn, isDense, pictureSize }: PartTileProps): ReactElement {
+  const styles = useStyles(createStyles);
   const textStyle = isDense && styles.denseText;
   return (
     <Card
@@ -86,20 +91,31 @@ function PartTile({ part, isColumn, isDense, pictureSize }: PartTileProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
-  tiles: { gap: 6 },
-  columns: { flexDirection: 'row', flexWrap: 'wrap' },
-  tile: { paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.inset },
-  // Just over a fifth of the width, so that a row holds at most `MAX_COLUMN_COUNT` tiles.
-  columnTile: { flexGrow: 1, flexBasis: '21%', paddingBottom: spacing.sm },
-  rowTile: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  denseTile: { paddingHorizontal: 6 },
-  figure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  rowText: { flexGrow: 1, flexBasis: '55%' },
-  denseText: { fontSize: 11, lineHeight: 14 },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    tiles: { gap: 6 },
+    columns: { flexDirection: 'row', flexWrap: 'wrap' },
+    tile: {
+      paddingHorizontal: 10,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.inset,
+      backgroundColor: colors.diagramSurface,
+    },
+    // Just over a fifth of the width, so that a row holds at most `MAX_COLUMN_COUNT` tiles.
+    columnTile: { flexGrow: 1, flexBasis: '21%', paddingBottom: spacing.sm },
+    rowTile: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
+    denseTile: { paddingHorizontal: 6 },
+    figure: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+    },
+    rowText: { flexGrow: 1, flexBasis: '55%' },
+    denseText: { fontSize: 11, lineHeight: 14 },
+  });

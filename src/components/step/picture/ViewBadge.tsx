@@ -37,14 +37,7 @@ export function ViewBadge({
     );
   }
   if (hasStepTurnedModel(geometry, stepIndex)) {
-    return (
-      <Badge
-        label={`Model turned · ${cornerName}`}
-        tone="orange"
-        icon={Rotate3d}
-        style={styles.badge}
-      />
-    );
+    return <Badge label="Model turned" tone="orange" icon={Rotate3d} style={styles.badge} />;
   }
   if (showsWholeModel) {
     return <Badge label="Whole model so far" tone="neutral" icon={Eye} style={styles.badge} />;

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
-import { MainStepButton } from '@/components/step/StepButtonBar';
+import { StepButton } from '@/components/step/StepButton';
 
 import type { BuildSteps } from '../hooks/useBuildSteps';
 import { useFinishDelay } from '../hooks/useFinishDelay';
@@ -13,11 +13,11 @@ export function AdvanceButton({ build }: { build: BuildSteps }): ReactElement {
   const isFinishDelayed = useFinishDelay(showsFinish);
 
   if (isAhead) {
-    return <MainStepButton label="Continue from here" onPress={build.continueFromHere} />;
+    return <StepButton label="Continue from here" onPress={build.continueFromHere} />;
   }
   if (showsFinish) {
     return (
-      <MainStepButton
+      <StepButton
         label="Finish"
         icon={Check}
         disabled={isFinishDelayed}
@@ -25,5 +25,5 @@ export function AdvanceButton({ build }: { build: BuildSteps }): ReactElement {
       />
     );
   }
-  return <MainStepButton label="Next" icon={ChevronRight} onPress={build.advanceStep} />;
+  return <StepButton label="Next" icon={ChevronRight} onPress={build.advanceStep} />;
 }
