@@ -20,14 +20,13 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
-  maxFontSizeMultiplier = variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color] },

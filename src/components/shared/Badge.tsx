@@ -12,26 +12,15 @@ interface BadgeProps {
   label: string;
   tone: Tone;
   icon?: LucideIcon;
-  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({
-  label,
-  tone,
-  icon: Icon,
-  maxFontSizeMultiplier,
-  style,
-}: BadgeProps): ReactElement {
+export function Badge({ label, tone, icon: Icon, style }: BadgeProps): ReactElement {
   const { background, foreground } = useTheme().tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: background }, style]}>
       {Icon ? <Icon size={13} strokeWidth={2.75} color={foreground} /> : null}
-      <AppText
-        variant="badge"
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-        style={[styles.label, { color: foreground }]}
-      >
+      <AppText variant="badge" style={[styles.label, { color: foreground }]}>
         {label}
       </AppText>
     </View>

@@ -24,7 +24,6 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   size?: 'small' | 'regular' | 'large';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
-  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -33,7 +32,6 @@ export function Button({
   size = 'regular',
   icon: Icon,
   trailingIcon: TrailingIcon,
-  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
@@ -50,7 +48,6 @@ export function Button({
         variant="button"
         color={content}
         isCentered
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[styles.label, size === 'large' && styles.largeLabel]}
       >
         {label}

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spacing } from '@/theme/theme';
-
-import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
 import { InputFrame, type TextInputPropsWithRef } from './InputFrame';
 
 export interface TextFieldProps extends TextInputPropsWithRef {
@@ -24,14 +22,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   return (
     <View style={[styles.field, containerStyle]}>
-      <View style={styles.labelRow}>
-        <AppText variant="bodyStrong">{label}</AppText>
-        {hint ? (
-          <AppText variant="caption" color="textSecondary">
-            {hint}
-          </AppText>
-        ) : null}
-      </View>
+      <FieldLabel label={label} hint={hint} />
       <InputFrame
         aria-label={label}
         accessibilityHint={error}
@@ -47,11 +38,4 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 });

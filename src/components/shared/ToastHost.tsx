@@ -46,6 +46,12 @@ const createStyles = ({ colors }: Theme) =>
     toast: { paddingVertical: spacing.xs, borderRadius: radii.card, backgroundColor: colors.hero },
     content: { alignItems: 'center', gap: spacing.md, minHeight: MIN_TARGET_POINTS },
     textRow: { flexDirection: 'row', alignItems: 'center' },
-    title: { ...typography.bodyStrong, flex: 1, fontWeight: 'normal', color: colors.onHero },
+    title: {
+      ...typography.bodyStrong,
+      flex: 1,
+      paddingVertical: spacing.sm,
+      fontWeight: 'normal',
+      color: colors.onHero,
+    },
     buttons: { marginTop: 0 },
   });
