@@ -40,6 +40,11 @@ const sortSteps = memoizeByReference((steps: readonly Step[]) =>
   [...steps].sort((first, second) => first.index - second.index),
 );
 
+// Every tap in a build replaces `sessions`, so the index that it rebuilds leaves out the history.
+const filterUnfinishedSessions = memoizeByReference((sessions: readonly BuildSession[]) =>
+  sessions.filter((session) => session.state !== 'completed'),
+);
+
 export function findBlueprint(
   data: Pick<WorkshopData, 'blueprints'>,
   blueprintId: string,
@@ -101,14 +106,14 @@ export function findUnfinishedSession(
   data: Pick<WorkshopData, 'sessions'>,
   blueprintId: string,
 ): BuildSession | undefined {
-  return getSessions(data, blueprintId).find((session) => session.state !== 'completed');
+  return lookUpSessions(filterUnfinishedSessions(data.sessions), blueprintId)[0];
 }
 
 export function findOpenSession(
   data: Pick<WorkshopData, 'sessions'>,
   blueprintId: string,
 ): BuildSession | undefined {
-  return getSessions(data, blueprintId).find(isSessionOpen);
+  return lookUpSessions(filterUnfinishedSessions(data.sessions), blueprintId).find(isSessionOpen);
 }
 
 export function findHistoryEntry(
