@@ -3,15 +3,13 @@ import { LIBRARY_COLORS, LIBRARY_PARTS } from '@/services/partLibrary';
 import { matchesOrientation } from './parseOrientation';
 import { parseReference } from './parseReference';
 import { createAssembly, QUARTER_TURN_COUNTS, turnPart } from './shapes';
-import { getEdge, matchGrammar, parseStudCount, SIDES } from './vocabulary';
+import { getEdge, matchGrammar, ORDINALS, parseStudCount, SIDES } from './vocabulary';
 
 // Dimensions of the real parts, which fix how a wheel, pin or axle seats.
 const HOLDER_PIN_DEPTH_PLATES = 5 / 8;
 const HOLE_DEPTH_PLATES = 10 / 8;
 const WHEEL_GAP_STUDS = 0.1;
 const STUD_PITCH_LDU = 20;
-
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 
 const APPEARANCES_BY_NAME = new Map(
   LIBRARY_COLORS.flatMap((color) =>
@@ -94,7 +92,7 @@ function applyAttachment(piece, sentence, builtPieces) {
       (reference) => alignBeside(anchorTo(reference), 'bottom', 0),
     ],
     [
-      /(?:Press it down on the same level as|Slide it, studs up, onto the \w+ in) the (.+)/,
+      /(?:Press it down so that its bottom is level with the bottom of|Slide it, studs up, onto the \w+ in) the (.+)/,
       (reference) => alignEdge(anchorTo(reference), 'bottom', 0),
     ],
     [

@@ -1,7 +1,13 @@
 import { LIBRARY_COLORS } from '@/services/partLibrary';
 
-import { isSideMounted } from './shapes';
-import { getEdge, matchGrammar, parsePlateCount, parseStudCount, SIDES } from './vocabulary';
+import {
+  getEdge,
+  matchGrammar,
+  ORDINALS,
+  parsePlateCount,
+  parseStudCount,
+  SIDES,
+} from './vocabulary';
 
 const COLOR_PREFIX = new RegExp(`^(${LIBRARY_COLORS.map(({ name }) => name).join('|')}) `);
 
@@ -25,31 +31,66 @@ function filterByInsets(pieces, insets) {
 
 function parseInset(text) {
   return matchGrammar(text, [
-    [/at the (?:model's far )?(\w+)/, (sideName) => [sideName, 0]],
-    [/(.+) in from the model's far (\w+)/, (studs, sideName) => [sideName, parseStudCount(studs)]],
-    [/(.+) above the bottom/, (height) => ['bottom', parsePlateCount(height)]],
+    [/at/, () => 0],
+    [/(.+) in from/, parseStudCount],
+    [/(.+) up from/, parsePlateCount],
   ]);
+}
+
+function filterUnderLastPiece(pieces) {
+  const upper = pieces.at(-1);
+  return pieces.filter(
+    (lower) =>
+      getEdge(lower, 'top') === upper.y &&
+      ['x', 'z'].every(
+        (axis) =>
+          lower[axis] < upper[axis] + upper.size[axis] &&
+          upper[axis] < lower[axis] + lower.size[axis],
+      ),
+  );
+}
+
+function filterByOrdinal(pieces, ordinal, sideName) {
+  const edges = pieces
+    .map((piece) => getEdge(piece, sideName))
+    .sort((first, second) => first - second);
+  return pieces.filter((piece) => getEdge(piece, sideName) === edges[ORDINALS.indexOf(ordinal)]);
 }
 
 function findMatches(text, pieces, stepIndex) {
   const findAmong = (phrase, candidates) => findMatches(phrase, candidates, stepIndex);
   const filterByStep = (index) => pieces.filter((piece) => piece.stepIndex === index);
   return matchGrammar(text, [
+    [
+      /(.+) right under the piece you just added/,
+      (phrase) => findAmong(phrase, filterUnderLastPiece(pieces)),
+    ],
+    [
+      /(\w+) (.+) from the (left|back)/,
+      (ordinal, phrase, sideName) => filterByOrdinal(findAmong(phrase, pieces), ordinal, sideName),
+    ],
     [/(.+) you just added/, (phrase) => findAmong(phrase, pieces.slice(-1))],
     [/(.+) from this step/, (phrase) => findAmong(phrase, filterByStep(stepIndex))],
     [/(.+) from the previous step/, (phrase) => findAmong(phrase, filterByStep(stepIndex - 1))],
     [
-      /(.+), not counting wheels, pins or axles/,
-      (phrase) =>
+      /(.+), not counting (.+)/,
+      (phrase, kinds) =>
         findAmong(
           phrase,
-          pieces.filter(({ shape }) => !isSideMounted(shape)),
+          pieces.filter(({ part }) => !kinds.includes(part.kind === 'tire' ? 'wheel' : part.kind)),
         ),
     ],
     [
-      /(.+) that starts (.+), (.+), and (.+)/,
-      (phrase, ...insets) =>
-        findAmong(phrase, filterByInsets(pieces, Object.fromEntries(insets.map(parseInset)))),
+      /(.+) that starts (.+) the model's leftmost edge, (.+) its rearmost edge, and (.+) its bottom/,
+      (phrase, left, back, bottom) =>
+        findAmong(
+          phrase,
+          filterByInsets(pieces, {
+            left: parseInset(left),
+            back: parseInset(back),
+            bottom: parseInset(bottom),
+          }),
+        ),
     ],
     [
       /(back|front) (left|right) (.+)/,

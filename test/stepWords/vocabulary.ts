@@ -1,3 +1,5 @@
+export const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+
 export const SIDES = {
   left: { axis: 'x', sign: -1, vector: [-1, 0] },
   right: { axis: 'x', sign: 1, vector: [1, 0] },

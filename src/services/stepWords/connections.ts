@@ -33,13 +33,17 @@ function getCellCenters(piece: Piece, cells: readonly Cell[]): Point[] {
   return cells.map(([x, z]) => convertToModelPoint(piece, x + 0.5, z + 0.5));
 }
 
+export function isDirectlyAbove(upper: Piece, lower: Piece): boolean {
+  return (
+    upper.y.min === lower.y.max &&
+    measureGap(upper.x, lower.x) < 0 &&
+    measureGap(upper.z, lower.z) < 0
+  );
+}
+
 /** Whether a stud of `lower` is inside `upper`. A centered stud may sit between two cells. */
 export function isStackedOn(upper: Piece, lower: Piece): boolean {
-  if (
-    upper.y.min !== lower.y.max ||
-    measureGap(upper.x, lower.x) >= 0 ||
-    measureGap(upper.z, lower.z) >= 0
-  ) {
+  if (!isDirectlyAbove(upper, lower)) {
     return false;
   }
   const sockets = getCellCenters(upper, upper.part.bottomCells);

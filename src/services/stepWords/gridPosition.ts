@@ -5,6 +5,8 @@ import { describeReference, findShortReference } from './references';
 
 /** Up to this distance, counting from the last piece is easier than measuring the whole model. */
 const MAX_NEIGHBOR_DISTANCE_STUDS = 8;
+/** Bounds the work for a large plate that covers dozens of pieces. */
+const MAX_ANCHOR_CANDIDATE_COUNT = 4;
 
 interface Attachment {
   /** The words before the reference to `anchor`. They fix the piece's height. */
@@ -19,20 +21,32 @@ function measureDistance(first: Piece, second: Piece): number {
   );
 }
 
+function isOnSameLevel(piece: Piece, other: Piece): boolean {
+  return !other.isSideMounted && other.y.min === piece.y.min;
+}
+
+/** Of the anchors that fix the piece's height, prefers one that can be found without measuring. */
 function findTopAttachment(piece: Piece, builtPieces: readonly Piece[]): Attachment | undefined {
-  const anchor = builtPieces.findLast((lower) => isStackedOn(piece, lower));
-  if (!anchor) {
+  const supports = builtPieces
+    .filter((lower) => isStackedOn(piece, lower))
+    .slice(-MAX_ANCHOR_CANDIDATE_COUNT);
+  if (supports.length === 0) {
     return undefined;
   }
+  const anchor = supports.findLast((lower) =>
+    findShortReference(lower, builtPieces, piece.stepIndex),
+  );
   const previousPiece = builtPieces[builtPieces.length - 1];
   const isNearPreviousPiece =
-    !previousPiece.isSideMounted &&
-    previousPiece.y.min === piece.y.min &&
+    isOnSameLevel(piece, previousPiece) &&
     measureDistance(piece, previousPiece) <= MAX_NEIGHBOR_DISTANCE_STUDS;
-  if (isNearPreviousPiece && !findShortReference(anchor, builtPieces, piece.stepIndex)) {
-    return { instruction: 'Press it down on the same level as', anchor: previousPiece };
+  if (!anchor && isNearPreviousPiece) {
+    return {
+      instruction: 'Press it down so that its bottom is level with the bottom of',
+      anchor: previousPiece,
+    };
   }
-  return { instruction: 'Press it on top of', anchor };
+  return { instruction: 'Press it on top of', anchor: anchor ?? supports[0] };
 }
 
 function findUndersideAttachment(
@@ -56,9 +70,7 @@ function findShaftAttachment(piece: Piece, builtPieces: readonly Piece[]): Attac
 }
 
 function findTableAttachment(piece: Piece, builtPieces: readonly Piece[]): Attachment | undefined {
-  const neighbors = builtPieces.filter(
-    (other) => !other.isSideMounted && other.y.min === piece.y.min,
-  );
+  const neighbors = builtPieces.filter((other) => isOnSameLevel(piece, other));
   const minDistance = Math.min(...neighbors.map((other) => measureDistance(piece, other)));
   const anchor = neighbors.findLast((other) => measureDistance(piece, other) === minDistance);
   return anchor && { instruction: 'Set it on the table near', anchor };

@@ -2,6 +2,8 @@ import { formatCount } from '@/utils/format';
 
 const PLATES_PER_BRICK = 3;
 
+export const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+
 export function formatStuds(studCount: number): string {
   if (studCount === 0.5) {
     return 'half a stud';

@@ -1,49 +1,50 @@
-import { formatHeight, formatStuds } from './measurements';
-import { type HorizontalAxis, type Piece, SIDE_NAMES } from './pieces';
+import { isDirectlyAbove } from './connections';
+import { findDeterminer } from './determiners';
+import { formatHeight, formatStuds, ORDINALS } from './measurements';
+import { type HorizontalAxis, measureGap, type Piece, SIDE_NAMES } from './pieces';
 
-/** The piece with the greatest score is the furthest in that direction. */
-const DIRECTION_SCORES = {
-  up: (piece: Piece) => piece.y.max,
-  down: (piece: Piece) => -piece.y.min,
-  left: (piece: Piece) => -piece.x.min,
-  right: (piece: Piece) => piece.x.max,
-  back: (piece: Piece) => -piece.z.min,
-  front: (piece: Piece) => piece.z.max,
-};
+/** Indexed by step distance. A builder remembers where the pieces of no earlier step went. */
+const RECENT_STEP_NAMES = ['this step', 'the previous step'];
 
-type Direction = keyof typeof DIRECTION_SCORES;
-
-/** In order of preference. A determiner fits a piece that alone is furthest in its directions. */
-const DETERMINERS: Record<string, readonly Direction[]> = {
-  the: [],
-  'the highest': ['up'],
-  'the leftmost': ['left'],
-  'the rightmost': ['right'],
-  'the rearmost': ['back'],
-  'the frontmost': ['front'],
-  'the lowest': ['down'],
-  'the back left': ['back', 'left'],
-  'the back right': ['back', 'right'],
-  'the front left': ['front', 'left'],
-  'the front right': ['front', 'right'],
-};
-
-function filterFurthestPieces(
-  pieces: readonly Piece[],
-  directions: readonly Direction[],
-): readonly Piece[] {
-  return directions.reduce((remainingPieces, direction) => {
-    const getScore = DIRECTION_SCORES[direction];
-    const maxScore = Math.max(...pieces.map(getScore));
-    return remainingPieces.filter((piece) => getScore(piece) === maxScore);
-  }, pieces);
+function findOutermostReference(anchor: Piece, candidates: readonly Piece[]): string | undefined {
+  const determiner = findDeterminer(anchor, candidates);
+  return determiner && `${determiner} ${anchor.name}`;
 }
 
-function findDeterminer(anchor: Piece, candidates: readonly Piece[]): string | undefined {
-  return Object.keys(DETERMINERS).find((determiner) => {
-    const matches = filterFurthestPieces(candidates, DETERMINERS[determiner]);
-    return matches.length === 1 && matches[0] === anchor;
-  });
+function findSupportReference(
+  anchor: Piece,
+  candidates: readonly Piece[],
+  previousPiece: Piece,
+): string | undefined {
+  const supports = candidates.filter((piece) => isDirectlyAbove(previousPiece, piece));
+  const reference = findOutermostReference(anchor, supports);
+  return reference && `${reference} right under the piece you just added`;
+}
+
+function findRecentReference(
+  anchor: Piece,
+  candidates: readonly Piece[],
+  stepIndex: number,
+): string | undefined {
+  const stepName = RECENT_STEP_NAMES.at(stepIndex - anchor.stepIndex);
+  const stepPieces = candidates.filter((piece) => piece.stepIndex === anchor.stepIndex);
+  const reference = stepName && findOutermostReference(anchor, stepPieces);
+  return reference && `${reference} from ${stepName}`;
+}
+
+function findOrdinalReference(
+  anchor: Piece,
+  candidates: readonly Piece[],
+  axis: HorizontalAxis,
+): string | undefined {
+  const isCountable =
+    candidates.length <= ORDINALS.length &&
+    candidates.every((piece) => piece === anchor || measureGap(piece[axis], anchor[axis]) >= 0);
+  if (!isCountable) {
+    return undefined;
+  }
+  const index = candidates.filter((piece) => piece[axis].min < anchor[axis].min).length;
+  return `the ${ORDINALS[index]} ${anchor.name} from the ${SIDE_NAMES[axis].min}`;
 }
 
 /** A noun phrase that identifies `anchor` without measuring, if there is one. */
@@ -52,45 +53,44 @@ export function findShortReference(
   builtPieces: readonly Piece[],
   stepIndex: number,
 ): string | undefined {
-  if (anchor === builtPieces.at(-1)) {
+  const previousPiece = builtPieces[builtPieces.length - 1];
+  if (anchor === previousPiece) {
     return `the ${anchor.name} you just added`;
   }
   // Color can't be felt, so it never serves to tell pieces apart.
-  const samePartPieces = builtPieces.filter((piece) => piece.part === anchor.part);
-  const determiner = findDeterminer(anchor, samePartPieces);
-  if (determiner) {
-    return `${determiner} ${anchor.name}`;
-  }
-  // A builder remembers where the pieces of these two steps went, and those of no earlier step.
-  const stepName = ['this step', 'the previous step'].at(stepIndex - anchor.stepIndex);
-  const stepPieces = samePartPieces.filter((piece) => piece.stepIndex === anchor.stepIndex);
-  const stepDeterminer = findDeterminer(anchor, stepPieces);
-  return stepName && stepDeterminer
-    ? `${stepDeterminer} ${anchor.name} from ${stepName}`
-    : undefined;
+  const candidates = builtPieces.filter((piece) => piece.part === anchor.part);
+  return (
+    findOutermostReference(anchor, candidates) ??
+    findSupportReference(anchor, candidates, previousPiece) ??
+    findRecentReference(anchor, candidates, stepIndex) ??
+    findOrdinalReference(anchor, candidates, 'x') ??
+    findOrdinalReference(anchor, candidates, 'z')
+  );
 }
 
-function measureFromModelSide(
-  anchor: Piece,
-  pieces: readonly Piece[],
-  axis: HorizontalAxis | 'y',
-): number {
-  return anchor[axis].min - Math.min(...pieces.map((piece) => piece[axis].min));
+function describeInset(studCount: number): string {
+  return studCount === 0 ? 'at' : `${formatStuds(studCount)} in from`;
+}
+
+function describeExclusion(builtPieces: readonly Piece[]): string {
+  const kinds = ['wheel', 'pin', 'axle'].filter((kind) =>
+    builtPieces.some((piece) => piece.part.kind === kind),
+  );
+  return kinds.length > 0 ? `, not counting ${kinds.map((kind) => `${kind}s`).join(' or ')}` : '';
 }
 
 function describeMeasuredReference(anchor: Piece, builtPieces: readonly Piece[]): string {
   const gridPieces = builtPieces.filter((piece) => !piece.isSideMounted);
-  const [fromLeft, fromBack] = (['x', 'z'] as const).map((axis) => {
-    const studCount = measureFromModelSide(anchor, gridPieces, axis);
-    const side = `the model's far ${SIDE_NAMES[axis].min}`;
-    return studCount === 0 ? `at ${side}` : `${formatStuds(studCount)} in from ${side}`;
-  });
-  const plateCount = measureFromModelSide(anchor, gridPieces, 'y');
-  const height =
-    plateCount === 0 ? 'at the bottom' : `${formatHeight(plateCount)} above the bottom`;
-  const exclusion =
-    gridPieces.length < builtPieces.length ? ', not counting wheels, pins or axles' : '';
-  return `the ${anchor.name} that starts ${fromLeft}, ${fromBack}, and ${height}${exclusion}`;
+  const [x, y, z] = (['x', 'y', 'z'] as const).map(
+    (axis) => anchor[axis].min - Math.min(...gridPieces.map((piece) => piece[axis].min)),
+  );
+  const height = y === 0 ? 'at' : `${formatHeight(y)} up from`;
+  const location = [
+    `${describeInset(x)} the model's leftmost edge`,
+    `${describeInset(z)} its rearmost edge`,
+    `and ${height} its bottom`,
+  ].join(', ');
+  return `the ${anchor.name} that starts ${location}${describeExclusion(builtPieces)}`;
 }
 
 /** A noun phrase that fits `anchor` and no other piece of `builtPieces`. */

@@ -1,9 +1,7 @@
 import { findHoleIndex, isOnHolder } from './connections';
-import { formatStuds } from './measurements';
+import { formatStuds, ORDINALS } from './measurements';
 import { getModelAxis, type Piece, SIDE_NAMES } from './pieces';
 import { describeReference } from './references';
-
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 
 /** For a wheel or a tire. Undefined if it is on no holder. */
 export function describeWheelPosition(

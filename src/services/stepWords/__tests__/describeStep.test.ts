@@ -63,9 +63,29 @@ describe('among identical pieces', () => {
     );
   });
 
+  it('counts along a short row', () => {
+    expect(describeLastPiece([...row.slice(0, 4), { code: '3069', x: 2, y: 3 }])).toContain(
+      'on top of the second Red Brick 1 × 2 from the left.',
+    );
+  });
+
+  it('names the one under the last piece', () => {
+    const tiles = [2, 3].map((x) => ({ code: '3070', x, y: 3 }));
+
+    expect(describeLastPiece([...row, ...tiles])).toContain(
+      'on top of the Red Brick 1 × 2 right under the piece you just added.',
+    );
+  });
+
+  it('does not rely on color, which cannot be felt', () => {
+    const pieces = [{ ...row[0], colorHex: '#0055BF' }, row[1], { code: '3069', y: 3 }];
+
+    expect(describeLastPiece(pieces)).toContain('on top of the leftmost Blue Brick 1 × 2.');
+  });
+
   it("locates an inner one from the model's sides", () => {
     expect(describeLastPiece([...row, { code: '3069', x: 2, y: 3 }])).toContain(
-      "the Red Brick 1 × 2 that starts 2 studs in from the model's far left",
+      "the Red Brick 1 × 2 that starts 2 studs in from the model's leftmost edge",
     );
   });
 
@@ -73,7 +93,7 @@ describe('among identical pieces', () => {
     const tiles = [2, 4].map((x) => ({ code: '3069', x, y: 3 }));
 
     expect(describeLastPiece([...row, ...tiles])).toContain(
-      'on the same level as the Red Tile 1 × 2 you just added.',
+      'level with the bottom of the Red Tile 1 × 2 you just added.',
     );
   });
 });
