@@ -57,7 +57,9 @@ export function completeStep(
   const openSession = findOpenSession(data, blueprintId);
   const steps = getSteps(data, blueprintId);
   const step = steps.at(stepIndex - 1);
-  if (!blueprint || !step || openSession?.currentStep !== stepIndex) {
+  // `currentStep` exceeds the step count if corrupt steps were dropped at launch.
+  const isCurrent = openSession && Math.min(openSession.currentStep, steps.length) === stepIndex;
+  if (!blueprint || !step || !isCurrent) {
     return recordStepActivity(data, { blueprintId }, context);
   }
   const session = applyStepTap(openSession, context.now);

@@ -133,6 +133,12 @@ describe('completeStep on the last step', () => {
     expect(finished.partChecks).toEqual([]);
   });
 
+  it('finishes a session whose currentStep exceeds the step count', () => {
+    const data = applyStepRule(completeStep, createBuild({ currentStep: 9 }), 4);
+
+    expect(data.sessions[0].state).toBe('completed');
+  });
+
   it('is idempotent', () => {
     expect(applyStepRule(completeStep, finished, 4, 21)).toEqual(finished);
   });
