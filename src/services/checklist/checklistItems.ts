@@ -37,7 +37,11 @@ function createSortKey({ part, colorName }: NamedPart): string {
 
 /** Ordered by color name, then by part name. */
 export function sortPartsByColor(parts: readonly Part[]): NamedPart[] {
-  const namedParts = parts.map((part) => ({ part, colorName: getColorName(part.colorHex) }));
+  const partsByHex = groupBy(parts, (part) => part.colorHex);
+  const namedParts = [...partsByHex].flatMap(([colorHex, group]) => {
+    const colorName = getColorName(colorHex);
+    return group.map((part) => ({ part, colorName }));
+  });
   const partsBySortKey = groupBy(namedParts, createSortKey);
   return [...partsBySortKey.keys()].sort().flatMap((sortKey) => partsBySortKey.get(sortKey) ?? []);
 }

@@ -35,5 +35,7 @@ export function describeRecap(
   });
   const unlistedCount = readiedParts.length - listedParts.length;
   const suffix = unlistedCount > 0 ? ` +${formatNumber(unlistedCount)} more` : '';
-  return `Last session you readied: ${names.join(', ')}${suffix}`;
+  // No-break spaces keep a size such as "2 × 4" on one line.
+  const nameList = names.join(', ').replaceAll(' × ', '\u00A0×\u00A0');
+  return `Last session you readied: ${nameList}${suffix}`;
 }

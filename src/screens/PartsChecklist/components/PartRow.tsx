@@ -11,10 +11,12 @@ import type { PartItem } from '@/services/checklist/checklistItems';
 import { togglePartCheck } from '@/services/checklist/partChecks';
 import { getReadyChecks } from '@/services/checklist/readyChecks';
 import { findPart } from '@/services/lookups';
+import { lightColors } from '@/theme/colors';
 import { radii, spacing, type Theme } from '@/theme/theme';
 import { formatCount } from '@/utils/format';
 
 const PICTURE_SIZE_POINTS = 48;
+const NARROW_PICTURE_SIZE_POINTS = 38;
 
 function describePart({ part, colorName }: PartItem, totalQuantity: number): string {
   return [
@@ -34,7 +36,7 @@ export function PartRow({ item }: { item: PartItem }): ReactElement {
   const { blueprintId, id: partId } = part;
   const styles = useStyles(createStyles);
   const dispatch = useDispatch();
-  const { hasLargeText } = useScreenLayout();
+  const { isNarrow, hasLargeText } = useScreenLayout();
   const isReady = useWorkshop((data) => getReadyChecks(data, blueprintId).has(partId));
   const totalQuantity = useWorkshop((data) => (findPart(data, partId) ?? part).quantity);
 
@@ -45,10 +47,14 @@ export function PartRow({ item }: { item: PartItem }): ReactElement {
         label={describePart(item, totalQuantity)}
         isChecked={isReady}
         onPress={() => dispatch(togglePartCheck, { blueprintId, partId })}
-        style={styles.row}
+        style={[styles.row, isNarrow && styles.narrowRow]}
       >
         <View style={styles.picture}>
-          <PartPicture code={part.code} colorHex={part.colorHex} size={PICTURE_SIZE_POINTS} />
+          <PartPicture
+            code={part.code}
+            colorHex={part.colorHex}
+            size={isNarrow ? NARROW_PICTURE_SIZE_POINTS : PICTURE_SIZE_POINTS}
+          />
         </View>
         <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
           <View style={styles.shrinking}>
@@ -72,7 +78,7 @@ export function PartRow({ item }: { item: PartItem }): ReactElement {
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
+const createStyles = ({ colors, isDark }: Theme) =>
   StyleSheet.create({
     card: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
     cardEnd: {
@@ -82,7 +88,13 @@ const createStyles = ({ colors }: Theme) =>
     },
     divider: { height: 1, backgroundColor: colors.divider },
     row: { paddingVertical: spacing.sm },
-    picture: { padding: spacing.xs, borderRadius: radii.inset, backgroundColor: colors.inset },
+    narrowRow: { gap: spacing.sm },
+    picture: {
+      padding: spacing.xs,
+      borderRadius: radii.inset,
+      // Light in both themes: black and dark gray parts are hard to identify on a dark tile.
+      backgroundColor: isDark ? lightColors.track : colors.inset,
+    },
     content: { flex: 1 },
     inlineContent: {
       flexDirection: 'row',
