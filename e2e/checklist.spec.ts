@@ -1,0 +1,44 @@
+import { pressButton } from './support/app';
+import { openChecklist } from './support/openChecklist';
+import { expect, test } from './support/test';
+
+async function expectRowToStayWhenChecked(page) {
+  await page.getByRole('radio', { name: 'Still needed' }).click();
+  const name = await page
+    .getByRole('checkbox', { checked: false })
+    .first()
+    .getAttribute('aria-label');
+  const row = page.getByRole('checkbox', { name, exact: true });
+  await row.hover();
+  const expectedBox = await row.boundingBox();
+
+  await row.click();
+
+  await expect(row).toBeChecked();
+  await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
+}
+
+test('a row stays in position when checking it removes the recap', async ({ page }) => {
+  await openChecklist(page, 'sample');
+  await expect(page.getByText(/^Last session you readied/)).toBeVisible();
+
+  await expectRowToStayWhenChecked(page);
+
+  await expect(page.getByText(/^Last session you readied/)).toBeHidden();
+});
+
+test('a row stays in position when checking it adds the recap', async ({ page }) => {
+  await openChecklist(page, 'sample');
+  await pressButton(page, 'Reset');
+  await pressButton(page, 'Reset');
+  await pressButton(page, 'Mark all');
+  await page.getByRole('checkbox', { checked: true }).first().click();
+  await pressButton(page, 'Resume Build');
+  await pressButton(page, 'Pause');
+  await pressButton(page, 'Parts Checklist');
+  await expect(page.getByText('Tap each part as you find it.')).toBeVisible();
+
+  await expectRowToStayWhenChecked(page);
+
+  await expect(page.getByText('Tap each part as you find it.')).toBeHidden();
+});
