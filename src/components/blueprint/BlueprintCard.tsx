@@ -5,10 +5,12 @@ import { AppText } from '@/components/shared/AppText';
 import { TouchableCard } from '@/components/shared/Card';
 import { useBuildProgress } from '@/hooks/useBuildProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useStyles } from '@/hooks/useStyles';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { countPieces } from '@/services/lookups';
 import { describeProgress } from '@/services/progress';
-import { spacing } from '@/theme/theme';
+import { radii, spacing, type Theme } from '@/theme/theme';
 import type { Blueprint } from '@/types/records';
 import { formatCount, formatMinutes } from '@/utils/format';
 import { CATEGORY_LABELS, DIFFICULTY_LABELS } from '@/utils/labels';
@@ -26,15 +28,19 @@ export const BlueprintCard = memo(function BlueprintCard({
   blueprint: Blueprint;
 }): ReactElement {
   const { id: blueprintId, title, category, difficulty, estMinutes } = blueprint;
+  const styles = useStyles(createStyles);
   const navigation = useRootNavigation();
+  const { hasLargeText } = useScreenLayout();
   const progress = useBuildProgress(blueprintId);
   const pieceCount = useWorkshop((data) => countPieces(data, blueprintId));
-  const facts = [formatCount(pieceCount, 'piece'), formatMinutes(estMinutes)];
+  const piecesText = formatCount(pieceCount, 'piece');
+  const timeText = formatMinutes(estMinutes);
   const label = [
     title,
     CATEGORY_LABELS[category],
     DIFFICULTY_LABELS[difficulty],
-    ...facts,
+    piecesText,
+    timeText,
     describeProgress(progress),
   ].join(', ');
 
@@ -47,21 +53,25 @@ export const BlueprintCard = memo(function BlueprintCard({
   return (
     <View style={styles.container}>
       <TouchableCard label={label} onPress={openDetail} style={styles.card}>
-        <View style={styles.cover}>
+        <View style={[styles.cover, hasLargeText && styles.wideCover]}>
           <BlueprintCover blueprintId={blueprintId} category={category} />
           <ProgressBadge progress={progress} />
+          <View style={styles.favoriteBackground} />
         </View>
         <View style={styles.details}>
+          <AppText variant="badge" color="textSecondary">
+            {CATEGORY_LABELS[category]}
+          </AppText>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {facts.join(' · ')}
+            {piecesText}
           </AppText>
           <View style={styles.tags}>
             <DifficultyBadge difficulty={difficulty} />
-            <AppText variant="caption" color="textSecondary" style={styles.category}>
-              {CATEGORY_LABELS[category]}
+            <AppText variant="caption" color="textSecondary">
+              {timeText}
             </AppText>
           </View>
         </View>
@@ -76,19 +86,31 @@ export const BlueprintCard = memo(function BlueprintCard({
   );
 });
 
-const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
-  card: { flexGrow: 1, padding: COVER_INSET_POINTS },
-  cover: { alignItems: 'flex-start', aspectRatio: 1.22, padding: COVER_INSET_POINTS },
-  details: { flexGrow: 1, padding: spacing.xs, paddingTop: spacing.sm },
-  tags: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.xs,
-    marginTop: 'auto',
-    paddingTop: spacing.sm,
-  },
-  category: { fontSize: 11 },
-  favorite: { position: 'absolute', top: 2, right: 2 },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: { flexGrow: 1 },
+    card: { flexGrow: 1, padding: COVER_INSET_POINTS },
+    cover: { alignItems: 'flex-start', aspectRatio: 1.22, padding: COVER_INSET_POINTS },
+    wideCover: { aspectRatio: 1.8 },
+    details: { flexGrow: 1, padding: spacing.xs, paddingTop: spacing.sm },
+    tags: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: spacing.xs,
+      marginTop: 'auto',
+      paddingTop: 6,
+    },
+    favorite: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+    // Concentric with the favorite button. It keeps the icon's contrast on any photo.
+    favoriteBackground: {
+      position: 'absolute',
+      top: spacing.xs,
+      right: spacing.xs,
+      width: 32,
+      height: 32,
+      borderRadius: radii.pill,
+      backgroundColor: colors.card,
+    },
+  });

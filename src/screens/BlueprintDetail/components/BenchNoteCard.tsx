@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { TextButton } from '@/components/shared/TextButton';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme/theme';
 
@@ -16,19 +16,28 @@ interface BenchNoteCardProps {
   onEdit: () => void;
 }
 
+/** With large text the card scrolls with the screen; otherwise it takes height from the model. */
+function getMaxLineCount({ hasLargeText, isTablet, isShort }: ScreenLayout): number {
+  if (hasLargeText || isTablet) {
+    return 4;
+  }
+  return isShort ? 1 : 2;
+}
+
 export function BenchNoteCard({ noteText, currentStep, onEdit }: BenchNoteCardProps): ReactElement {
   const { colors, tones } = useTheme();
-  const { isShort, isNarrow } = useScreenLayout();
+  const layout = useScreenLayout();
+  const hasIcon = !layout.isNarrow && !layout.hasLargeText;
   return (
     <Card style={[styles.card, { backgroundColor: colors.note }]}>
       <View style={styles.titleRow}>
-        {isNarrow ? null : <StickyNote size={18} color={tones.orange.foreground} />}
+        {hasIcon ? <StickyNote size={18} color={tones.orange.foreground} /> : null}
         <AppText role="heading" variant="bodyStrong" style={styles.title}>
           {currentStep === undefined ? 'Bench note' : `Bench note · Step ${currentStep}`}
         </AppText>
         <TextButton label="Edit note" onPress={onEdit} style={styles.editButton} />
       </View>
-      <AppText color={noteText ? 'text' : 'textSecondary'} numberOfLines={isShort ? 1 : 2}>
+      <AppText color={noteText ? 'text' : 'textSecondary'} numberOfLines={getMaxLineCount(layout)}>
         {noteText ?? 'Leave a note for next time.'}
       </AppText>
     </Card>
@@ -37,7 +46,13 @@ export function BenchNoteCard({ noteText, currentStep, onEdit }: BenchNoteCardPr
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0, paddingBottom: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: -6 },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginBottom: -6,
+  },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   editButton: { paddingHorizontal: 0 },
 });

@@ -23,6 +23,7 @@ export function CategoryTile({ summary }: { summary: CategorySummary }): ReactEl
   const { category, modelCount, coverBlueprint } = summary;
   const navigation = useRootNavigation();
   const layout = useScreenLayout();
+  const isCompact = layout.isNarrow && !layout.hasLargeText;
   const countText = formatCount(modelCount, 'model');
   return (
     <TouchableCard
@@ -34,12 +35,12 @@ export function CategoryTile({ summary }: { summary: CategorySummary }): ReactEl
         <BlueprintCover
           blueprintId={coverBlueprint.id}
           category={category}
-          style={layout.isNarrow ? styles.narrowCover : styles.cover}
+          style={isCompact ? styles.compactCover : styles.cover}
         />
       ) : null}
       <View style={styles.text}>
         <AppText
-          variant={layout.isNarrow ? 'captionStrong' : 'bodyStrong'}
+          variant={isCompact ? 'captionStrong' : 'bodyStrong'}
           numberOfLines={1}
           adjustsFontSizeToFit
         >
@@ -55,7 +56,7 @@ export function CategoryTile({ summary }: { summary: CategorySummary }): ReactEl
 
 const styles = StyleSheet.create({
   tile: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: spacing.sm, padding: 6 },
-  cover: { width: 54, height: 54 },
-  narrowCover: { width: 38, height: 44 },
+  cover: { width: '31%', maxWidth: 56, aspectRatio: 1 },
+  compactCover: { width: 38, height: 38 },
   text: { flex: 1 },
 });
