@@ -3,7 +3,8 @@ import { groupBy } from '@/utils/collections';
 import { describeLocation } from './describeLocation';
 import { flattenGroup, getExtent, listIndexes } from './footprint';
 import { CORNER_CODES } from './partFamilies';
-import type { Group, Piece, StageSource, StepSource } from './types';
+import { translateGroup } from './transforms';
+import type { Group, Piece, Position, StageSource, StepSource } from './types';
 
 export const MAX_STEP_PIECE_COUNT = 10;
 export const MAX_STEP_KIND_COUNT = 4;
@@ -42,6 +43,10 @@ export function stage(
 /** Exactly one step. Its pieces are placed in the order given. */
 export function step(text: string, ...groups: readonly Group[]): StepSource {
   return { text, pieces: flattenGroup(groups) };
+}
+
+export function translateSteps(steps: readonly StepSource[], offset: Position): StepSource[] {
+  return steps.map(({ text, pieces }) => step(text, translateGroup(pieces, offset)));
 }
 
 function getCenterZ(piece: Piece): number {

@@ -1,4 +1,4 @@
-import { brick, fillHipRoof, fillRing, repeatGroup, splitSteps } from '..';
+import { brick, fillHipRoof, fillRing, repeatGroup, splitSteps, step, translateSteps } from '..';
 
 function createRow(pieceCount) {
   return repeatGroup(brick('1x1', 'red', [0, 0, 0]), pieceCount, [0, 0, 1]);
@@ -11,6 +11,14 @@ function listStepSizes(steps) {
 function formatText({ verb, ordinal, location }) {
   return `${verb} the ${ordinal} course ${location}.`;
 }
+
+describe('translateSteps', () => {
+  it('moves the pieces of a step by the offset', () => {
+    const steps = [step('One.', brick('1x1', 'red', [0, 0, 0]))];
+    const expected = [step('One.', brick('1x1', 'red', [1, 3, 2]))];
+    expect(translateSteps(steps, [1, 3, 2])).toEqual(expected);
+  });
+});
 
 describe('splitSteps', () => {
   it('makes one even step for each sentence', () => {
