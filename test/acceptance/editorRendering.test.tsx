@@ -1,0 +1,37 @@
+import { openStep, renderEditor } from '@test/editor/editorActions';
+import { createBlueprintContent } from '@test/factories';
+import { typeText } from '@test/renderApp';
+
+import { EditorRow } from '@/screens/BlueprintEditor/components/EditorRow';
+
+jest.mock('@/screens/BlueprintEditor/components/EditorRow', () => ({
+  EditorRow: jest.fn(
+    jest.requireActual('@/screens/BlueprintEditor/components/EditorRow').EditorRow,
+  ),
+}));
+
+function listRenderedLabels() {
+  return EditorRow.mock.calls.map(([{ label }]) => label);
+}
+
+beforeEach(() => EditorRow.mockClear());
+
+it('renders no other row for a keystroke in a 200-step blueprint', async () => {
+  await renderEditor('Steps', createBlueprintContent({ partCount: 60, stepCount: 200 }));
+  await openStep(2);
+  EditorRow.mockClear();
+  await typeText('Instruction', 'Instruction 2!');
+
+  expect(listRenderedLabels()).toEqual(['Edit step 2, 2 pieces: Instruction 2!']);
+});
+
+it.each(['Parts', 'Steps'])(
+  'renders only the first rows of the longest %s list',
+  async (segment) => {
+    await renderEditor(segment, createBlueprintContent({ partCount: 1000, stepCount: 2000 }));
+
+    const rowCount = new Set(listRenderedLabels()).size;
+    expect(rowCount).toBeGreaterThan(0);
+    expect(rowCount).toBeLessThan(100);
+  },
+);
