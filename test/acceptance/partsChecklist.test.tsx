@@ -199,8 +199,10 @@ describe('filters', () => {
   });
 
   it('lists the pieces of the current stage under "This stage"', async () => {
+    // A beginner model is small enough for the list to mount every row.
     const { id, title } = bundledCatalog.blueprints.find(
-      (blueprint) => loadGeometry(blueprint.id).stages.length > 1,
+      (blueprint) =>
+        loadGeometry(blueprint.id).stages.length > 1 && blueprint.difficulty === 'beginner',
     );
     const { stages, placements } = loadGeometry(id);
     const currentStep = stages.at(-1).firstStepIndex;
