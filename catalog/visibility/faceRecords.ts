@@ -1,3 +1,4 @@
+import { MAX_ELEMENT_COUNT } from '@/services/diagram/stepCost';
 import { includesStep, type FaceRecord, type StepRange } from '@/services/diagram/viewEncoding';
 
 import type { FaceNode } from './occlusionGraph';
@@ -8,6 +9,12 @@ import { compactLayers, countPaths, raiseLayers, type LayeredFace } from './step
  * Only a step with more paths than this has its layers compacted.
  */
 const COMPACTION_PATH_COUNT = 190;
+
+/**
+ * A separate foreground costs up to about 60 paths. Near the element limit every face joins it
+ * instead, and a neighbor may then paint over part of a new piece's bold outline.
+ */
+const MAX_PATH_COUNT_WITH_BACKGROUND = MAX_ELEMENT_COUNT - 20;
 
 /** A node, its state in the step being processed, and its records so far. */
 interface TrackedFace extends LayeredFace, StepRange {
@@ -85,6 +92,20 @@ function recordStep(
   }
 }
 
+function assignLayers(faces: readonly LayeredFace[]): void {
+  raiseLayers(faces);
+  if (countPaths(faces) <= COMPACTION_PATH_COUNT) {
+    return;
+  }
+  compactLayers(faces);
+  if (countPaths(faces) > MAX_PATH_COUNT_WITH_BACKGROUND) {
+    for (const face of faces) {
+      face.isForeground = true;
+    }
+    compactLayers(faces);
+  }
+}
+
 /** Gives each face, in each step that shows it, a layer above those of the faces that it covers. */
 export function createFaceRecords(
   sortedNodes: readonly FaceNode[],
@@ -94,10 +115,7 @@ export function createFaceRecords(
   for (let stepIndex = 1; stepIndex <= stepCount; stepIndex += 1) {
     const stepFaces = faces.filter((face) => includesStep(face, stepIndex));
     stepFaces.forEach((face) => enterStep(face, stepIndex));
-    raiseLayers(stepFaces);
-    if (countPaths(stepFaces) > COMPACTION_PATH_COUNT) {
-      compactLayers(stepFaces);
-    }
+    assignLayers(stepFaces);
     stepFaces.forEach((face) => recordStep(face, stepIndex));
   }
   return faces.flatMap(({ records }) => records);

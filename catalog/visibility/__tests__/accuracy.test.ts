@@ -1,5 +1,7 @@
 import { decodeView } from '@/services/diagram/viewEncoding';
 import { getLastStepIndex } from '@/services/diagram/pieces';
+import { MAX_ELEMENT_COUNT } from '@/services/diagram/stepCost';
+import { buildModelPaths, buildStepPaths } from '@/services/diagram/stepPaths';
 import { VIEW_INDEXES } from '@/types/geometry';
 import { measureStepAccuracy, MIN_ACCURACY } from '@test/diagram/compareImages';
 import { compilePieces, createPiece } from '@test/diagram/compilePieces';
@@ -9,6 +11,15 @@ describe.each([1, 2, 3])('a random assembly of every part, seed %i', (seed) => {
   let geometry;
   beforeAll(() => {
     geometry = compilePieces(createRandomPieces(seed));
+  });
+
+  it('spends no path on a separate foreground when its 27 colors exceed the element limit', () => {
+    const stepPaths = buildStepPaths(geometry, 0, getLastStepIndex(geometry));
+
+    expect(stepPaths.length).toBeGreaterThan(MAX_ELEMENT_COUNT);
+    expect(stepPaths.filter(({ isNew }) => !isNew).length).toBeLessThanOrEqual(
+      buildModelPaths(geometry, 0).length,
+    );
   });
 
   it.each(VIEW_INDEXES)('matches the z-buffer when finished, in view %i', (viewIndex) => {
