@@ -15,9 +15,9 @@ import {
   stage,
   step,
   tile,
+  translateSteps,
 } from '../../../authoring';
 import { GROUND_Y } from './masonry';
-import { translateSteps } from './towerParts';
 
 const wellSteps = [
   step(

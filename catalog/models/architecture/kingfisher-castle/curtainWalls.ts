@@ -1,11 +1,9 @@
 import {
   brick,
-  type Color,
   fillArea,
   type Group,
   invertedSlope,
   mirrorX,
-  type Paint,
   repeatGroup,
   rotateGroup,
   selectLevels,
@@ -17,11 +15,11 @@ import {
   translateGroup,
 } from '../../../authoring';
 import { GROUND_Y, paintStone } from './masonry';
+import { createRoseBush } from './ornaments';
 
 const CORBEL_Y = GROUND_Y + 9;
 const WALK_Y = GROUND_Y + 12;
 const CAP_Y = WALK_Y + 4;
-const BANNER_COLORS: readonly Color[] = ['darkGray', 'yellow', 'orange', 'orange'];
 
 const merlon = [
   brick('1x1', 'lightGray', [1, WALK_Y + 1, 1]),
@@ -35,17 +33,18 @@ function createWall(length: number, bannerXs: readonly number[]): Group {
     length / 4,
     [4, 0, 0],
   );
-  const paint: Paint = (cell) =>
-    bannerXs.includes(cell.x) || bannerXs.includes(cell.x - 1)
-      ? BANNER_COLORS[cell.courseIndex]
-      : paintStone(cell);
-  const stones = fillArea('brick', `${length}x1`, paint, [0, GROUND_Y, 0], {
+  const banners = bannerXs.map((x) => [
+    brick('2x1', 'yellow', [x, GROUND_Y + 3, 0]),
+    repeatGroup(brick('2x1', 'orange', [x, GROUND_Y + 6, 0]), 2, [0, 3, 0]),
+  ]);
+  const stones = fillArea('brick', `${length}x1`, paintStone, [0, GROUND_Y, 0], {
     courseCount: 4,
     maxLength: 4,
-    around: corbels,
+    around: [corbels, banners],
   });
   return [
     stones,
+    banners,
     corbels,
     fillArea('plate', `${length}x2`, 'tan', [0, WALK_Y, 0], { on: [stones, corbels] }),
     repeatGroup(merlon, length / 2, [2, 0, 0]),
@@ -59,6 +58,10 @@ const frontRightWall = mirrorX(frontLeftWall);
 
 export const leftRampart = stage(
   'Left wall',
+  step(
+    'Before the wall goes up, plant two rose bushes near the island’s left edge.',
+    [-6, 0].map((z) => createRoseBush([-13, GROUND_Y, z])),
+  ),
   step(
     'Run a dark footing forward from the keep, down the left side of the island.',
     selectLevels(leftWall, GROUND_Y),

@@ -6,20 +6,13 @@ import {
   repeatGroup,
   roundBrick,
   roundPlate,
-  slope,
   stage,
   step,
   tile,
-  translateGroup,
 } from '../../../authoring';
 import { GROUND_Y } from './masonry';
+import { createRoseBush } from './ornaments';
 
-const roseBush = [
-  slope('1x2', 'lime', [12, GROUND_Y, -8], 'back'),
-  slope('1x2', 'lime', [12, GROUND_Y, -6], 'front'),
-  roundPlate('1x1', 'pink', [12, GROUND_Y + 3, -7]),
-  roundPlate('1x1', 'red', [12, GROUND_Y + 3, -6]),
-];
 const topiary = [
   roundPlate('1x1', 'brown', [7, GROUND_Y, 11]),
   roundBrick('1x1', 'lime', [7, GROUND_Y + 1, 11]),
@@ -38,8 +31,8 @@ export const drawbridge = stage(
     repeatGroup(tile('4x1', 'brown', [-2, GROUND_Y + 1, 12]), 4, [0, 0, 2]),
     fillSlopeRow('4x1', 'tan', [-2, GROUND_Y, 19], 'front'),
   ),
-  step('Plant a rose bush at the foot of the right wall.', roseBush),
-  step('Plant a second bush nearer the front.', translateGroup(roseBush, [0, 0, 6])),
+  step('Plant a rose bush at the foot of the right wall.', createRoseBush([12, GROUND_Y, -8])),
+  step('Plant a second bush nearer the front.', createRoseBush([12, GROUND_Y, -2])),
   step('Stand a clipped tree on the shore on each side of the gatehouse.', addMirrorX(topiary)),
   step(
     'Light a torch on each side of the bridge. The castle is ready for visitors.',

@@ -17,8 +17,9 @@ import {
   tile,
   windowFrame,
 } from '../../../authoring';
-import { createGuard, createTurret, GROUND_Y, paintStone } from './masonry';
 import { frontLeftWallSteps } from './curtainWalls';
+import { createTurret, GROUND_Y, paintStone } from './masonry';
+import { createGuard } from './ornaments';
 
 const ARCH_Y = 14;
 const GUARDROOM_Y = 18;

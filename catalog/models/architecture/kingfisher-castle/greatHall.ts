@@ -22,10 +22,10 @@ import {
   tallWindowFrame,
   tile,
   translateGroup,
+  translateSteps,
   windowFrame,
 } from '../../../authoring';
 import { GROUND_Y, splitNamedLevels } from './masonry';
-import { translateSteps } from './towerParts';
 
 /** The origin of this file's coordinates. */
 const HALL_CENTER: Position = [1, GROUND_Y, -12];

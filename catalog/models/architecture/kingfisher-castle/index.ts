@@ -1,9 +1,9 @@
 import type { ModelSource } from '../../../authoring';
+import { courtyard } from './courtyard';
 import { leftRampart, rightRampart } from './curtainWalls';
+import { drawbridge } from './drawbridge';
 import { gatehouse } from './gatehouse';
 import { greatHall, hallRoof } from './greatHall';
-import { drawbridge } from './drawbridge';
-import { courtyard } from './courtyard';
 import { highTower, keep } from './keep';
 import { moat } from './moat';
 import { beaconTower, starTower, watchtower } from './towers';

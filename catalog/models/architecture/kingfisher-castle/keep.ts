@@ -20,10 +20,11 @@ import {
   step,
   type StepSource,
   tile,
+  translateSteps,
   windowFrame,
 } from '../../../authoring';
 import { createTurret, GROUND_Y, paintStone } from './masonry';
-import { createSpireSteps, translateSteps } from './towerParts';
+import { createSpireSteps } from './towerParts';
 
 /** The origin of this file's coordinates. */
 const KEEP_CENTER: Position = [-9, GROUND_Y, -13];
@@ -72,8 +73,8 @@ function createStorySteps(
     ),
     ...splitSteps(
       [
-        `Center the ${roomName}’s first window in the back wall, and build out around both corners.`,
-        `Carry that course to the front, fitting the rest of the ${roomName}’s windows.`,
+        `Give the ${roomName} a window at the back and one on the left, and fill the back corners.`,
+        `Carry the ${roomName}’s window course around the right side and the front.`,
       ],
       selectLevels([walls, windows], y + 3),
     ),

@@ -40,7 +40,7 @@ const leftWater = [
   repeatGroup(tile('2x4', 'azure', [-16, 1, -18]), 9, [0, 0, 4]),
   tile('2x2', 'azure', [-16, 1, 18]),
 ];
-const lilyPad = [roundPlate('2x2', 'lime', [-14, 1, 14]), roundPlate('1x1', 'pink', [-14, 2, 14])];
+const lilyPad = [roundPlate('2x2', 'lime', [-14, 1, 14]), roundPlate('1x1', 'white', [-14, 2, 14])];
 const swanBody = [
   plate('3x1', 'white', [-11, 1, 17]),
   slope('1x1', 'white', [-11, 2, 17], 'right'),

@@ -13,10 +13,10 @@ import {
   repeatGroup,
   step,
   type StepSource,
-  translateGroup,
+  translateSteps,
   windowFrame,
 } from '../../../authoring';
-import { createFlag } from './masonry';
+import { createFlag } from './ornaments';
 
 // Every shape here is centered on x = 0 and z = 0, with its underside at y = 0.
 const corbels = repeatAround([
@@ -27,10 +27,6 @@ const roomCorner = repeatGroup(cornerBrick('white', [-3, 4, -3], 'backLeft'), 2,
 const roomWindows = repeatAround(windowFrame('2x1', 'brown', [-1, 4, 2], 'front'));
 const roof = fillHipRoof('6x6', 'blue', [-3, 11, -3], { courseCount: 1 });
 const backPeak = addMirrorX(cornerSlope('blue', [-2, 14, -2], 'backLeft'));
-
-export function translateSteps(steps: readonly StepSource[], offset: Position): StepSource[] {
-  return steps.map(({ text, pieces }) => step(text, translateGroup(pieces, offset)));
-}
 
 /** Widens a 4 × 4 shaft to take a 6 × 6 floor at y = 3. */
 export function createCorbelStep(towerName: string): StepSource {

@@ -18,10 +18,11 @@ import {
   step,
   type StepSource,
   translateGroup,
+  translateSteps,
   windowFrame,
 } from '../../../authoring';
 import { COURSE_HEIGHT_PLATES, GROUND_Y, paintStone } from './masonry';
-import { createCorbelStep, createSpireSteps, translateSteps } from './towerParts';
+import { createCorbelStep, createSpireSteps } from './towerParts';
 
 const lowerWindows = addMirrorZ(windowFrame('2x1', 'brown', [-1, 6, 1], 'front'));
 
