@@ -1,0 +1,240 @@
+import {
+  addMirrorX,
+  addMirrorZ,
+  brick,
+  type Color,
+  cone,
+  cornerSlope,
+  fillHipRoof,
+  fillRing,
+  fillSlopeRow,
+  invertedSlope,
+  jumper,
+  mirrorZ,
+  type ModelSource,
+  type Piece,
+  plate,
+  repeatAround,
+  repeatGroup,
+  roundBrick,
+  roundPlate,
+  selectLevels,
+  slope,
+  splitSteps,
+  stage,
+  step,
+  type StepSource,
+  tile,
+  translateGroup,
+  windowFrame,
+} from '../../authoring';
+
+const ISLAND_Y = 5;
+const SHAFT_Y = 8;
+const STRIPE_HEIGHT_PLATES = 6;
+const GALLERY_Y = 36;
+const HOUSE_ROOF_Y = 17;
+const TOWER_CENTER = [-3, -1] as const;
+
+const rocks = stage(
+  'Sea and rocks',
+  step(
+    'Push four plates together to make the sea.',
+    addMirrorX(addMirrorZ(plate('8x6', 'blue', [0, 0, 0]))),
+  ),
+  step(
+    'Line up jagged rocks near the back edge, across the seam.',
+    addMirrorX(cornerSlope('darkGray', [-7, 1, -5], 'backLeft')),
+    repeatGroup(slope('2x3', 'lightGray', [-5, 1, -6], 'back'), 2, [6, 0, 0]),
+    slope('4x2', 'darkGray', [-3, 1, -5], 'back'),
+    slope('2x2', 'darkGray', [3, 1, -5], 'back'),
+  ),
+  step(
+    'Bring the rocks forward on both sides, one steep and one shallow.',
+    slope('2x2', 'lightGray', [-7, 1, -3], 'left'),
+    slope('3x2', 'darkGray', [-8, 1, -1], 'left'),
+    slope('3x2', 'darkGray', [5, 1, -3], 'right'),
+    slope('2x2', 'lightGray', [5, 1, -1], 'right'),
+  ),
+  step(
+    'Turn the front left corner, and run the shore to the middle.',
+    cornerSlope('darkGray', [-7, 1, 1], 'frontLeft'),
+    slope('2x3', 'lightGray', [-5, 1, 1], 'front'),
+    slope('4x2', 'darkGray', [-3, 1, 1], 'front'),
+  ),
+  step(
+    'Close the ring, with a square landing stone between the last rocks.',
+    slope('1x3', 'lightGray', [1, 1, 1], 'front'),
+    brick('3x2', 'darkGray', [2, 1, 1]),
+    cornerSlope('darkGray', [5, 1, 1], 'frontRight'),
+  ),
+  step(
+    'Cover the island: bare rock on the left and grass on the right.',
+    plate('6x6', 'darkGray', [-6, 4, -4]),
+    plate('6x6', 'green', [0, 4, -4]),
+  ),
+);
+
+function createRoundCorners(color: Color, y: number): Piece[] {
+  return repeatAround(roundBrick('1x1', color, [-5, y, -3]), TOWER_CENTER);
+}
+
+/** Two courses whose long bricks cross. The short bricks of the lower course take `windowColor`. */
+function createStripeSteps(
+  stripeIndex: number,
+  color: Color,
+  windowColor: Color,
+  [lowerText, upperText]: readonly string[],
+): StepSource[] {
+  const y = SHAFT_Y + stripeIndex * STRIPE_HEIGHT_PLATES;
+  return [
+    step(
+      lowerText,
+      brick('4x2', color, [-5, y, -2]),
+      addMirrorZ(brick('2x1', windowColor, [-4, y, -3]), -1),
+      createRoundCorners(color, y),
+    ),
+    step(
+      upperText,
+      brick('2x4', color, [-4, y + 3, -3]),
+      addMirrorX(brick('1x2', color, [-5, y + 3, -2]), -3),
+      createRoundCorners(color, y + 3),
+    ),
+  ];
+}
+
+const towerFoot = fillHipRoof('6x6', 'white', [-6, ISLAND_Y, -4], { courseCount: 1 });
+
+const tower = stage(
+  'Tower',
+  step(
+    'Start the tower’s flared foot along the back of the bare rock.',
+    towerFoot.filter(({ z }) => z === -4),
+  ),
+  step(
+    'Carry the foot around both sides and the front.',
+    towerFoot.filter(({ z }) => z > -4),
+  ),
+  createStripeSteps(0, 'red', 'red', [
+    'Bridge the foot with a red cross, and round off its four corners.',
+    'Finish the first stripe, turning the long brick the other way.',
+  ]),
+  createStripeSteps(1, 'white', 'black', [
+    'Change to white, with a dark window at the front and the back.',
+    'Lock both windows in with an all-white course.',
+  ]),
+  createStripeSteps(2, 'red', 'red', [
+    'Begin the second red stripe, long brick from left to right.',
+    'Cross it with another red course.',
+  ]),
+  createStripeSteps(3, 'white', 'black', [
+    'Go back to white, with two more windows above the first pair.',
+    'Complete the top white stripe.',
+  ]),
+  step(
+    'Lean a red bracket out from each side, with round corners between them.',
+    repeatAround(invertedSlope('2x2', 'red', [-4, GALLERY_Y - 4, 0], 'front'), TOWER_CENTER),
+    createRoundCorners('red', GALLERY_Y - 4),
+  ),
+);
+
+const lenses = repeatAround(roundBrick('2x2', 'transYellow', [-5, GALLERY_Y, -3]), TOWER_CENTER);
+const backCapSlopes = addMirrorX(cornerSlope('red', [-5, GALLERY_Y + 7, -3], 'backLeft'), -3);
+
+const lantern = stage(
+  'Lantern',
+  step(
+    'Lay the gallery on the brackets, with four glowing lenses in the middle.',
+    plate('6x6', 'darkGray', [-6, GALLERY_Y - 1, -4]),
+    lenses,
+  ),
+  step(
+    'Put two short railing posts on each edge of the gallery.',
+    repeatAround(
+      [-5, -2].map((x) => roundPlate('1x1', 'white', [x, GALLERY_Y, 1])),
+      TOWER_CENTER,
+    ),
+  ),
+  step(
+    'Join each pair of posts with a handrail.',
+    repeatAround(tile('4x1', 'white', [-5, GALLERY_Y + 1, 1]), TOWER_CENTER),
+  ),
+  step('Stack four more lenses on the first four.', translateGroup(lenses, [0, 3, 0])),
+  step(
+    'Join the lenses with a ceiling, and start the cap with its two back corners.',
+    plate('4x4', 'red', [-5, GALLERY_Y + 6, -3]),
+    backCapSlopes,
+  ),
+  step(
+    'Close the cap, and top it with a lightning rod.',
+    mirrorZ(backCapSlopes, -1),
+    jumper('2x2', 'red', [-4, GALLERY_Y + 10, -2]),
+    cone('1x1', 'black', [-3.5, GALLERY_Y + 11, -1.5]),
+  ),
+);
+
+const fittings = [
+  repeatGroup(brick('2x1', 'red', [3, ISLAND_Y, -1]), 3, [0, 3, 0]),
+  windowFrame('1x2', 'white', [5, ISLAND_Y + 3, -3], 'right'),
+  windowFrame('2x1', 'white', [2, ISLAND_Y + 3, -4], 'back'),
+];
+const houseWalls = [
+  fittings,
+  fillRing('brick', '6x4', 'tan', [0, ISLAND_Y, -4], { courseCount: 4, around: fittings }),
+];
+
+const house = stage(
+  'Keeper’s house',
+  step(
+    'Outline the keeper’s house at the back of the grass, with a red door in front.',
+    selectLevels(houseWalls, ISLAND_Y),
+  ),
+  splitSteps(
+    [
+      'Fit a window in the back wall.',
+      'Fit another on the right, and carry the course around past the door.',
+    ],
+    selectLevels(houseWalls, ISLAND_Y + 3),
+  ),
+  step(
+    'Raise the walls and the door to the tops of the windows.',
+    selectLevels(houseWalls, ISLAND_Y + 6),
+  ),
+  step('Tie the walls together with one full course.', selectLevels(houseWalls, ISLAND_Y + 9)),
+  step(
+    'Slope the roof down to the front and the back.',
+    addMirrorZ(fillSlopeRow('6x2', 'darkBlue', [0, HOUSE_ROOF_Y, -4], 'back'), -2),
+  ),
+  step(
+    'Add the ridge, with a chimney at its right end.',
+    fillSlopeRow('5x2', 'darkBlue', [0, HOUSE_ROOF_Y + 3, -3], 'front', { family: 'ridge' }),
+    brick('1x2', 'tan', [5, HOUSE_ROOF_Y + 3, -3]),
+    roundBrick('1x1', 'red', [5, HOUSE_ROOF_Y + 6, -3]),
+  ),
+  step(
+    'Lay a path from the door to the landing, and two beams on the water below it.',
+    tile('2x2', 'tan', [3, ISLAND_Y, 0]),
+    tile('3x1', 'tan', [2, 4, 2]),
+    repeatGroup(plate('2x1', 'brown', [3, 1, 3]), 2, [0, 0, 2]),
+  ),
+  step(
+    'Plank the jetty over the beams.',
+    repeatGroup(tile('1x3', 'nougat', [3, 2, 3]), 2, [1, 0, 0]),
+  ),
+  step(
+    'Roll three whitecaps toward the rocks, and moor a buoy to warn the boats.',
+    slope('2x1', 'white', [-2, 1, 3], 'front'),
+    slope('2x1', 'white', [-4, 1, 5], 'front'),
+    slope('1x2', 'white', [7, 1, -1], 'right'),
+    roundPlate('1x1', 'white', [-7, 1, 4]),
+    cone('1x1', 'red', [-7, 2, 4]),
+  ),
+);
+
+export const model: ModelSource = {
+  title: 'Gull Rock Lighthouse',
+  description:
+    'A red-and-white striped lighthouse with a glowing lamp and a railed gallery. ' +
+    'The keeper’s house shares its rocky island, a few steps above the jetty.',
+  stages: [rocks, tower, lantern, house],
+};
