@@ -1,0 +1,124 @@
+import {
+  addMirrorX,
+  addMirrorZ,
+  brick,
+  fillSlopeRow,
+  type Group,
+  type ModelSource,
+  plate,
+  repeatGroup,
+  slope,
+  stage,
+  step,
+} from '../../authoring';
+
+const LINTEL_Y = 10;
+const ROOF_Y = 13;
+const RIDGE_Y = 19;
+const RIDGE_Z = -2;
+
+function createBackWindowCourse(y: number): Group {
+  return [
+    addMirrorX(brick('3x1', 'white', [1, y, -4])),
+    brick('2x1', 'blue', [-1, y, -4]),
+    brick('1x2', 'blue', [-4, y, -3]),
+    brick('1x1', 'white', [-4, y, -1]),
+  ];
+}
+
+function createFrontWindowCourse(y: number): Group {
+  return [
+    brick('1x2', 'blue', [3, y, -3]),
+    brick('2x1', 'blue', [-3, y, -1]),
+    brick('2x1', 'white', [-1, y, -1]),
+    brick('2x1', 'red', [1, y, -1]),
+    brick('1x1', 'white', [3, y, -1]),
+  ];
+}
+
+const walls = stage(
+  'Walls',
+  step(
+    'Lay the lawn with its big plate on the left, and join the two along the back edge.',
+    plate('8x8', 'green', [-8, 0, -4]),
+    plate('6x8', 'green', [0, 0, -4]),
+    brick('8x1', 'white', [-4, 1, -4]),
+  ),
+  step(
+    'Add the side walls and the front wall, with a red brick to start the door.',
+    addMirrorX(brick('1x3', 'white', [-4, 1, -3])),
+    brick('4x1', 'white', [-3, 1, -1]),
+    brick('2x1', 'red', [1, 1, -1]),
+  ),
+  step(
+    'Raise the back wall and the left wall, with a blue window in each.',
+    createBackWindowCourse(4),
+  ),
+  step(
+    'Start a window on the right and one in front, and raise the door.',
+    createFrontWindowCourse(4),
+  ),
+  step(
+    'Repeat the left and back walls, so that both windows are two bricks tall.',
+    createBackWindowCourse(7),
+  ),
+  step('Finish the other two windows and the door.', createFrontWindowCourse(7)),
+  step(
+    'Lock everything together with a ring of white bricks.',
+    addMirrorZ(brick('8x1', 'white', [-4, LINTEL_Y, -4]), RIDGE_Z),
+    addMirrorX(brick('1x2', 'white', [-4, LINTEL_Y, -3])),
+  ),
+);
+
+const roof = stage(
+  'Roof',
+  step(
+    'Hang the thatch one stud over the front and back walls, and fill each end with white.',
+    addMirrorZ(fillSlopeRow('8x2', 'yellow', [-4, ROOF_Y, -5], 'back'), RIDGE_Z),
+    addMirrorX(brick('1x2', 'white', [-4, ROOF_Y, -3])),
+  ),
+  step(
+    'Close the roof with a second row of thatch on each side.',
+    addMirrorZ(fillSlopeRow('8x2', 'yellow', [-4, ROOF_Y + 3, -4], 'back'), RIDGE_Z),
+  ),
+  step(
+    'Hold the top together with a long plate, and stack the chimney at its left end.',
+    plate('6x2', 'yellow', [-2, RIDGE_Y, -3]),
+    brick('2x2', 'red', [-4, RIDGE_Y, -3]),
+    plate('2x2', 'lightGray', [-4, RIDGE_Y + 3, -3]),
+    brick('1x1', 'black', [-4, RIDGE_Y + 4, -3]),
+  ),
+);
+
+const garden = stage(
+  'Garden',
+  step(
+    'Lay a path from the door, and plant a tree trunk on the far left.',
+    plate('2x4', 'lightGray', [1, 1, 0]),
+    repeatGroup(brick('2x2', 'brown', [-8, 1, 0]), 2, [0, 3, 0]),
+  ),
+  step(
+    'Center a green plate on the trunk, and start the leafy crown at the back.',
+    plate('4x4', 'green', [-9, 7, -1]),
+    slope('4x2', 'green', [-9, 8, -1], 'back'),
+  ),
+  step(
+    'Add the front of the crown, and join the halves with two small slopes.',
+    slope('4x2', 'green', [-9, 8, 1], 'front'),
+    addMirrorX(slope('2x2', 'green', [-9, 11, 0], 'left'), -7),
+  ),
+  step(
+    'Grow three flowers in the front garden, and the cottage is ready to move into.',
+    repeatGroup([brick('1x1', 'green', [-3, 1, 2]), plate('1x1', 'red', [-3, 4, 2])], 2, [7, 0, 0]),
+    brick('1x1', 'green', [-1, 1, 2]),
+    plate('1x1', 'yellow', [-1, 4, 2]),
+  ),
+);
+
+export const model: ModelSource = {
+  title: 'Thatched Cottage',
+  description:
+    'A whitewashed cottage with a straw roof, a red chimney and flowers by the path. ' +
+    'It uses only plain bricks, plates and slopes, so it can come out of a mixed tub.',
+  stages: [walls, roof, garden],
+};
