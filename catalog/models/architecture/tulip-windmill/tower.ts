@@ -1,0 +1,120 @@
+import {
+  addMirrorX,
+  arch,
+  fillHipRoof,
+  fillRing,
+  opening,
+  plate,
+  repeatAround,
+  rotateGroup,
+  roundPlate,
+  selectLevels,
+  splitSteps,
+  stage,
+  step,
+  tile,
+  windowFrame,
+} from '../../../authoring';
+
+const DECK_Y = 14;
+const MILL_FLOOR_Y = 17;
+const SHOULDER_Y = 29;
+const NECK_Y = 32;
+export const CAP_Y = 42;
+
+const storeFittings = [
+  arch('4x1', 'white', [-2, 10, 3]),
+  [1, 2, 3].map((turnCount) =>
+    rotateGroup(windowFrame('2x1', 'white', [-1, 4, 3], 'front'), turnCount),
+  ),
+];
+const store = [
+  storeFittings,
+  fillRing('brick', '8x8', 'tan', [-4, 1, -4], {
+    courseCount: 4,
+    around: storeFittings,
+    openings: [opening('2x1', [-1, 1, 3], 9)],
+  }),
+];
+
+export const flourStore = stage(
+  'Flour store',
+  step(
+    'Push four plates together for the field.',
+    repeatAround(plate('8x8', 'green', [3, 0, 3]), [3, 3]),
+  ),
+  step(
+    'Outline the flour store a stud in from the back left corner, with a doorway in front.',
+    selectLevels(store, 1),
+  ),
+  splitSteps(
+    [
+      'Center a window in the back wall and one in the left wall, and fill the back corners.',
+      'Add a third window on the right, and carry the course around to the doorway.',
+    ],
+    selectLevels(store, 4),
+  ),
+  step('Raise the walls to the tops of the windows.', selectLevels(store, 7)),
+  step('Arch the doorway, and close the course over the windows.', selectLevels(store, 10)),
+  step(
+    'Lay the miller’s deck like a pinwheel, one stud over every wall.',
+    repeatAround(plate('6x4', 'brown', [-5, DECK_Y - 1, 1])),
+  ),
+  step(
+    'Put two short posts on each edge of the deck.',
+    repeatAround(addMirrorX(roundPlate('1x1', 'white', [2, DECK_Y, 4]))),
+  ),
+  step('Join each pair with a rail.', repeatAround(tile('6x1', 'white', [-3, DECK_Y + 1, 4]))),
+);
+
+const skirt = fillHipRoof('8x8', 'red', [-4, DECK_Y, -4], { courseCount: 1 });
+const millWindows = [
+  windowFrame('2x1', 'white', [-1, MILL_FLOOR_Y + 3, -3], 'back'),
+  windowFrame('1x2', 'white', [-3, MILL_FLOOR_Y + 3, -1], 'left'),
+];
+const millFloor = fillRing('brick', '6x6', 'red', [-3, MILL_FLOOR_Y, -3], {
+  courseCount: 4,
+  around: millWindows,
+  on: skirt,
+});
+const shoulder = fillHipRoof('6x6', 'red', [-3, SHOULDER_Y, -3], { courseCount: 1 });
+const neck = fillRing('brick', '4x4', 'red', [-2, NECK_Y, -2], { courseCount: 3 });
+
+export const tower = stage(
+  'Tower',
+  step(
+    'Start the tower’s sloping skirt just inside the back rail.',
+    skirt.filter(({ z }) => z === -4),
+  ),
+  step(
+    'Carry the skirt around the sides and the front.',
+    skirt.filter(({ z }) => z > -4),
+  ),
+  step('Join the slopes with a square of bricks.', selectLevels(millFloor, MILL_FLOOR_Y)),
+  step('Center a window at the back and on the left, away from the sails.', millWindows),
+  splitSteps(
+    [
+      'Fill in the back corners, on both sides of the window.',
+      'Carry that course around the front.',
+    ],
+    selectLevels(millFloor, MILL_FLOOR_Y + 3),
+  ),
+  step('Build up level with both frames.', selectLevels(millFloor, MILL_FLOOR_Y + 6)),
+  step('Lock the frames in with a full course.', selectLevels(millFloor, MILL_FLOOR_Y + 9)),
+  step(
+    'Narrow the tower again, starting with slopes along the back.',
+    shoulder.filter(({ z }) => z === -3),
+  ),
+  step(
+    'Complete that ring of slopes.',
+    shoulder.filter(({ z }) => z > -3),
+  ),
+  splitSteps(
+    [
+      'Start the tower’s slim neck on top of the slopes.',
+      'Add a second course to the neck, crossing the corners.',
+      'Finish the neck with a third course.',
+    ],
+    neck,
+  ),
+);
