@@ -1,0 +1,11 @@
+import type { ModelSource } from '../../../authoring';
+import { garden, terrace } from './garden';
+import { hall, secondTier, thirdTier, topTier } from './tiers';
+
+export const model: ModelSource = {
+  title: 'Cherry Blossom Pagoda',
+  description:
+    'Four tiers of sweeping, gold-tipped roofs rise to a golden spire. ' +
+    'In the garden, a red bridge crosses the koi pond beside a cherry tree in bloom.',
+  stages: [terrace, hall, secondTier, thirdTier, topTier, garden],
+};
