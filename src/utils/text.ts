@@ -59,3 +59,8 @@ export function createSearchMatcher(query: string): (text: string) => boolean {
     return termMatchers.every((matchesTerm) => matchesTerm(normalizedText));
   };
 }
+
+/** Keeps a size such as "2 × 4" on one line. */
+export function preventDimensionBreaks(text: string): string {
+  return text.replaceAll(' × ', '\u00A0×\u00A0');
+}

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import type { Tone } from '@/theme/colors';
 import { radii, spacing } from '@/theme/theme';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './AppText';
 
@@ -12,15 +13,26 @@ interface BadgeProps {
   label: string;
   tone: Tone;
   icon?: LucideIcon;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone, icon: Icon, style }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone,
+  icon: Icon,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+}: BadgeProps): ReactElement {
   const { background, foreground } = useTheme().tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: background }, style]}>
       {Icon ? <Icon size={13} strokeWidth={2.75} color={foreground} /> : null}
-      <AppText variant="badge" style={[styles.label, { color: foreground }]}>
+      <AppText
+        variant="badge"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={[styles.label, { color: foreground }]}
+      >
         {label}
       </AppText>
     </View>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 import { radii, spacing } from '@/theme/theme';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -24,6 +25,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   size?: 'small' | 'regular' | 'large';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -32,6 +34,7 @@ export function Button({
   size = 'regular',
   icon: Icon,
   trailingIcon: TrailingIcon,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
@@ -48,6 +51,7 @@ export function Button({
         variant="button"
         color={content}
         isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[styles.label, size === 'large' && styles.largeLabel]}
       >
         {label}

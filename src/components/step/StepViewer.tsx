@@ -66,7 +66,7 @@ export function StepViewer({
       <BottomBar direction="row">
         <StepButton
           label="Back"
-          direction="back"
+          variant="secondary"
           icon={ChevronLeft}
           disabled={stepIndex === 1}
           onPress={showPreviousStep}

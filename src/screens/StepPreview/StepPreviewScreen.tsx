@@ -10,6 +10,7 @@ import { StepButton } from '@/components/step/StepButton';
 import { StepHeader } from '@/components/step/StepHeader';
 import { StepViewer } from '@/components/step/StepViewer';
 import { useInstructions } from '@/components/step/useInstructions';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function StepPreviewScreen({
@@ -34,15 +35,24 @@ export function StepPreviewScreen({
         <StepHeader
           instructions={instructions}
           stepIndex={stepIndex}
-          leading={<IconButton label="Go back" icon={ChevronLeft} onPress={navigation.goBack} />}
-          trailing={<Badge label="Preview" tone="purple" icon={Eye} />}
+          leading={
+            <IconButton label="Go back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
+          }
+          trailing={
+            <Badge
+              label="Preview"
+              tone="purple"
+              icon={Eye}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            />
+          }
         />
       }
       mainButton={
         stepIndex < instructions.steps.length ? (
-          <StepButton label="Next" icon={ChevronRight} onPress={showNextStep} />
+          <StepButton label="Next" trailingIcon={ChevronRight} onPress={showNextStep} />
         ) : (
-          <StepButton label="Close preview" onPress={navigation.goBack} />
+          <StepButton label="Close preview" onPress={() => navigation.goBack()} />
         )
       }
       onShowStep={setStepIndex}

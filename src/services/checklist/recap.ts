@@ -1,6 +1,7 @@
 import { getColorName } from '@/services/partLibrary';
 import type { Part } from '@/types/records';
 import { formatNumber } from '@/utils/format';
+import { preventDimensionBreaks } from '@/utils/text';
 
 import type { ReadyChecks } from './readyChecks';
 
@@ -35,7 +36,6 @@ export function describeRecap(
   });
   const unlistedCount = readiedParts.length - listedParts.length;
   const suffix = unlistedCount > 0 ? ` +${formatNumber(unlistedCount)} more` : '';
-  // No-break spaces keep a size such as "2 × 4" on one line.
-  const nameList = names.join(', ').replaceAll(' × ', '\u00A0×\u00A0');
+  const nameList = preventDimensionBreaks(names.join(', '));
   return `Last session you readied: ${nameList}${suffix}`;
 }

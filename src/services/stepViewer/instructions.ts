@@ -1,5 +1,4 @@
 import { findPart, getStepParts } from '@/services/lookups';
-import { getColorName } from '@/services/partLibrary';
 import type { ModelGeometry, Stage } from '@/types/geometry';
 import type { Blueprint, Part, Step } from '@/types/records';
 import type { WorkshopData } from '@/types/workshop';
@@ -22,8 +21,4 @@ export function listUsedParts(
     const part = findPart(content, partId);
     return part ? [{ ...part, quantity }] : [];
   });
-}
-
-export function describeUsedPart({ quantity, colorHex, name }: Part): string {
-  return `${quantity} ${getColorName(colorHex)} ${name}`;
 }

@@ -6,8 +6,10 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 import type { Part } from '@/types/records';
 
-import { MAX_COLUMN_COUNT, PartTiles } from './PartTiles';
+import { PartTiles } from './PartTiles';
 import { StepScrollView } from './StepScrollView';
+
+const MAX_LEADING_PART_COUNT = 4;
 
 interface StepDetailsProps {
   text: string;
@@ -20,7 +22,7 @@ export const StepDetails = memo(function StepDetails({
   parts,
 }: StepDetailsProps): ReactElement {
   const { isShort, isTablet, hasLargeText } = useScreenLayout();
-  const isTextFirst = hasLargeText || parts.length > MAX_COLUMN_COUNT;
+  const isTextFirst = hasLargeText || parts.length > MAX_LEADING_PART_COUNT;
   const instruction = (
     <AppText
       variant={isShort ? 'body' : 'step'}

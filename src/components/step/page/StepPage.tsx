@@ -28,7 +28,7 @@ function getDetailsHeight({ height, isTablet, isShort, hasLargeText }: ScreenLay
   if (isShort) {
     return height * 0.26;
   }
-  return isTablet ? 216 : 208;
+  return isTablet ? 196 : 208;
 }
 
 export function StepPage({

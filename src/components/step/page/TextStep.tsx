@@ -1,44 +1,54 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PartPicture } from '@/components/diagram/PartPicture';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import { MAX_CONTENT_WIDTH_POINTS, radii, spacing, type Theme } from '@/theme/theme';
-import { fontFamilies, MAX_TITLE_FONT_SCALE } from '@/theme/typography';
+import { fontFamilies } from '@/theme/typography';
 import type { Part } from '@/types/records';
 
 import { PartTiles } from './PartTiles';
 import { StepScrollView } from './StepScrollView';
 
-/** Longer text reads better as a paragraph than in large centered type. */
+/** Longer text reads better as a plain paragraph than in large centered type. */
 const MAX_HEADLINE_LENGTH = 120;
+/** The headline is then as large as a paragraph at its own maximum. */
+const MAX_HEADLINE_FONT_SCALE = 1.6;
+const MAX_PICTURED_PART_COUNT = 3;
+const PICTURE_TO_WINDOW_HEIGHT_RATIO = 0.18;
+const PICTURES_TO_WINDOW_WIDTH_RATIO = 0.7;
 
-interface TextStepProps {
+interface StepFigureProps {
   stepIndex: number;
-  text: string;
   parts: readonly Part[];
+}
+
+interface TextStepProps extends StepFigureProps {
+  text: string;
 }
 
 /** A user's step without a photo: its text takes the picture's place. */
 export function TextStep({ stepIndex, text, parts }: TextStepProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { isShort } = useScreenLayout();
   return (
     <StepScrollView contentStyle={styles.content}>
       <Card style={styles.card}>
-        <View aria-hidden style={styles.numberCircle}>
-          <AppText variant="title" style={styles.number}>
-            {stepIndex}
-          </AppText>
-        </View>
         {text.length <= MAX_HEADLINE_LENGTH ? (
-          <AppText
-            isCentered
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            style={[styles.text, styles.headline]}
-          >
-            {text}
-          </AppText>
+          <>
+            <StepFigure stepIndex={stepIndex} parts={parts} />
+            <AppText
+              variant={isShort ? 'heading' : 'figure'}
+              isCentered
+              maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+              style={[styles.text, styles.headline]}
+            >
+              {text}
+            </AppText>
+          </>
         ) : (
           <AppText variant="step" style={styles.text}>
             {text}
@@ -50,16 +60,44 @@ export function TextStep({ stepIndex, text, parts }: TextStepProps): ReactElemen
   );
 }
 
-const createStyles = ({ tones }: Theme) =>
+/** The step's first parts in large or, if it uses none, its number. */
+function StepFigure({ stepIndex, parts }: StepFigureProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { width, height } = useScreenLayout();
+  if (parts.length === 0) {
+    return (
+      <View aria-hidden style={styles.numberCircle}>
+        <AppText variant="title" color="onAccent">
+          {stepIndex}
+        </AppText>
+      </View>
+    );
+  }
+  const picturedParts = parts.slice(0, MAX_PICTURED_PART_COUNT);
+  const size = Math.min(
+    height * PICTURE_TO_WINDOW_HEIGHT_RATIO,
+    (width * PICTURES_TO_WINDOW_WIDTH_RATIO) / picturedParts.length,
+  );
+  return (
+    <View aria-hidden style={styles.pictures}>
+      {picturedParts.map(({ id, code, colorHex }) => (
+        <PartPicture key={id} code={code} colorHex={colorHex} size={size} />
+      ))}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     content: { gap: spacing.md, paddingBottom: spacing.sm },
     card: {
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      gap: spacing.lg,
-      padding: spacing.xl,
+      gap: spacing.md,
+      backgroundColor: colors.diagramSurface,
     },
+    pictures: { flexDirection: 'row' },
     numberCircle: {
       alignItems: 'center',
       justifyContent: 'center',
@@ -67,9 +105,8 @@ const createStyles = ({ tones }: Theme) =>
       minHeight: 68,
       paddingHorizontal: spacing.md,
       borderRadius: radii.pill,
-      backgroundColor: tones.blue.background,
+      backgroundColor: colors.accent,
     },
-    number: { color: tones.blue.foreground },
-    text: { width: '100%', maxWidth: MAX_CONTENT_WIDTH_POINTS },
-    headline: { fontFamily: fontFamilies.semiBold, fontSize: 24, lineHeight: 33 },
+    text: { width: '100%', maxWidth: MAX_CONTENT_WIDTH_POINTS, paddingHorizontal: spacing.xs },
+    headline: { fontFamily: fontFamilies.semiBold },
   });

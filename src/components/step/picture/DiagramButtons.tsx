@@ -1,4 +1,5 @@
-import Contrast from 'lucide-react-native/icons/contrast';
+import Droplet from 'lucide-react-native/icons/droplet';
+import DropletOff from 'lucide-react-native/icons/droplet-off';
 import Maximize from 'lucide-react-native/icons/maximize';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -37,6 +38,7 @@ export function DiagramButtons({
 
   function toggleFading(): void {
     void dispatch(setPieceFading, { fadesEarlierPieces: !fadesEarlierPieces });
+    // Nothing moves, but the tap has to be reported like those on the other buttons.
     onCameraChange(camera);
   }
 
@@ -54,8 +56,7 @@ export function DiagramButtons({
         label="Fade earlier pieces"
         role="switch"
         aria-checked={fadesEarlierPieces}
-        icon={Contrast}
-        isIconFilled={!fadesEarlierPieces}
+        icon={fadesEarlierPieces ? Droplet : DropletOff}
         variant="plain"
         onPress={toggleFading}
       />

@@ -7,6 +7,7 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { describeStep } from '@/services/stepWords/describeStep';
 import { spacing } from '@/theme/theme';
 import type { ModelGeometry } from '@/types/geometry';
+import { preventDimensionBreaks } from '@/utils/text';
 
 import { StepScrollView } from '../page/StepScrollView';
 import { TOOLBAR_INSET_POINTS } from './PictureToolbar';
@@ -30,7 +31,9 @@ export function StepWords({ geometry, stepIndex }: StepWordsProps): ReactElement
               <AppText variant="captionStrong" color="textSecondary">
                 Piece {index + 1} of {descriptions.length}
               </AppText>
-              <AppText variant={isTablet ? 'step' : 'body'}>{description}</AppText>
+              <AppText variant={isTablet ? 'step' : 'body'}>
+                {preventDimensionBreaks(description)}
+              </AppText>
             </View>
           </View>
         ))}

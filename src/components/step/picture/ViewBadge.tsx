@@ -1,12 +1,13 @@
 import Eye from 'lucide-react-native/icons/eye';
-import Rotate3d from 'lucide-react-native/icons/rotate-3d';
-import type { ReactElement } from 'react';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/shared/Badge';
 import { hasStepTurnedModel } from '@/services/viewport/camera';
 import type { StepView } from '@/services/viewport/framing';
 import { spacing } from '@/theme/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { ViewIndex } from '@/types/geometry';
 
 /** From the top of the picture to the bottom of the badge. */
@@ -23,26 +24,31 @@ interface ViewBadgeProps extends StepView {
   showsWholeModel: boolean;
 }
 
-/** Says why the picture differs from the previous one, if the new pieces aren't the only reason. */
-export function ViewBadge({
+function getBadgeProps({
   geometry,
   stepIndex,
   viewIndex,
   showsWholeModel,
-}: ViewBadgeProps): ReactElement | null {
+}: ViewBadgeProps): ComponentProps<typeof Badge> | undefined {
   const cornerName = CORNER_NAMES[viewIndex];
   if (viewIndex !== geometry.stepViewIndexes[stepIndex - 1]) {
-    return (
-      <Badge label={`From the ${cornerName}`} tone="neutral" icon={Eye} style={styles.badge} />
-    );
+    return { label: `From the ${cornerName}`, tone: 'blue', icon: Eye };
   }
   if (hasStepTurnedModel(geometry, stepIndex)) {
-    return <Badge label="Model turned" tone="orange" icon={Rotate3d} style={styles.badge} />;
+    return { label: `Model turned · ${cornerName}`, tone: 'orange', icon: RefreshCw };
   }
-  if (showsWholeModel) {
-    return <Badge label="Whole model so far" tone="neutral" icon={Eye} style={styles.badge} />;
+  return showsWholeModel ? { label: 'Whole model so far', tone: 'blue', icon: Eye } : undefined;
+}
+
+/** Says why the picture differs from the previous one, if the new pieces aren't the only reason. */
+export function ViewBadge(props: ViewBadgeProps): ReactElement | null {
+  const badgeProps = getBadgeProps(props);
+  if (!badgeProps) {
+    return null;
   }
-  return null;
+  return (
+    <Badge {...badgeProps} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={styles.badge} />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -50,7 +56,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.sm,
     left: spacing.sm,
-    maxWidth: '95%',
     pointerEvents: 'none',
   },
 });

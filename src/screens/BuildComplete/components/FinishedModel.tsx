@@ -16,8 +16,8 @@ import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { FallingBricks } from './FallingBricks';
 
 const ENTRANCE_TIMING = { durationMs: 700, easing: Easing.out(Easing.back(1.6)) };
-const DIAGRAM_TO_AREA_RATIO = 0.84;
-const COVER_TO_AREA_RATIO = 0.62;
+const DIAGRAM_TO_AREA_RATIO = 0.88;
+const COVER_TO_AREA_RATIO = 0.54;
 
 /** The finished model among falling bricks in its colors. Takes the screen's free height. */
 export function FinishedModel({ entry }: { entry: HistoryEntry }): ReactElement {

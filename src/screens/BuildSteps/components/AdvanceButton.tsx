@@ -19,11 +19,11 @@ export function AdvanceButton({ build }: { build: BuildSteps }): ReactElement {
     return (
       <StepButton
         label="Finish"
-        icon={Check}
+        trailingIcon={Check}
         disabled={isFinishDelayed}
         onPress={build.finishBuild}
       />
     );
   }
-  return <StepButton label="Next" icon={ChevronRight} onPress={build.advanceStep} />;
+  return <StepButton label="Next" trailingIcon={ChevronRight} onPress={build.advanceStep} />;
 }
