@@ -63,7 +63,7 @@ describe('cards', () => {
   it('mark a completed blueprint', async () => {
     await launchCatalog({ sessions: [createSession({ state: 'completed' })] });
 
-    expect(screen.getByRole('button', { name: /^Test Crane,/ })).toHaveTextContent(/Completed/);
+    expect(screen.getByRole('button', { name: /^Test Crane,/ })).toHaveTextContent(/Built/);
   });
 
   it('toggle the favorite', async () => {

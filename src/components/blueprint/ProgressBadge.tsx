@@ -13,7 +13,7 @@ export function ProgressBadge({ progress }: { progress: BuildProgress }): ReactE
     case 'not_started':
       return null;
     case 'completed':
-      return <Badge label="Completed" tone="green" icon={Check} style={style} />;
+      return <Badge label="Built" tone="green" icon={Check} style={style} />;
     default:
       return <Badge label={`${progress.percent}%`} tone="blue" icon={Hammer} style={style} />;
   }
