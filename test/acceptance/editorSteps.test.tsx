@@ -143,3 +143,10 @@ it("resumes an open build on the builder's step after an edit", async () => {
 
   expect(screen.getByText('Instruction 3')).toBeOnTheScreen();
 });
+
+it('renumbers the steps after a removed one', async () => {
+  await renderEditor('Steps');
+  await pressStepAction(2, 'Remove step');
+
+  expect(screen.getByRole('button', { name: /^Edit step 2,/ })).toHaveTextContent(/Instruction 3/);
+});

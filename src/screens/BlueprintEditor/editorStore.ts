@@ -11,7 +11,7 @@ export type PhotoErrorCause = 'denied' | 'failed';
 
 export interface EditorState {
   isNewBlueprint: boolean;
-  /** The saved blueprint, which `draft` is compared with. */
+  /** The saved blueprint, or an empty one, which `draft` is compared with. */
   baseline: BlueprintDraft;
   draft: BlueprintDraft;
   isDraftRestored: boolean;

@@ -25,11 +25,11 @@ export function PartSummary({ part, status }: PartSummaryProps): ReactElement {
         <PartPicture code={part.code} colorHex={part.colorHex} size={PICTURE_SIZE_POINTS} />
       </View>
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {part.name}
         </AppText>
         <View style={styles.captions}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {part.code && !status ? `${colorName} · ${part.code}` : colorName}
           </AppText>
           {status ? <AppText variant="captionStrong">{status}</AppText> : null}

@@ -52,7 +52,12 @@ export function usePartForm(editor: EditorStore, partId: string, isCustomPart: b
 
   function submitPart(onSubmitted: (part: Part) => void): Promise<void> {
     return form.handleSubmit((values) => {
-      const result = upsertPart(editor.getState().draft, partId, values);
+      const { draft, editedPartId } = editor.getState();
+      // A double tap must not merge the quantity twice.
+      if (editedPartId !== partId) {
+        return;
+      }
+      const result = upsertPart(draft, partId, values);
       if ('error' in result) {
         form.setError('root', { message: result.error });
         return;

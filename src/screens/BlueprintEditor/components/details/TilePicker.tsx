@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { FieldLabel } from '@/components/shared/FieldLabel';
 import { Touchable } from '@/components/shared/Touchable';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { Tone } from '@/theme/colors';
@@ -60,15 +61,17 @@ interface TileProps {
 
 function Tile({ label, tone, icon: Icon, isSelected, onPress }: TileProps): ReactElement {
   const { colors, tones } = useTheme();
+  const { hasLargeText, isNarrow } = useScreenLayout();
   const styles = useStyles(createStyles);
 
+  const layoutStyle = hasLargeText ? styles.wideTile : isNarrow && styles.stackedTile;
   return (
     <Touchable
       role="radio"
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[styles.tile, layoutStyle, isSelected && styles.selectedTile]}
     >
       <Icon size={20} color={tones[tone].foreground} />
       <AppText variant="captionStrong" style={styles.label}>
@@ -89,7 +92,7 @@ const createStyles = ({ colors, tones }: Theme) =>
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     tile: {
       flexGrow: 1,
-      minWidth: '48%',
+      flexBasis: '40%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: 6,
@@ -101,6 +104,8 @@ const createStyles = ({ colors, tones }: Theme) =>
       backgroundColor: colors.inset,
     },
 
+    wideTile: { flexBasis: '100%' },
+    stackedTile: { flexDirection: 'column', gap: 2, paddingLeft: 0, paddingVertical: 6 },
     selectedTile: { borderColor: colors.accent, backgroundColor: tones.blue.background },
     label: { flexShrink: 1 },
     checkMark: {

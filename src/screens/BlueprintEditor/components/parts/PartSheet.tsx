@@ -36,7 +36,7 @@ export function PartSheet({ editor, partId }: PartSheetProps): ReactElement {
     if (editor.getState().draft.pendingPart) {
       const isConfirmed = await confirm({
         title: isNewPart ? 'Discard this part?' : 'Discard these changes?',
-        message: "What you entered isn't in the parts list yet. Tap Done to keep it.",
+        message: "What you entered isn't in the parts list yet.",
         confirmLabel: 'Discard',
         cancelLabel: 'Continue editing',
         isDestructive: true,

@@ -62,9 +62,7 @@ function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
         data={matchingParts}
         keyExtractor={(part) => part.id}
         renderItem={({ item }) => (
-          <View style={styles.row}>
-            <StepPartRow editor={editor} stepId={stepId} part={item} />
-          </View>
+          <StepPartRow editor={editor} stepId={stepId} part={item} isInPicker />
         )}
         ListEmptyComponent={
           <EmptyState
@@ -91,5 +89,4 @@ function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  row: { paddingHorizontal: spacing.lg, paddingVertical: 6 },
 });

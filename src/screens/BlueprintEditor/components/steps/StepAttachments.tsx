@@ -70,7 +70,7 @@ export function StepAttachments({
       </View>
       {photoError?.stepId === stepId ? <PhotoError cause={photoError.cause} /> : null}
       {parts.slice(0, MAX_PART_ROW_COUNT).map((part) => (
-        <StepPartRow key={part.id} editor={editor} stepId={stepId} part={part} hasInput />
+        <StepPartRow key={part.id} editor={editor} stepId={stepId} part={part} />
       ))}
       {parts.length > MAX_PART_ROW_COUNT ? (
         <TextButton

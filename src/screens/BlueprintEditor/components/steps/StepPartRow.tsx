@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/shared/AppText';
 import { FieldError } from '@/components/shared/FieldError';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useStyles } from '@/hooks/useStyles';
 import {
   countUnassignedPieces,
   describeUnassignedCount,
@@ -13,7 +14,7 @@ import {
 import { quantityFieldSchema } from '@/services/editor/formSchemas';
 import { formatPartName } from '@/services/editor/partEdits';
 import { setStepPart } from '@/services/editor/stepEdits';
-import { spacing } from '@/theme/theme';
+import { radii, spacing, type Theme } from '@/theme/theme';
 import type { Part } from '@/types/records';
 
 import { updateDraft, type StepProps } from '../../editorStore';
@@ -23,8 +24,8 @@ import { PartSummary } from '../PartSummary';
 
 interface StepPartRowProps extends StepProps {
   part: Part;
-  /** The quantity can be typed. That needs a parent that scrolls it above the keyboard. */
-  hasInput?: boolean;
+  /** A row of the part picker has no text input, since its list can't scroll one into view. */
+  isInPicker?: boolean;
 }
 
 /** The quantity of one part in one step, and how many of it remain unassigned. */
@@ -32,13 +33,14 @@ export const StepPartRow = memo(function StepPartRow({
   editor,
   stepId,
   part,
-  hasInput = false,
+  isInPicker = false,
 }: StepPartRowProps): ReactElement {
+  const styles = useStyles(createStyles);
   const { hasLargeText } = useScreenLayout();
   const quantity = useStore(editor, ({ draft }) => getAssignedQuantity(draft, stepId, part.id));
   const unassignedCount = useStore(editor, ({ draft }) => countUnassignedPieces(draft, part));
   const error = useStore(editor, ({ quantityError }) =>
-    hasInput && quantityError?.partId === part.id ? quantityError : undefined,
+    !isInPicker && quantityError?.partId === part.id ? quantityError : undefined,
   );
   const partName = formatPartName(part);
 
@@ -59,18 +61,17 @@ export const StepPartRow = memo(function StepPartRow({
   }
 
   return (
-    <View style={styles.field}>
+    <View
+      style={[
+        styles.field,
+        isInPicker && styles.pickerField,
+        isInPicker && quantity > 0 && styles.selectedField,
+      ]}
+    >
       <View style={!hasLargeText && styles.row}>
         <PartSummary part={part} status={describeUnassignedCount(unassignedCount)} />
         <Stepper subject={partName} quantity={quantity} minQuantity={0} onChange={changeQuantity}>
-          {hasInput ? (
-            <QuantityInput
-              label={`Quantity of ${partName}`}
-              value={error?.text ?? String(quantity)}
-              onChangeText={changeText}
-              error={error?.message}
-            />
-          ) : (
+          {isInPicker ? (
             <AppText
               variant="subheading"
               color={quantity > 0 ? 'accent' : 'textSecondary'}
@@ -79,6 +80,13 @@ export const StepPartRow = memo(function StepPartRow({
             >
               {quantity}
             </AppText>
+          ) : (
+            <QuantityInput
+              label={`Quantity of ${partName}`}
+              value={error?.text ?? String(quantity)}
+              onChangeText={changeText}
+              error={error?.message}
+            />
           )}
         </Stepper>
       </View>
@@ -87,8 +95,18 @@ export const StepPartRow = memo(function StepPartRow({
   );
 });
 
-const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  quantity: { minWidth: 34, paddingHorizontal: 2 },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    field: { gap: spacing.xs },
+    pickerField: {
+      marginHorizontal: spacing.sm,
+      marginBottom: spacing.xs,
+      padding: 6,
+      borderWidth: 2,
+      borderRadius: radii.card,
+      borderColor: colors.card,
+    },
+    selectedField: { borderColor: colors.accent },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    quantity: { minWidth: 34, paddingHorizontal: 2 },
+  });

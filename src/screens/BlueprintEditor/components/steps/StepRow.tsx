@@ -25,17 +25,17 @@ const PICTURE_SIZE_POINTS = 26;
 
 interface StepRowProps extends EditorProps {
   step: DraftStep;
-  rowIndex: number;
 }
 
-export const StepRow = memo(function StepRow({
-  editor,
-  step,
-  rowIndex,
-}: StepRowProps): ReactElement {
+export const StepRow = memo(function StepRow({ editor, step }: StepRowProps): ReactElement {
   const styles = useStyles(createStyles);
   const { hasLargeText } = useScreenLayout();
-  const showsListErrors = useStore(editor, (state) => state.showsListErrors);
+  // FlashList doesn't render an item again when only its index changes.
+  const rowIndex = useStore(editor, ({ draft }) => draft.steps.indexOf(step));
+  const showsError = useStore(
+    editor,
+    (state) => state.showsListErrors && state.editedStepId !== step.id,
+  );
   const pieceCount = useStore(editor, ({ draft }) => countStepPieces(draft, step.id));
   const parts = useAssignedParts(editor, step.id);
   const stepIndex = rowIndex + 1;
@@ -47,7 +47,7 @@ export const StepRow = memo(function StepRow({
     <EditorRow
       label={`Edit step ${stepIndex}, ${piecesText}${step.imageUri ? ', photo' : ''}: ${text}`}
       onPress={() => editor.setState({ editedStepId: step.id })}
-      error={showsListErrors ? getStepError(step, rowIndex) : undefined}
+      error={showsError ? getStepError(step, rowIndex) : undefined}
       action={
         <IconButton
           label={`Actions for step ${stepIndex}`}

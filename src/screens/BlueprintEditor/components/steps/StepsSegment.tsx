@@ -21,9 +21,7 @@ interface StepsSegmentProps extends EditorProps {
 export function StepsSegment({ editor, onAddStep }: StepsSegmentProps): ReactElement {
   const steps = useStore(editor, ({ draft }) => draft.steps);
   const renderRow = useCallback(
-    ({ item, index }: ListRenderItemInfo<DraftStep>) => (
-      <StepRow editor={editor} step={item} rowIndex={index} />
-    ),
+    ({ item }: ListRenderItemInfo<DraftStep>) => <StepRow editor={editor} step={item} />,
     [editor],
   );
 
