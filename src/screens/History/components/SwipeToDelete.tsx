@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,13 +16,15 @@ interface SwipeToDeleteProps {
   itemId: string;
   /** The row stays open until the promise resolves. */
   onDelete: () => Promise<unknown>;
-  children: ReactNode;
+  /** The row moves with the pointer, so it must not take the end of a swipe for a press. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemId]);
 
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
@@ -48,10 +51,12 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
       ref={swipeableRef}
       overshootFriction={8}
       renderRightActions={renderDeletePanel}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={deleteAndClose}
+      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
     >
-      {children}
+      {children(isSwiping)}
     </ReanimatedSwipeable>
   );
 }

@@ -10,6 +10,7 @@ import { Card } from '@/components/shared/Card';
 import { StatRow, type Stat } from '@/components/shared/StatRow';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { HistoryEntry } from '@/types/records';
 import { formatDuration, formatNumber, pluralizeNoun } from '@/utils/format';
 import { CATEGORY_LABELS } from '@/utils/labels';
@@ -34,7 +35,7 @@ export function BuildSummary({ entry }: { entry: HistoryEntry }): ReactElement {
         style={[styles.cover, { minHeight: height * COVER_HEIGHT_FRACTION }]}
       />
       <View style={styles.details}>
-        <AppText role="heading" variant="figure">
+        <AppText role="heading" variant="figure" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {entry.titleSnapshot}
         </AppText>
         <AppText variant="caption" color="textSecondary">

@@ -29,6 +29,7 @@ export function StepsChart({ days }: { days: readonly ChartDay[] }): ReactElemen
   const digitCount = Math.max(String(maxStepCount).length, DAY_OF_MONTH_DIGIT_COUNT);
   const labelWidth = digitCount * DIGIT_WIDTH_POINTS * Math.min(fontScale, MAX_FONT_SCALE);
   const columnCount = countColumns(days.length, chartWidth, labelWidth);
+  const columnWidth = Math.floor(chartWidth / columnCount);
   const plotHeight = columnCount === days.length ? PLOT_HEIGHT_POINTS : WRAPPED_PLOT_HEIGHT_POINTS;
 
   return (
@@ -41,12 +42,12 @@ export function StepsChart({ days }: { days: readonly ChartDay[] }): ReactElemen
           Last {days.length} days
         </AppText>
       </View>
-      <View style={styles.columns}>
+      <View style={[styles.columns, { width: columnCount * columnWidth }]}>
         {days.map((day) => (
           <DayColumn
             key={day.date.getTime()}
             day={day}
-            width={Math.floor(chartWidth / columnCount)}
+            width={columnWidth}
             pointsPerStep={plotHeight / maxStepCount}
           />
         ))}
@@ -64,5 +65,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.xl },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'center', rowGap: spacing.xl },
 });

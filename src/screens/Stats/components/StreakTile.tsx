@@ -19,6 +19,7 @@ import { formatCount } from '@/utils/format';
 
 import { PICTURE_SIZE_POINTS, StreakHero } from './StreakHero';
 
+const NONBREAKING_SUFFIX = 'keeps\u00A0it\u00A0going';
 const STEP_NEEDED_STATUS = { Icon: Hourglass, text: 'Today still needs a step' };
 const STEP_COMPLETED_STATUS = { Icon: CircleCheck, text: "You've built today" };
 
@@ -30,7 +31,7 @@ export function StreakTile({ streak }: { streak: CurrentStreak }): ReactElement 
   const blueprint = useWorkshop((data) => findBlueprint(data, blueprintId));
   const title = useWorkshop((data) => findLastKnownTitle(data, blueprintId));
 
-  const message = title ? `${title} keeps it going` : 'Kept going by a deleted blueprint';
+  const message = title ? `${title} ${NONBREAKING_SUFFIX}` : 'Kept going by a deleted blueprint';
   const status = needsStepToday ? STEP_NEEDED_STATUS : STEP_COMPLETED_STATUS;
   const label = `Streak: ${formatCount(dayCount, 'day')}. ${message}. ${status.text}.`;
 

@@ -42,7 +42,7 @@ export function VaultRow({ item }: { item: VaultItem }): ReactElement {
         <BlueprintCover
           blueprintId={blueprint.id}
           category={blueprint.category}
-          style={[styles.cover, isNarrow && styles.smallCover]}
+          style={[styles.cover, isNarrow && styles.smallCover, hasLargeText && styles.wideCover]}
         />
         <View style={styles.details}>
           <AppText variant="subheading" numberOfLines={2} style={styles.title}>
@@ -69,7 +69,7 @@ export function VaultRow({ item }: { item: VaultItem }): ReactElement {
         variant="plain"
         color="favorite"
         isIconFilled
-        onPress={() => removeFavorite(item)}
+        onPress={() => removeFavorite(item.favorite)}
         style={styles.removeButton}
       />
     </View>
@@ -78,13 +78,14 @@ export function VaultRow({ item }: { item: VaultItem }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-  card: { gap: spacing.md, padding: 10, paddingRight: spacing.lg },
-  horizontalCard: { flexDirection: 'row', alignItems: 'center' },
+  card: { gap: spacing.md, padding: 10 },
+  horizontalCard: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
   cover: { width: 96, height: 96 },
   smallCover: { width: 80, height: 80 },
+  wideCover: { width: '100%', height: 128 },
   details: { flexGrow: 1, flexShrink: 1, gap: 2 },
   title: { marginRight: MIN_TARGET_POINTS - spacing.md },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 6 },
   progressBar: { flex: 1 },
-  removeButton: { position: 'absolute', top: spacing.sm, right: spacing.xs },
+  removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -1,18 +1,14 @@
-import { useCallback } from 'react';
-
 import { showUndoToast } from '@/components/shared/toasts';
 import { useDispatch } from '@/hooks/useWorkshop';
 import { restoreFavorite } from '@/services/favorites';
-import { removeFavorite, type VaultItem } from '@/services/vault';
+import { removeFavorite } from '@/services/vault';
+import type { Favorite } from '@/types/records';
 
-export function useRemoveFavorite(): (item: VaultItem) => Promise<void> {
+export function useRemoveFavorite(): (favorite: Favorite) => Promise<void> {
   const dispatch = useDispatch();
-  return useCallback(
-    async ({ favorite, blueprint }) => {
-      if (await dispatch(removeFavorite, favorite)) {
-        showUndoToast(`Removed ${blueprint.title}`, () => dispatch(restoreFavorite, favorite));
-      }
-    },
-    [dispatch],
-  );
+  return async (favorite) => {
+    if (await dispatch(removeFavorite, favorite)) {
+      showUndoToast('Removed from Vault', () => dispatch(restoreFavorite, favorite));
+    }
+  };
 }
