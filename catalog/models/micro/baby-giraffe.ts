@@ -1,0 +1,106 @@
+import {
+  addMirrorX,
+  brick,
+  cornerPlate,
+  type ModelSource,
+  mirrorX,
+  plate,
+  repeatGroup,
+  slope,
+  stage,
+  step,
+} from '../../authoring';
+
+const CENTER_X = 0.5;
+const BELLY_Y = 7;
+const BODY_Y = 8;
+const NECK_Y = 11;
+const JAW_Y = 26;
+const EYE_Y = 30;
+const EAR_Y = 33;
+
+const backLeftLeg = [
+  plate('1x1', 'brown', [-1, 0, -4]),
+  repeatGroup(brick('1x1', 'yellow', [-1, 1, -4]), 2, [0, 3, 0]),
+];
+const leftLegs = [
+  repeatGroup(backLeftLeg, 2, [0, 0, 5]),
+  plate('1x6', 'yellow', [-1, BELLY_Y, -4]),
+];
+
+const body = stage(
+  'Legs and body',
+  step(
+    'Stack two legs on their brown hooves, and join them with a long plate.',
+    mirrorX(leftLegs, CENTER_X),
+  ),
+  step(
+    'Make a second pair just like the first, and stand it alongside with a gap of one stud.',
+    leftLegs,
+  ),
+  step(
+    'Lay the rump across the back legs, with a brown patch in the middle.',
+    brick('3x1', 'yellow', [-1, BODY_Y, -4]),
+    brick('3x1', 'brown', [-1, BODY_Y, -3]),
+    brick('3x1', 'yellow', [-1, BODY_Y, -2]),
+  ),
+  step(
+    'Add a second patch, then the chest over the front legs.',
+    brick('3x1', 'brown', [-1, BODY_Y, -1]),
+    brick('3x2', 'yellow', [-1, BODY_Y, 0]),
+  ),
+  step(
+    'Hang the tail over the rump, and slope the back up toward the shoulders.',
+    slope('1x2', 'brown', [0, NECK_Y, -5], 'back'),
+    slope('1x2', 'yellow', [0, NECK_Y, -2], 'back'),
+  ),
+);
+
+const neck = stage(
+  'Neck',
+  step(
+    'Start the neck in the middle of the chest, with a spot at the front.',
+    brick('1x2', 'yellow', [0, NECK_Y, 0]),
+    brick('1x1', 'yellow', [0, NECK_Y + 3, 0]),
+    brick('1x1', 'brown', [0, NECK_Y + 3, 1]),
+  ),
+  step(
+    'Keep going up. This time the spot goes at the back.',
+    brick('1x2', 'yellow', [0, NECK_Y + 6, 0]),
+    brick('1x1', 'brown', [0, NECK_Y + 9, 0]),
+    brick('1x1', 'yellow', [0, NECK_Y + 9, 1]),
+  ),
+  step(
+    'Finish the neck, and let the chin stick out in front.',
+    brick('1x2', 'yellow', [0, NECK_Y + 12, 0]),
+    plate('1x3', 'yellow', [0, JAW_Y, 0]),
+  ),
+);
+
+const head = stage(
+  'Head',
+  step(
+    'Center the head on the neck, and rest the tan muzzle on the chin.',
+    brick('3x2', 'yellow', [-1, JAW_Y + 1, 0]),
+    slope('3x2', 'tan', [-1, JAW_Y + 1, 2], 'front'),
+  ),
+  step(
+    'Raise the back of the head. In front of it go two big eyes, with the nose between them.',
+    brick('3x1', 'yellow', [-1, EYE_Y, 0]),
+    addMirrorX(brick('1x1', 'black', [-1, EYE_Y, 1]), CENTER_X),
+    slope('1x2', 'yellow', [0, EYE_Y, 1], 'front'),
+  ),
+  step(
+    'Stick an ear out on each side, and add two little horns. Now it can reach the treetops!',
+    addMirrorX(cornerPlate('yellow', [-2, EAR_Y, 0], 'backRight'), CENTER_X),
+    addMirrorX(brick('1x1', 'brown', [-1, EAR_Y + 1, 0]), CENTER_X),
+  ),
+);
+
+export const model: ModelSource = {
+  title: 'Baby Giraffe',
+  description:
+    'A spotted calf that is mostly legs and neck. Every piece is a plain one, so it can come out of a mixed tub.',
+  bestCorner: 'frontLeft',
+  stages: [body, neck, head],
+};

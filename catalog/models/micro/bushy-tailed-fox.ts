@@ -1,0 +1,114 @@
+import {
+  addMirrorX,
+  brick,
+  type ModelSource,
+  plate,
+  ridge,
+  slope,
+  stage,
+  step,
+} from '../../authoring';
+
+const CENTER_X = 0.5;
+const PAW_Y = 1;
+const LEG_Y = 4;
+const CHEST_Y = 7;
+const NECK_Y = 10;
+const CHEEK_Y = 11;
+const EYE_Y = 14;
+const FOREHEAD_Y = 17;
+
+const tail = stage(
+  'Tail',
+  step(
+    'Lay down the grass, and stretch the tail along its back edge.',
+    plate('8x6', 'green', [-2, 0, -2]),
+    brick('6x2', 'orange', [-1, PAW_Y, -2]),
+  ),
+  step(
+    'Curl the tail upward at its right end, leaning out one stud at a time.',
+    brick('3x2', 'orange', [3, LEG_Y, -2]),
+    slope('2x2', 'orange', [3, CHEST_Y, -2], 'left'),
+    brick('2x2', 'orange', [5, CHEST_Y, -2]),
+  ),
+  step(
+    'Give the tail its pointed white tip.',
+    slope('2x2', 'white', [4, NECK_Y, -2], 'left'),
+    brick('1x2', 'white', [6, NECK_Y, -2]),
+    ridge('2x2', 'white', [5, NECK_Y + 3, -2], 'z'),
+  ),
+);
+
+const body = stage(
+  'Body',
+  step(
+    'Tuck the back legs against the tail, one stud apart, and put a black paw in front of each.',
+    addMirrorX(slope('2x2', 'orange', [-2, PAW_Y, 0], 'left'), CENTER_X),
+    addMirrorX(brick('1x1', 'black', [-1, PAW_Y, 2]), CENTER_X),
+  ),
+  step(
+    'Bridge the back legs with two slopes that run down onto the tail.',
+    slope('1x2', 'orange', [-1, LEG_Y, -1], 'back'),
+    slope('2x2', 'orange', [0, LEG_Y, -1], 'back'),
+  ),
+  step(
+    'Stand a front leg on each paw.',
+    addMirrorX(brick('1x2', 'orange', [-1, LEG_Y, 1]), CENTER_X),
+  ),
+  step(
+    'Lay the shoulders across the back, and puff out a white chest over the legs.',
+    brick('3x1', 'orange', [-1, CHEST_Y, 0]),
+    slope('3x2', 'white', [-1, CHEST_Y, 1], 'front'),
+  ),
+);
+
+const head = stage(
+  'Head',
+  step(
+    'Join the shoulders and chest with the neck, and point the chin forward from its middle.',
+    plate('3x2', 'orange', [-1, NECK_Y, 0]),
+    plate('1x3', 'white', [0, CHEEK_Y, 0]),
+  ),
+  step(
+    'Stack the snout on the chin, white and then orange, and dot its tip with a black nose.',
+    plate('1x4', 'white', [0, CHEEK_Y + 1, 0]),
+    plate('1x3', 'orange', [0, CHEEK_Y + 2, 0]),
+    plate('1x1', 'black', [0, CHEEK_Y + 2, 3]),
+  ),
+  step(
+    'Put a fluffy cheek on each side of the snout.',
+    addMirrorX(brick('2x2', 'white', [-2, CHEEK_Y, 0]), CENTER_X),
+  ),
+  step(
+    'Build the back and sides of the head, leaving a gap for the eyes.',
+    brick('3x1', 'orange', [-1, EYE_Y, 0]),
+    addMirrorX(brick('1x2', 'orange', [-2, EYE_Y, 0]), CENTER_X),
+  ),
+  step(
+    'Pop in two black eyes, with orange between them.',
+    addMirrorX(brick('1x1', 'black', [-1, EYE_Y, 1]), CENTER_X),
+    brick('1x1', 'orange', [0, EYE_Y, 1]),
+  ),
+  step(
+    'Cover the top of the head.',
+    plate('3x2', 'orange', [-2, FOREHEAD_Y, 0]),
+    plate('2x2', 'orange', [1, FOREHEAD_Y, 0]),
+  ),
+  step(
+    'Perk up two black-tipped ears on the front row. Shh, your fox is listening!',
+    addMirrorX(
+      [
+        plate('2x1', 'orange', [-2, FOREHEAD_Y + 1, 1]),
+        ridge('2x1', 'black', [-2, FOREHEAD_Y + 2, 1], 'z'),
+      ],
+      CENTER_X,
+    ),
+  ),
+);
+
+export const model: ModelSource = {
+  title: 'Bushy-Tailed Fox',
+  description:
+    'A young fox sits in the grass with its ears up and its tail held high. Plain pieces from a mixed tub are all it needs.',
+  stages: [tail, body, head],
+};

@@ -1,0 +1,116 @@
+import {
+  addMirrorX,
+  addMirrorZ,
+  brick,
+  type ModelSource,
+  type Piece,
+  plate,
+  slope,
+  stage,
+  step,
+} from '../../authoring';
+
+const CENTER_Z = 0.5;
+const HULL_Y = 1;
+const DECK_Y = 4;
+const DECK_TOP_Y = 5;
+const BOOM_Y = 8;
+const SAIL_COURSE_PLATES = 4;
+const MASTHEAD_Y = BOOM_Y + 5 * SAIL_COURSE_PLATES;
+
+function getStripeY(courseIndex: number): number {
+  return BOOM_Y + courseIndex * SAIL_COURSE_PLATES;
+}
+
+/** Each course ends above the mast and is one stud shorter than the course below. */
+function createSailCourse(courseIndex: number): Piece[] {
+  const y = getStripeY(courseIndex) + 1;
+  return [
+    slope('2x1', 'white', [courseIndex - 5, y, 0], 'left'),
+    brick(`${4 - courseIndex}x1`, 'white', [courseIndex - 3, y, 0]),
+  ];
+}
+
+const hull = stage(
+  'Hull',
+  step(
+    'Push the two halves of the sea together, and join them with the long sides of the boat.',
+    addMirrorX(plate('6x6', 'blue', [-6, 0, -2])),
+    addMirrorZ(brick('6x1', 'red', [-4, HULL_Y, -1]), CENTER_Z),
+  ),
+  step(
+    'Close off the left end, and poke the bow out between the sides on the right.',
+    brick('1x3', 'red', [-5, HULL_Y, -1]),
+    brick('4x1', 'red', [0, HULL_Y, 0]),
+  ),
+  step(
+    'Lay the deck along both sides and out over the bow, with a seat at the left end.',
+    addMirrorZ(plate('8x1', 'tan', [-5, DECK_Y, -1]), CENTER_Z),
+    plate('6x1', 'tan', [0, DECK_Y, 0]),
+    plate('2x1', 'tan', [-5, DECK_Y, 0]),
+  ),
+  step(
+    'Streak the water in front with white foam.',
+    plate('3x1', 'white', [-5, HULL_Y, 3]),
+    plate('2x1', 'white', [3, HULL_Y, 2]),
+  ),
+);
+
+const mainsail = stage(
+  'Big sail',
+  step(
+    'Set the cabin across the deck with the mast to its right, and lay the long brown boom over both.',
+    brick('2x3', 'white', [-2, DECK_TOP_Y, -1]),
+    brick('1x1', 'brown', [0, DECK_TOP_Y, 0]),
+    plate('6x1', 'brown', [-5, BOOM_Y, 0]),
+  ),
+  step(
+    'Run the bottom of the big sail along the boom, and give it a red stripe.',
+    createSailCourse(0),
+    plate('3x1', 'red', [-4, getStripeY(1), 0]),
+    plate('2x1', 'red', [-1, getStripeY(1), 0]),
+  ),
+  step(
+    'Add a shorter row of sail, and a second stripe.',
+    createSailCourse(1),
+    plate('4x1', 'red', [-3, getStripeY(2), 0]),
+  ),
+  step(
+    'Go up another row and stripe, keeping the right edge straight.',
+    createSailCourse(2),
+    plate('3x1', 'red', [-2, getStripeY(3), 0]),
+  ),
+  step(
+    'Narrow the sail once more, and give it its last stripe.',
+    createSailCourse(3),
+    plate('2x1', 'red', [-1, getStripeY(4), 0]),
+  ),
+  step(
+    'Bring the sail to a point, then fly a yellow flag from the tip of the mast.',
+    slope('2x1', 'white', [-1, MASTHEAD_Y - 3, 0], 'left'),
+    brick('1x1', 'brown', [0, MASTHEAD_Y, 0]),
+    plate('3x1', 'yellow', [-2, MASTHEAD_Y + 3, 0]),
+  ),
+);
+
+const jib = stage(
+  'Small sail',
+  step(
+    'Start the yellow sail on the bow, leaving one stud free beside the mast.',
+    brick('2x1', 'yellow', [2, DECK_TOP_Y, 0]),
+    slope('2x1', 'yellow', [4, DECK_TOP_Y, 0], 'right'),
+  ),
+  step(
+    'Taper it to a point with two more rows. Anchors aweigh!',
+    brick('1x1', 'yellow', [2, DECK_TOP_Y + 3, 0]),
+    slope('2x1', 'yellow', [3, DECK_TOP_Y + 3, 0], 'right'),
+    slope('2x1', 'yellow', [2, DECK_TOP_Y + 6, 0], 'right'),
+  ),
+);
+
+export const model: ModelSource = {
+  title: 'Striped Sailboat',
+  description:
+    'A red boat skims the waves under a candy-striped sail. Its plain pieces can all come out of a mixed tub.',
+  stages: [hull, mainsail, jib],
+};
