@@ -25,13 +25,13 @@ const pond = stage(
     roundPlate('2x2', 'green', [2, 1, 2]),
   ),
   step(
-    'Open a pink flower on the pad, and start a reed in the back right corner.',
+    'Open a pink flower on the pad, and start a reed in the back left corner.',
     roundPlate('1x1', 'pink', [3, 2, 2]),
-    roundBrick('1x1', 'green', [3, 1, -4]),
+    roundBrick('1x1', 'green', [-4, 1, -4]),
   ),
   step(
     'Top the reed with its brown head, and leave two bubbles on the water at the front left.',
-    cone('1x1', 'brown', [3, 4, -4]),
+    cone('1x1', 'brown', [-4, 4, -4]),
     roundTile('1x1', 'white', [-4, 1, 2]),
     roundTile('1x1', 'white', [-2, 1, 3]),
   ),
@@ -71,15 +71,14 @@ const duckling = stage(
     tile('2x2', 'orange', [-1, 9, 2]),
   ),
   step(
-    'Raise the back of the head, then stack white and black in front of it for the eyes.',
+    'Raise the back of the head, then stack two black plates in front of it for the eyes.',
     brick('2x1', 'yellow', [-1, 10, -1]),
-    plate('2x1', 'white', [-1, 10, 0]),
-    plate('2x1', 'black', [-1, 11, 0]),
+    repeatGroup(plate('2x1', 'black', [-1, 10, 0]), 2, [0, 1, 0]),
   ),
   step(
-    'Put a yellow brow over the eyes, and slope the face down to the bill.',
+    'Put a white twinkle on top of the eyes, and slope the face down to the bill.',
     repeatGroup(plate('2x1', 'yellow', [-1, 10, 1]), 2, [0, 1, 0]),
-    plate('2x1', 'yellow', [-1, 12, 0]),
+    plate('2x1', 'white', [-1, 12, 0]),
     slope('2x1', 'yellow', [-1, 12, 1], 'front'),
   ),
   step(
@@ -92,5 +91,6 @@ const duckling = stage(
 export const model: ModelSource = {
   title: 'Pond Duckling',
   description: 'A yellow duckling paddles past a water lily, on a pond that fits in your palm.',
+  bestCorner: 'frontLeft',
   stages: [pond, duckling],
 };
