@@ -12,6 +12,7 @@ import {
   plate,
   repeatGroup,
   rotateGroup,
+  roundBrick,
   roundPlate,
   sideStudBrick,
   tallArch,
@@ -20,6 +21,7 @@ import {
   wheel,
   wheelHolder,
 } from '../../authoring';
+import { COLORS } from '../../data/colorSpecs';
 import { compileModel } from '../compileModel';
 import { formatViolation } from '../violation';
 import { createTestModel } from './createTestModel';
@@ -247,6 +249,18 @@ describe('step size', () => {
     const colors = ['red', 'blue', 'green', 'white', 'black'];
     const stack = colors.map((color, index) => brick('2x2', color, [0, index * 3, 0]));
     expect(listBrokenRules(stack)).toEqual(['step-size']);
+  });
+});
+
+describe('diagram cost', () => {
+  it('rejects a model whose diagram exceeds the SVG element limit', () => {
+    // Faces share an element only if they have the same fill and layer.
+    const columns = COLORS.map((color, index) =>
+      repeatGroup(roundBrick('1x1', color, [index, 0, 0]), 3, [0, 3, 0]),
+    );
+    expect(listViolations('diagram-cost', columns)).toContainEqual(
+      expect.stringMatching(/Step 1: the frontRight view has \d+ elements/),
+    );
   });
 });
 
