@@ -1,0 +1,13 @@
+import type { ModelSource } from '../../../authoring';
+import { boiler, fittings } from './boiler';
+import { cab } from './cab';
+import { cowcatcher, frames } from './frames';
+import { tender } from './tender';
+
+export const model: ModelSource = {
+  title: 'Evergreen Steam Locomotive',
+  description:
+    'A frontier train engine with a red cowcatcher, a brass-banded boiler and a fire glowing in ' +
+    'the cab. Its tender follows behind, heaped with coal.',
+  stages: [frames, cowcatcher, tender, cab, boiler, fittings],
+};
