@@ -1,0 +1,90 @@
+import {
+  arch,
+  type Color,
+  type Group,
+  holedBrick,
+  type Piece,
+  plate,
+  type Position,
+  repeatGroup,
+  rotateGroup,
+  roundBrick,
+  roundPlate,
+  step,
+  type StepSource,
+  tile,
+  translateGroup,
+} from '../../../authoring';
+import { BAY_LENGTH_STUDS, getBayZ, LEFT_EDGE_X, STERN_Z } from './layout';
+
+// Offsets from a deck's floor.
+export const CAPITAL_OFFSET_PLATES = 6;
+export const ARCH_OFFSET_PLATES = 7;
+
+export function stackTwoCourses(group: Group): Piece[] {
+  return repeatGroup(group, 2, [0, 3, 0]);
+}
+
+function repeatAtBayEnds(group: Group): Piece[] {
+  return repeatGroup(group, 2, [0, 0, BAY_LENGTH_STUDS - 1]);
+}
+
+/** One bay of an arcade, along z from the origin. */
+export const bay = {
+  railing: [holedBrick('1x4', 'white', [0, 0, 1], 'x'), tile('1x4', 'darkBlue', [0, 3, 1])],
+  columns: stackTwoCourses(repeatAtBayEnds(roundBrick('1x1', 'white', [0, 0, 0]))),
+  capitals: repeatAtBayEnds(roundPlate('1x1', 'yellow', [0, CAPITAL_OFFSET_PLATES, 0])),
+  arch: arch('1x6', 'white', [0, ARCH_OFFSET_PLATES, 0]),
+};
+
+/** Rotates parts of `bay` to run along x, centered on x = 0. */
+export function createEndBay(group: Group, y: number, z: number): Piece[] {
+  return translateGroup(rotateGroup(group, 3), [BAY_LENGTH_STUDS / 2, y, z]);
+}
+
+interface ArcadeOptions {
+  side: 'left' | 'right';
+  floorY: number;
+  firstBayIndex: number;
+  /** One sentence per bay, from stern to bow. */
+  bayTexts: readonly string[];
+  capitalText: string;
+  archText: string;
+}
+
+export function createArcadeSteps({
+  side,
+  floorY,
+  firstBayIndex,
+  bayTexts,
+  capitalText,
+  archText,
+}: ArcadeOptions): StepSource[] {
+  const x = side === 'left' ? LEFT_EDGE_X : -LEFT_EDGE_X - 1;
+  const offsets = bayTexts.map((_, index): Position => [x, floorY, getBayZ(firstBayIndex + index)]);
+  const repeatInBays = (group: Group): Piece[] =>
+    offsets.flatMap((offset) => translateGroup(group, offset));
+  return [
+    ...bayTexts.map((text, index) =>
+      step(text, translateGroup([bay.railing, bay.columns], offsets[index])),
+    ),
+    step(capitalText, repeatInBays(bay.capitals)),
+    step(archText, repeatInBays(bay.arch)),
+  ];
+}
+
+/** The plates of an upper deck. Their seams fall inside the arches' spans, which bonds the bays. */
+export function createDeckPlates(color: Color, floorY: number): Piece[] {
+  const y = floorY - 1;
+  return [
+    ...repeatGroup(
+      [plate('6x8', color, [LEFT_EDGE_X, y, STERN_Z]), plate('4x8', color, [1, y, STERN_Z])],
+      2,
+      [0, 0, 14],
+    ),
+    plate('4x6', color, [LEFT_EDGE_X, y, -7]),
+    plate('6x6', color, [-1, y, -7]),
+    plate('4x8', color, [LEFT_EDGE_X, y, 7]),
+    plate('6x8', color, [-1, y, 7]),
+  ];
+}
