@@ -27,6 +27,7 @@ function createIllustrationSvg(name: string, pieces: Group): string {
   const geometry: ModelGeometry = {
     ...assembly,
     stages: compileStages(model),
+    bestViewIndex: 0,
     stepViewIndexes: [0],
     views: compileViews(assembly),
   };

@@ -3,19 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BlueprintCover } from '@/components/blueprint/BlueprintCover';
 import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
 import { Card } from '@/components/shared/Card';
 import { StatRow, type Stat } from '@/components/shared/StatRow';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { HistoryEntry } from '@/types/records';
 import { formatDuration, formatNumber, pluralizeNoun } from '@/utils/format';
 import { CATEGORY_LABELS } from '@/utils/labels';
 
-const COVER_HEIGHT_FRACTION = 0.25;
+import { BuildPicture } from './BuildPicture';
 
 function listStats({ pieceCount, activeSeconds, sessionCount }: HistoryEntry): Stat[] {
   return [
@@ -26,14 +24,9 @@ function listStats({ pieceCount, activeSeconds, sessionCount }: HistoryEntry): S
 }
 
 export function BuildSummary({ entry }: { entry: HistoryEntry }): ReactElement {
-  const { height } = useScreenLayout();
   return (
     <Card style={styles.card}>
-      <BlueprintCover
-        blueprintId={entry.blueprintId}
-        category={entry.category}
-        style={[styles.cover, { minHeight: height * COVER_HEIGHT_FRACTION }]}
-      />
+      <BuildPicture entry={entry} />
       <View style={styles.details}>
         <AppText role="heading" variant="figure" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {entry.titleSnapshot}
@@ -53,7 +46,6 @@ export function BuildSummary({ entry }: { entry: HistoryEntry }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.sm },
-  cover: { flexGrow: 1 },
   details: { gap: 2, padding: spacing.sm, paddingTop: spacing.md },
   badges: {
     flexDirection: 'row',

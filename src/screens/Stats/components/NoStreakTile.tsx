@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { BrickIllustration } from '@/components/illustration/BrickIllustration';
 import { Button } from '@/components/shared/Button';
 import { useOpenCatalog } from '@/hooks/useOpenCatalog';
+import { useTheme } from '@/hooks/useTheme';
 
 import { PICTURE_SIZE_POINTS, StreakHero } from './StreakHero';
 
 export function NoStreakTile({ hasLapsed }: { hasLapsed: boolean }): ReactElement {
+  const { isDark } = useTheme();
   const openCatalog = useOpenCatalog();
   return (
     <StreakHero
@@ -15,7 +17,13 @@ export function NoStreakTile({ hasLapsed }: { hasLapsed: boolean }): ReactElemen
         hasLapsed ? 'Complete a step to start a new streak.' : 'Start a build to begin your streak.'
       }
       picture={<BrickIllustration name="chart" size={PICTURE_SIZE_POINTS} />}
-      footer={<Button label="Browse the catalog" variant="secondary" onPress={openCatalog} />}
+      footer={
+        <Button
+          label="Browse the catalog"
+          variant={isDark ? 'primary' : 'secondary'}
+          onPress={openCatalog}
+        />
+      }
     />
   );
 }
