@@ -1,0 +1,14 @@
+export const PAD_Y = 2;
+export const ANKLE_Y = 7;
+export const SHIN_Y = 11;
+export const KNEE_Y = 24;
+export const THIGH_Y = 28;
+export const HIP_Y = 37;
+export const SKIRT_Y = 39;
+export const WAIST_Y = 43;
+export const CHEST_Y = 47;
+export const ELBOW_Y = 49;
+export const COCKPIT_Y = 54;
+export const SHOULDER_Y = 60;
+export const NECK_Y = 64;
+export const FACE_Y = 69;
