@@ -153,6 +153,15 @@ describe('the zoomed diagram', () => {
     expect(getDiagramProps().viewBox.width).toBeCloseTo(viewBox.width / 2);
   });
 
+  it("keeps a pinch's focal point in position", async () => {
+    await openDiagram();
+    const { x, y } = getDiagramProps().viewBox;
+
+    await performGesture('zoom-pinch', { scale: 2, focalX: 0, focalY: 0 }, { scale: 1 });
+
+    expect(getDiagramProps().viewBox).toMatchObject({ x: expect.closeTo(x), y: expect.closeTo(y) });
+  });
+
   it('is redrawn when a pan is released', async () => {
     await openDiagram();
     await pinchPicture(2);

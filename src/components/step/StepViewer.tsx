@@ -19,7 +19,7 @@ interface StepViewerProps {
   currentStep?: number;
   /** A `StepHeader`. */
   header: ReactNode;
-  /** A `StepButton`. */
+  /** The `StepButton` beside Back. */
   mainButton: ReactNode;
   onShowStep: (stepIndex: number) => void;
   /** Never called on the last step. */

@@ -46,6 +46,7 @@ function getPreferredScale(bounds: Bounds, area: Size): number {
   return Math.min(PREFERRED_POINTS_PER_LDU, getViewBoxScale(bounds, area));
 }
 
+/** Also true for step 1 and for the index after the last step. */
 function isStageOrViewStart(
   { stages, stepViewIndexes }: ModelGeometry,
   stepIndex: number,

@@ -76,16 +76,16 @@ export function useBuildSteps(blueprintId: string, stepCount: number): BuildStep
   async function finishBuild(): Promise<void> {
     // Holds the last step on screen once the session is no longer open.
     setSelectedStep(stepIndex);
-    const previousEntryCount = store.getState().data.history.length;
-    await saveProgress(completeStep);
-    const entry = store.getState().data.history.at(previousEntryCount);
-    if (entry && navigation.isFocused()) {
+    const isSaved = await saveProgress(completeStep);
+    const entry = store.getState().data.history.at(-1);
+    if (isSaved && entry && navigation.isFocused()) {
       playLightHaptic();
       navigation.replace('BuildComplete', { historyEntryId: entry.id });
     }
   }
 
   async function continueFromHere(): Promise<void> {
+    recordActivity();
     const skippedSteps = formatCount(stepIndex - currentStep, 'step');
     const isConfirmed = await confirm({
       title: `Continue from step ${stepIndex}?`,
