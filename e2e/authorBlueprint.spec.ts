@@ -74,3 +74,19 @@ test('scrolls to the first error on Save', async ({ page }) => {
 
   await expect(page.getByText('Step 150: Enter an instruction.')).toBeInViewport();
 });
+
+test('keeps the focus in each next step while the list scrolls behind the sheet', async ({
+  page,
+}) => {
+  await openScenario(page, 'empty');
+  await pressButton(page, 'New blueprint');
+  await selectOption(page, /^Steps/);
+  await pressButton(page, 'Add step');
+
+  for (let stepIndex = 1; stepIndex <= 12; stepIndex += 1) {
+    await page.getByRole('heading', { name: `Step ${stepIndex}` }).waitFor();
+    await page.keyboard.type('Add a brick.');
+    await expect(page.getByRole('textbox', { name: 'Instruction' })).toHaveValue('Add a brick.');
+    await pressButton(page, 'Add another');
+  }
+});

@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { SegmentedControl, type Segment } from '@/components/shared/SegmentedControl';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { spacing } from '@/theme/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import { formatNumber } from '@/utils/format';
 
 import type { EditorProps, EditorSegment } from '../editorStore';
@@ -36,7 +37,13 @@ export function EditorHeader({ editor, onSave }: EditorHeaderProps): ReactElemen
         title={isNewBlueprint ? 'New blueprint' : 'Edit blueprint'}
         leading={<IconButton label="Close editor" icon={X} onPress={() => navigation.goBack()} />}
         trailing={
-          <Button label="Save" size="small" disabled={isPhotoPending} onPress={() => onSave()} />
+          <Button
+            label="Save"
+            size="small"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            disabled={isPhotoPending}
+            onPress={() => onSave()}
+          />
         }
       />
       <View style={styles.segments}>

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { spacing } from '@/theme/theme';
@@ -46,7 +46,7 @@ export function EditorList<Row extends { id: string }>({
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={styles.content}
     />
   );

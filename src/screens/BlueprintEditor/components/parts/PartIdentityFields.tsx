@@ -18,7 +18,7 @@ export function PartIdentityFields({ form, autoFocus }: PartIdentityFieldsProps)
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Such as a beam, gear or bolt"
+        placeholder="Beam, gear, bolt"
         maxCodePointCount={MAX_PART_NAME_LENGTH}
         autoFocus={autoFocus}
         enterKeyHint="next"

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BrickIllustration } from '@/components/illustration/BrickIllustration';
@@ -73,7 +73,7 @@ function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
       />
       <FormFooter
         addLabel="New part"
