@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 
 import { EmptyScreenContent } from '@/components/illustration/EmptyScreenContent';
 import { Screen } from '@/components/shared/Screen';
@@ -20,6 +20,12 @@ export function HistoryScreen(): ReactElement {
   const items = useMemo(() => listHistoryItems(history), [history]);
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   useScrollToTop(listRef);
+
+  // The tab keeps its scroll offset, which would hide a build that was just finished.
+  const newestEntryId = history.at(-1)?.id;
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [newestEntryId]);
 
   return (
     <Screen>
