@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { StepDiagram } from '@/components/diagram/StepDiagram';
@@ -17,6 +17,8 @@ import {
 } from '@test/stepViewer';
 
 jest.mock('@/components/diagram/StepDiagram', () => ({ StepDiagram: jest.fn(() => null) }));
+// A zoom animates, and must not end in the middle of another action.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
 const GEOMETRY = loadGeometry(LARGEST_BLUEPRINT.id);
 const STEP_INDEX = GEOMETRY.stepViewIndexes.length - 2;
@@ -160,6 +162,16 @@ describe('the zoomed diagram', () => {
     await performGesture('zoom-pinch', { scale: 2, focalX: 0, focalY: 0 }, { scale: 1 });
 
     expect(getDiagramProps().viewBox).toMatchObject({ x: expect.closeTo(x), y: expect.closeTo(y) });
+  });
+
+  it("is redrawn when the button's animation ends", async () => {
+    await openDiagram();
+    const { viewBox } = getDiagramProps();
+
+    await pressButton('Zoom in');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(getDiagramProps().viewBox.width).toBeLessThan(viewBox.width / 2);
   });
 
   it('is redrawn when a pan is released', async () => {
