@@ -52,7 +52,7 @@ const platform = stage(
     repeatAround(plate('6x4', 'darkRed', [-5, 2, 1])),
   ),
   step(
-    'Stand the round altar in the hole, and light its flame.',
+    'Stand a round stone table in the hole, and light a flame on top.',
     roundBrick('2x2', 'white', [-1, 2, -1]),
     jumper('2x2', 'yellow', [-1, 5, -1]),
     cone('1x1', 'orange', [-0.5, 6, -0.5]),
@@ -62,7 +62,7 @@ const platform = stage(
 const columns = stage(
   'Columns',
   step(
-    'Stack a column five drums high on the back left corner of the floor.',
+    'Stack a column five bricks high on the back left corner of the floor.',
     createColumn(-5, -5),
   ),
   step('Skip two studs along the back edge, and stack the second column.', createColumn(-2, -5)),
@@ -90,7 +90,7 @@ const columns = stage(
 const roof = stage(
   'Roof',
   step(
-    'Run a beam down the middle, and center a blue panel with a golden sun disc at each end.',
+    'Run a beam down the middle, and center a golden sun between two blue bricks at each end.',
     brick('2x8', 'white', [-1, ROOF_Y, -4]),
     addMirrorZ([
       holedBrick('2x1', 'yellow', [-1, ROOF_Y, 4], 'z'),
@@ -98,15 +98,15 @@ const roof = stage(
     ]),
   ),
   step(
-    'Tile both edges in terracotta, with a white slope at every corner.',
+    'Start the orange roof along both sides, with a white slope at every corner.',
     addMirrorX(createRoofRow(-5, ROOF_Y)),
   ),
   step(
-    'Bring the two sides together, completing a triangular pediment at each end.',
+    'Bring the two sides together, making a triangle at each end.',
     addMirrorX(createRoofRow(-3, ROOF_Y + 3)),
   ),
   step(
-    'Smooth the ridge, and crown each pediment with a golden ornament.',
+    'Smooth the top of the roof, and crown each end with a golden ornament.',
     addMirrorZ([
       tile('2x4', 'orange', [-1, RIDGE_Y, 0]),
       jumper('2x1', 'white', [-1, RIDGE_Y, 4]),
@@ -114,7 +114,7 @@ const roof = stage(
     ]),
   ),
   step(
-    'Light a brazier on the lowest step, on each side of the entrance.',
+    'Light a torch on the lowest step, on each side of the entrance.',
     addMirrorX([roundBrick('1x1', 'brown', [2, 1, 6]), cone('1x1', 'orange', [2, 4, 6])]),
   ),
 );
@@ -123,6 +123,6 @@ export const model: ModelSource = {
   title: 'Temple of the Sun',
   description:
     'A classical temple on three steps, with twelve marble columns around a burning altar. ' +
-    'A golden sun disc shines in each pediment of its terracotta roof.',
+    'A golden sun shines at each end of its orange roof.',
   stages: [platform, columns, roof],
 };

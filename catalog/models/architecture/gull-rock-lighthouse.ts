@@ -63,7 +63,7 @@ const rocks = stage(
     slope('4x2', 'darkGray', [-3, 1, 1], 'front'),
   ),
   step(
-    'Close the ring, with a square landing stone between the last rocks.',
+    'Close the ring, with a flat landing stone between the last rocks.',
     slope('1x3', 'lightGray', [1, 1, 1], 'front'),
     brick('3x2', 'darkGray', [2, 1, 1]),
     cornerSlope('darkGray', [5, 1, 1], 'frontRight'),
@@ -108,7 +108,7 @@ const towerFoot = fillHipRoof('6x6', 'white', [-6, ISLAND_Y, -4], { courseCount:
 const tower = stage(
   'Tower',
   step(
-    'Start the tower’s flared foot along the back of the bare rock.',
+    "Start the tower's sloping foot along the back of the bare rock.",
     towerFoot.filter(({ z }) => z === -4),
   ),
   step(
@@ -121,18 +121,18 @@ const tower = stage(
   ]),
   createStripeSteps(1, 'white', 'black', [
     'Change to white, with a dark window at the front and the back.',
-    'Lock both windows in with an all-white course.',
+    'Lock both windows in with an all-white layer.',
   ]),
   createStripeSteps(2, 'red', 'red', [
     'Begin the second red stripe, long brick from left to right.',
-    'Cross it with another red course.',
+    'Cross it with another red layer.',
   ]),
   createStripeSteps(3, 'white', 'black', [
     'Go back to white, with two more windows above the first pair.',
     'Complete the top white stripe.',
   ]),
   step(
-    'Lean a red bracket out from each side, with round corners between them.',
+    'Lean a red support out from each side, with round corners between them.',
     repeatAround(invertedSlope('2x2', 'red', [-4, GALLERY_Y - 4, 0], 'front'), TOWER_CENTER),
     createRoundCorners('red', GALLERY_Y - 4),
   ),
@@ -144,12 +144,12 @@ const backCapSlopes = addMirrorX(cornerSlope('red', [-5, GALLERY_Y + 7, -3], 'ba
 const lantern = stage(
   'Lantern',
   step(
-    'Lay the gallery on the brackets, with four glowing lenses in the middle.',
+    'Lay the balcony on the supports, with four glowing lights in the middle.',
     plate('6x6', 'darkGray', [-6, GALLERY_Y - 1, -4]),
     lenses,
   ),
   step(
-    'Put two short railing posts on each edge of the gallery.',
+    'Put two short railing posts on each edge of the balcony.',
     repeatAround(
       [-5, -2].map((x) => roundPlate('1x1', 'white', [x, GALLERY_Y, 1])),
       TOWER_CENTER,
@@ -159,9 +159,12 @@ const lantern = stage(
     'Join each pair of posts with a handrail.',
     repeatAround(tile('4x1', 'white', [-5, GALLERY_Y + 1, 1]), TOWER_CENTER),
   ),
-  step('Stack four more lenses on the first four.', translateGroup(lenses, [0, 3, 0])),
   step(
-    'Join the lenses with a ceiling, and start the cap with its two back corners.',
+    'Stack four more lights on the first four, so that ships can see them from far away.',
+    translateGroup(lenses, [0, 3, 0]),
+  ),
+  step(
+    'Join the lights with a ceiling, and start the cap with its two back corners.',
     plate('4x4', 'red', [-5, GALLERY_Y + 6, -3]),
     backCapSlopes,
   ),
@@ -184,15 +187,15 @@ const houseWalls = [
 ];
 
 const house = stage(
-  'Keeper’s house',
+  "Keeper's house",
   step(
-    'Outline the keeper’s house at the back of the grass, with a red door in front.',
+    "Outline the keeper's house at the back of the grass, with a red door in front.",
     selectLevels(houseWalls, ISLAND_Y),
   ),
   splitSteps(
     [
       'Fit a window in the back wall.',
-      'Fit another on the right, and carry the course around past the door.',
+      'Fit another on the right, and carry the wall around past the door.',
     ],
     selectLevels(houseWalls, ISLAND_Y + 3),
   ),
@@ -200,7 +203,10 @@ const house = stage(
     'Raise the walls and the door to the tops of the windows.',
     selectLevels(houseWalls, ISLAND_Y + 6),
   ),
-  step('Tie the walls together with one full course.', selectLevels(houseWalls, ISLAND_Y + 9)),
+  step(
+    'Tie the walls together with one full ring of bricks.',
+    selectLevels(houseWalls, ISLAND_Y + 9),
+  ),
   step(
     'Slope the roof down to the front and the back.',
     addMirrorZ(fillSlopeRow('6x2', 'darkBlue', [0, HOUSE_ROOF_Y, -4], 'back'), -2),
@@ -218,11 +224,11 @@ const house = stage(
     repeatGroup(plate('2x1', 'brown', [3, 1, 3]), 2, [0, 0, 2]),
   ),
   step(
-    'Plank the jetty over the beams.',
+    'Lay two boards over the beams to make the dock.',
     repeatGroup(tile('1x3', 'nougat', [3, 2, 3]), 2, [1, 0, 0]),
   ),
   step(
-    'Roll three whitecaps toward the rocks, and moor a buoy to warn the boats.',
+    'Roll three white waves toward the rocks, and float a red marker to warn the boats.',
     slope('2x1', 'white', [-2, 1, 3], 'front'),
     slope('2x1', 'white', [-4, 1, 5], 'front'),
     slope('1x2', 'white', [7, 1, -1], 'right'),
@@ -234,7 +240,7 @@ const house = stage(
 export const model: ModelSource = {
   title: 'Gull Rock Lighthouse',
   description:
-    'A red-and-white striped lighthouse with a glowing lamp and a railed gallery. ' +
-    'The keeper’s house shares its rocky island, a few steps above the jetty.',
+    'A red-and-white striped lighthouse with a glowing lamp and a railed balcony. ' +
+    "The keeper's house shares its rocky island, a few steps above the dock.",
   stages: [rocks, tower, lantern, house],
 };

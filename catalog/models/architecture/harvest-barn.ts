@@ -42,16 +42,16 @@ const silo = stage(
   ),
   splitSteps(
     [
-      'Start the silo with a gray cross in the middle of the left edge, over the seam.',
+      'The silo is a tower for grain. Start it with a gray cross in the middle of the left edge, over the seam.',
       'Add a second cross, with its long brick running the other way.',
-      'Turn the long brick again for the third course.',
-      'Cross it with the fourth course.',
-      'Add the fifth course. The silo is halfway up.',
-      'Keep alternating with the sixth course.',
-      'Lay the seventh course, long brick from left to right.',
-      'Lay the eighth course, long brick from back to front.',
-      'Add the ninth course.',
-      'Top off the silo with a tenth course.',
+      'Turn the long brick again for the third layer.',
+      'Cross it once more. Switching direction each time makes the tower strong.',
+      'Add the fifth layer. The silo is halfway up.',
+      'Keep climbing, with the short bricks on the left and right.',
+      'This time, the long brick runs from left to right.',
+      'Turn it from back to front for layer eight.',
+      'Cross that one too. Just one more to go!',
+      'Top off the silo with its tenth layer.',
     ],
     siloShaft,
   ),
@@ -89,10 +89,10 @@ const walls = stage(
   ),
   step('Go around again, crossing the seams.', selectLevels([redWalls, trim], 4)),
   step(
-    'In the third course, leave a long window in the back and in each side.',
+    'In the third layer, leave a long window in the back and in each side.',
     selectLevels([redWalls, trim], 7),
   ),
-  step('Lay a white sill in each of the three windows.', sills),
+  step('Lay a white ledge in each of the three windows.', sills),
   step('Bridge the windows and the doorway with long white beams.', selectLevels(trim, 10)),
   step('Fill the four corners between the beams.', selectLevels(redWalls, 10)),
   step(
@@ -121,19 +121,19 @@ function createLoftCourse(y: number, hatchColor: Color): Group {
 const roof = stage(
   'Hayloft and roof',
   step(
-    'Hang the eaves one stud over both side walls, with white at the ends.',
+    'Start the roof so that it hangs one stud over both side walls, with white at the ends.',
     createRoofRows(-4, LOFT_Y),
   ),
   step(
-    'Start both gables, with yellow hay showing in the middle of the front one.',
+    'Build up the front and back walls, with yellow hay showing in the middle of the front one.',
     createLoftCourse(LOFT_Y, 'yellow'),
   ),
   step(
-    'Raise the gables, with the dark loft hatch above the hay.',
+    'Raise both walls again, with a dark opening above the hay.',
     createLoftCourse(LOFT_Y + 3, 'black'),
   ),
   step(
-    'Stand a row of bricks on each of the eaves for the steep part of the roof.',
+    'Stand a row of bricks on each row of slopes for the steep part of the roof.',
     addMirrorX(
       [
         addMirrorZ(brick('1x1', 'white', [-3, LOFT_Y + 3, -7]), BARN_CENTER_Z),
@@ -143,12 +143,12 @@ const roof = stage(
     ),
   ),
   step(
-    'Lean the roof inward from both sides, and fill the gables between.',
+    'Lean the roof inward from both sides, and fill in the red walls between.',
     createRoofRows(-3, LOFT_Y + 6),
     addMirrorZ(brick('6x1', 'red', [-1, LOFT_Y + 6, -7]), BARN_CENTER_Z),
   ),
   step(
-    'Step the roof and the gables in once more.',
+    'Step the roof and the walls in once more.',
     createRoofRows(-2, LOFT_Y + 9),
     addMirrorZ(brick('4x1', 'red', [0, LOFT_Y + 9, -7]), BARN_CENTER_Z),
   ),
@@ -158,7 +158,7 @@ const roof = stage(
     addMirrorZ(plate('6x1', 'white', [-1, ROOF_TOP_Y, -7]), BARN_CENTER_Z),
   ),
   step(
-    'Tie the gables together with the ridge, and set a red-topped air vent in the middle.',
+    'Tie the two ends together with a long strip, and set a red-topped air vent in the middle.',
     plate('2x10', 'darkGray', [1, ROOF_TOP_Y + 1, -7]),
     brick('2x2', 'white', [1, ROOF_TOP_Y + 2, -3]),
     plate('2x2', 'red', [1, ROOF_TOP_Y + 5, -3]),
@@ -173,7 +173,7 @@ const yard = stage(
     plate('6x1', 'white', [-8, 4, 7]),
   ),
   step(
-    'Lay a dirt track out of the door, and stack three hay bales beside it.',
+    'Lay a dirt path out the door, and stack three hay bales beside it.',
     plate('4x6', 'tan', [0, 1, 2]),
     repeatGroup(brick('1x2', 'yellow', [6, 1, 4]), 2, [1, 0, 0]),
     brick('2x1', 'yellow', [6, 4, 4]),

@@ -39,7 +39,7 @@ function createFrontWindowCourse(y: number): Group {
 const walls = stage(
   'Walls',
   step(
-    'Lay the lawn with its big plate on the left, and join the two along the back edge.',
+    'Push the two lawn plates together, big one on the left, and join them with the white back wall.',
     plate('8x8', 'green', [-8, 0, -4]),
     plate('6x8', 'green', [0, 0, -4]),
     brick('8x1', 'white', [-4, 1, -4]),
@@ -73,7 +73,7 @@ const walls = stage(
 const roof = stage(
   'Roof',
   step(
-    'Hang the thatch one stud over the front and back walls, and fill each end with white.',
+    'The roof is made of straw, called thatch. Hang it one stud over the front and back, with white at each end.',
     addMirrorZ(fillSlopeRow('8x2', 'yellow', [-4, ROOF_Y, -5], 'back'), RIDGE_Z),
     addMirrorX(brick('1x2', 'white', [-4, ROOF_Y, -3])),
   ),
@@ -98,12 +98,12 @@ const garden = stage(
     repeatGroup(brick('2x2', 'brown', [-8, 1, 0]), 2, [0, 3, 0]),
   ),
   step(
-    'Center a green plate on the trunk, and start the leafy crown at the back.',
+    'Center a green plate on the trunk, and start the leafy treetop at the back.',
     plate('4x4', 'green', [-9, 7, -1]),
     slope('4x2', 'green', [-9, 8, -1], 'back'),
   ),
   step(
-    'Add the front of the crown, and join the halves with two small slopes.',
+    'Add the front of the treetop, and join the halves with two small slopes.',
     slope('4x2', 'green', [-9, 8, 1], 'front'),
     addMirrorX(slope('2x2', 'green', [-9, 11, 0], 'left'), -7),
   ),
@@ -118,7 +118,7 @@ const garden = stage(
 export const model: ModelSource = {
   title: 'Thatched Cottage',
   description:
-    'A whitewashed cottage with a straw roof, a red chimney and flowers by the path. ' +
+    'A little white cottage with a straw roof, a red chimney and flowers by the path. ' +
     'It uses only plain bricks, plates and slopes, so it can come out of a mixed tub.',
   stages: [walls, roof, garden],
 };

@@ -39,7 +39,7 @@ const body = stage(
     leftLegs,
   ),
   step(
-    'Lay the rump across the back legs, with a brown patch in the middle.',
+    'Start the body across the back legs, with a brown patch in the middle.',
     brick('3x1', 'yellow', [-1, BODY_Y, -4]),
     brick('3x1', 'brown', [-1, BODY_Y, -3]),
     brick('3x1', 'yellow', [-1, BODY_Y, -2]),
@@ -50,7 +50,7 @@ const body = stage(
     brick('3x2', 'yellow', [-1, BODY_Y, 0]),
   ),
   step(
-    'Hang the tail over the rump, and slope the back up toward the shoulders.',
+    'Hang the tail off the end, and slope the back up toward the shoulders.',
     slope('1x2', 'brown', [0, NECK_Y, -5], 'back'),
     slope('1x2', 'yellow', [0, NECK_Y, -2], 'back'),
   ),
@@ -80,7 +80,7 @@ const neck = stage(
 const head = stage(
   'Head',
   step(
-    'Center the head on the neck, and rest the tan muzzle on the chin.',
+    'Center the head on the neck, and rest the tan snout on the chin.',
     brick('3x2', 'yellow', [-1, JAW_Y + 1, 0]),
     slope('3x2', 'tan', [-1, JAW_Y + 1, 2], 'front'),
   ),

@@ -30,7 +30,7 @@ function createCandle(color: Color, [x, y, z]: Position): Piece[] {
 }
 
 const bottomTier = stage(
-  'Bottom tier',
+  'Big cake',
   step(
     'Set out the golden cake board, and lay a ring of chocolate cake one stud in from its edges.',
     plate('8x8', 'lightOrange', [-4, 0, -4]),
@@ -57,7 +57,7 @@ const bottomTier = stage(
 );
 
 const topTier = stage(
-  'Top tier and candles',
+  'Little cake and candles',
   step(
     'Make a smaller strawberry ring in the middle of the frosting.',
     repeatAround(brick('2x1', 'pink', [-1, TOP_TIER_Y, -2])),

@@ -41,7 +41,7 @@ const leftArm = [
 const pot = stage(
   'Pot',
   step(
-    'Stand the bottom of the pot on its white saucer, flaring out to the back and the front.',
+    'Stand the bottom of the pot on its white saucer, leaning out to the back and the front.',
     plate('4x4', 'white', [-2, 0, -2]),
     addMirrorZ(addMirrorX(invertedSlope('2x2', 'orange', [-2, 1, -2], 'back'))),
   ),

@@ -34,7 +34,7 @@ const rocket = stage(
     repeatGroup(roundBrick('2x2', 'white', [-1, TANK_Y, -1]), 2, [0, 3, 0]),
   ),
   step(
-    'Line up the two halves of the cabin, so that you can see right through the porthole.',
+    'Line up the two halves of the cabin, so that you can see right through the round window.',
     addMirrorZ(holedBrick('2x1', 'azure', [-1, CABIN_Y, -1], 'z')),
   ),
   step(

@@ -25,12 +25,12 @@ const pond = stage(
     roundPlate('2x2', 'green', [2, 1, 2]),
   ),
   step(
-    'Open a pink flower on the pad, and start a reed in the back left corner.',
+    'Open a pink flower on the pad, and start a tall pond plant in the back left corner.',
     roundPlate('1x1', 'pink', [3, 2, 2]),
     roundBrick('1x1', 'green', [-4, 1, -4]),
   ),
   step(
-    'Top the reed with its brown head, and leave two bubbles on the water at the front left.',
+    'Give the plant its fuzzy brown top, and leave two bubbles on the water at the front left.',
     cone('1x1', 'brown', [-4, 4, -4]),
     roundTile('1x1', 'white', [-4, 1, 2]),
     roundTile('1x1', 'white', [-2, 1, 3]),
@@ -40,7 +40,7 @@ const pond = stage(
 const duckling = stage(
   'Duckling',
   step(
-    'Set the belly in the middle of the pond, flaring out on all four sides.',
+    'Set the belly in the middle of the pond, leaning out on all four sides.',
     addMirrorZ(invertedSlope('2x2', 'yellow', [-1, 1, -3], 'back')),
     addMirrorX(invertedSlope('2x2', 'yellow', [-2, 1, -1], 'left')),
   ),
@@ -82,7 +82,7 @@ const duckling = stage(
     slope('2x1', 'yellow', [-1, 12, 1], 'front'),
   ),
   step(
-    'Crown the head with a little tuft of down. Your duckling is ready to paddle.',
+    'Crown the head with a little tuft of fluff. Your duckling is ready to paddle.',
     jumper('2x2', 'yellow', [-1, 13, -1]),
     slope('1x1', 'lightOrange', [-0.5, 14, -0.5], 'front'),
   ),

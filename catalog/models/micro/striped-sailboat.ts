@@ -32,14 +32,14 @@ function createSailCourse(courseIndex: number): Piece[] {
 }
 
 const hull = stage(
-  'Hull',
+  'Boat',
   step(
     'Push the two halves of the sea together, and join them with the long sides of the boat.',
     addMirrorX(plate('6x6', 'blue', [-6, 0, -2])),
     addMirrorZ(brick('6x1', 'red', [-4, HULL_Y, -1]), CENTER_Z),
   ),
   step(
-    'Close off the left end, and poke the bow out between the sides on the right.',
+    "Close off the left end. On the right, poke a brick out between the sides for the bow, the boat's front.",
     brick('1x3', 'red', [-5, HULL_Y, -1]),
     brick('4x1', 'red', [0, HULL_Y, 0]),
   ),
@@ -59,13 +59,13 @@ const hull = stage(
 const mainsail = stage(
   'Big sail',
   step(
-    'Set the cabin across the deck with the mast to its right, and lay the long brown boom over both.',
+    'Set the cabin across the deck with the brown mast to its right, and lay a long brown pole over both.',
     brick('2x3', 'white', [-2, DECK_TOP_Y, -1]),
     brick('1x1', 'brown', [0, DECK_TOP_Y, 0]),
     plate('6x1', 'brown', [-5, BOOM_Y, 0]),
   ),
   step(
-    'Run the bottom of the big sail along the boom, and give it a red stripe.',
+    'Run the bottom of the big sail along that pole, and give it a red stripe.',
     createSailCourse(0),
     plate('3x1', 'red', [-4, getStripeY(1), 0]),
     plate('2x1', 'red', [-1, getStripeY(1), 0]),
@@ -101,7 +101,7 @@ const jib = stage(
     slope('2x1', 'yellow', [4, DECK_TOP_Y, 0], 'right'),
   ),
   step(
-    'Taper it to a point with two more rows. Anchors aweigh!',
+    'Bring it to a point with two more rows. Time to set sail!',
     brick('1x1', 'yellow', [2, DECK_TOP_Y + 3, 0]),
     slope('2x1', 'yellow', [3, DECK_TOP_Y + 3, 0], 'right'),
     slope('2x1', 'yellow', [2, DECK_TOP_Y + 6, 0], 'right'),

@@ -79,7 +79,7 @@ const legs = stage(
     'Lift the body, and hang a shin under the tip of each left leg: yellow, then red.',
     mirrorX(shins),
   ),
-  step('Taper those three legs down to round feet.', mirrorX(feet)),
+  step('Narrow those three legs down to round feet.', mirrorX(feet)),
   step('Hang the three shins on the right.', shins),
   step('Add their feet, and the crab stands on all six.', feet),
   step('Arch red armor over each left knee.', mirrorX(kneeArmor)),
@@ -87,7 +87,7 @@ const legs = stage(
   step('Armor the right knees in the same way.', kneeArmor),
   step('Give those three their points too.', kneePeaks),
   step(
-    'Clamp the thighs with the deck, which juts out at the front.',
+    'Clamp the thighs with the deck, which sticks out at the front.',
     plate('8x2', 'darkGray', [-4, KNEE_Y, -6]),
     plate('8x8', 'darkGray', [-4, KNEE_Y, -4]),
   ),
@@ -96,7 +96,7 @@ const legs = stage(
 const claws = stage(
   'Claws',
   step(
-    'On the table, start a claw ahead of each front leg, and bind it with a long plate.',
+    'On the table, start a claw ahead of each front leg, and hold it together with a long plate.',
     addMirrorX([
       brick('2x4', 'red', [6, 0, 7]),
       invertedSlope('2x3', 'red', [6, 0, 11], 'front'),
@@ -113,7 +113,7 @@ const claws = stage(
     ),
   ),
   step(
-    'Turn up the tip of each lower pincer, with four white teeth behind it.',
+    'Turn up the tip of each claw, with four white teeth behind it.',
     addMirrorX([
       addMirrorX(repeatGroup(roundPlate('1x1', 'white', [6, 4, 11]), 2, [0, 0, 1]), CLAW_CENTER_X),
       slope('2x1', 'red', [6, 4, 13], 'back'),
@@ -127,7 +127,7 @@ const claws = stage(
     ]),
   ),
   step(
-    'Clamp each arm with two wide slopes, and stand a yellow elbow on its far end.',
+    'Clamp each arm with two wide slopes, and stand a yellow elbow on its back end.',
     addMirrorX([
       roundBrick('2x2', 'yellow', [6, 10, 2]),
       addMirrorX(slope('2x4', 'red', [7, 10, 6], 'right'), CLAW_CENTER_X),
@@ -139,14 +139,14 @@ const claws = stage(
     repeatGroup(roundBrick('1x1', 'white', [-2, SHOULDER_Y, 3]), 4, [1, 0, 0]),
   ),
   step(
-    'Reach the upper pincers forward, each with a hook under its tip.',
+    'Reach the top half of each claw forward, with a hook under its tip.',
     addMirrorX([
       plate('2x8', 'red', [6, SHOULDER_Y, 7]),
       invertedSlope('2x2', 'red', [6, 10, 13], 'back'),
     ]),
   ),
   step(
-    'Thicken the top of each pincer, tapering toward the tip.',
+    'Thicken the top of each claw, sloping down toward the tip.',
     addMirrorX([
       slope('2x2', 'red', [6, SHOULDER_Y + 1, 7], 'back'),
       brick('2x3', 'red', [6, SHOULDER_Y + 1, 9]),
@@ -154,7 +154,7 @@ const claws = stage(
     ]),
   ),
   step(
-    'Finish each pincer with a vent and a smooth tile.',
+    'Give each claw a smooth red top, with a cooling vent behind it.',
     addMirrorX([
       grille('2x1', 'lightGray', [6, SHOULDER_Y + 4, 8]),
       tile('2x4', 'red', [6, SHOULDER_Y + 4, 9]),
@@ -167,7 +167,7 @@ const dome = fillHipRoof('12x8', 'red', [-6, SHELL_Y, -6], { courseCount: 1 });
 const shell = stage(
   'Shell',
   step(
-    'Flare the white underside out along both edges of the deck, with exhaust ports across the back.',
+    'Lean the white underside out along both edges of the deck, with a row of air holes across the back.',
     holedBrick('6x1', 'lightGray', [-3, SHOULDER_Y, -6], 'z'),
     addMirrorX(
       fillSlopeRow('2x8', 'white', [3, SHOULDER_Y, -6], 'right', { family: 'invertedSlope' }),
@@ -195,11 +195,11 @@ const shell = stage(
     fillSlopeRow('8x1', 'red', [-4, HATCH_Y, -5], 'back'),
   ),
   step(
-    'Lay a bank of cooling vents on each side of the top.',
+    'Lay a row of cooling vents on each side of the top.',
     addMirrorX(repeatGroup(grille('2x1', 'lightGray', [2, HATCH_Y, -4]), 4, [0, 0, 1])),
   ),
   step(
-    'Round off the side edges, with a yellow rivet on every corner.',
+    'Round off the side edges, with a yellow bolt on every corner.',
     addMirrorX([
       fillSlopeRow('1x4', 'red', [4, HATCH_Y, -4], 'right'),
       repeatGroup(roundTile('1x1', 'yellow', [4, HATCH_Y, -5]), 2, [0, 0, 5]),
@@ -211,7 +211,7 @@ const shell = stage(
     fillSlopeRow('8x1', 'red', [-4, HATCH_Y, 0], 'front'),
   ),
   step(
-    'Raise the sonar mast inside the frame.',
+    'Raise the antenna inside the frame, with a blue light on top.',
     cone('2x2', 'lightGray', [-1, HATCH_Y, -3]),
     roundBrick('1x1', 'transBlue', [-0.5, HATCH_Y + 6, -2.5]),
   ),
@@ -234,7 +234,7 @@ const eyes = stage(
     ]),
   ),
   step(
-    'Center a white plate on each stalk, and line it with a black pupil between two white bricks.',
+    'Center a white plate on each stalk, and build an eye on it: white, black, white.',
     addMirrorX([
       plate('3x1', 'white', [1, EYE_Y - 1, 3]),
       repeatGroup(brick('1x1', 'white', [1, EYE_Y, 3]), 2, [2, 0, 0]),
@@ -242,7 +242,7 @@ const eyes = stage(
     ]),
   ),
   step(
-    'Top each eye with a white tile. Mind your fingers!',
+    'Give each eye a smooth white lid. Watch your fingers!',
     addMirrorX(tile('3x1', 'white', [1, EYE_Y + 3, 3])),
   ),
 );
@@ -250,6 +250,6 @@ const eyes = stage(
 export const model: ModelSource = {
   title: 'Snapper the Robot Crab',
   description:
-    'A six-legged seabed explorer with eyes on stalks, a sonar mast on its red shell and two enormous claws.',
+    'A six-legged seafloor explorer with eyes on stalks, an antenna on its red shell and two enormous claws.',
   stages: [legs, claws, shell, eyes],
 };

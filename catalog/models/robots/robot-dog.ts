@@ -60,7 +60,7 @@ const legs = stage(
     addMirrorX(plate('2x10', 'lightGray', [0, HIP_Y + 1, -7])),
   ),
   step(
-    'Put a hip joint above each leg, and cap it with a slope that leans outward.',
+    'Put a hip joint above each leg, and cap it with a purple slope, low side out.',
     repeatAtLegs([
       holedBrick('1x2', 'darkGray', [2, HIP_Y + 1, -7], 'x'),
       slope('1x2', 'purple', [2, HIP_Y + 4, -7], 'right'),
@@ -71,14 +71,14 @@ const legs = stage(
 const body = stage(
   'Body',
   step(
-    'Build the rump and the chest at the two ends of the belly, each with a gray rib on its inner side.',
+    'Build the rear and the chest at the two ends of the belly, each with a gray rib on its inner side.',
     addMirrorZ(
       [brick('4x2', 'white', [-2, FLANK_Y, -7]), brick('4x1', 'darkGray', [-2, FLANK_Y, -5])],
       -2,
     ),
   ),
   step(
-    'Load four green batteries along each flank.',
+    'Load four green batteries along each side.',
     addMirrorX(repeatGroup(roundBrick('1x1', 'lime', [1, FLANK_Y, -4]), 4, [0, 0, 1])),
   ),
   step(
@@ -110,7 +110,7 @@ const body = stage(
     roundBrick('1x1', 'transRed', [-0.5, BACK_Y + 9, -6.5]),
   ),
   step(
-    'Lay the red collar so that it juts over the chest. Hang the tag under it, and add the neck.',
+    'Lay the red collar so that it sticks out over the chest. Hang the tag under it, and add the neck.',
     plate('4x4', 'red', [-2, BACK_Y, 0]),
     axleBrick('2x1', 'yellow', [-1, BACK_Y - 3, 3], 'z'),
     roundBrick('2x2', 'darkGray', [-1, BACK_Y + 1, 1]),
@@ -164,16 +164,16 @@ const head = stage(
     plate('8x2', 'purple', [-4, CROWN_Y, 0]),
   ),
   step(
-    'Slope the brow and the back of the head.',
+    'Slope the forehead and the back of the head.',
     addMirrorZ(fillSlopeRow('6x1', 'white', [-3, CROWN_Y + 1, -1], 'back'), 1),
   ),
   step(
-    'Start an ear at each end of the purple plate, and smooth the crown between them.',
+    'Start an ear at each end of the purple plate, and smooth the top of the head between them.',
     tile('4x2', 'white', [-2, CROWN_Y + 1, 0]),
     addMirrorX(slope('2x2', 'purple', [2, CROWN_Y + 1, 0], 'right')),
   ),
-  step('Let the right ear flop down beside the cheek.', earFlap),
-  step('Hang the left ear to match. Good dog!', mirrorX(earFlap)),
+  step('Let the ear on the right flop down beside the cheek.', earFlap),
+  step('Hang the other ear to match. Good dog!', mirrorX(earFlap)),
 );
 
 export const model: ModelSource = {

@@ -63,9 +63,9 @@ const base = stage(
     plate('2x8', 'darkGray', [-1, 1, -4]),
   ),
   step('Click two wheels onto the left side, and give each a tire.', createWheels('left')),
-  step('Fit the wheels on the right side too.', createWheels('right')),
+  step('Add the wheels on the right side too.', createWheels('right')),
   step(
-    'Widen the chassis with a strip on each side.',
+    'Widen the base with a strip on each side.',
     addMirrorX(plate('1x8', 'darkGray', [1, 1, -4])),
   ),
   step(
@@ -74,12 +74,12 @@ const base = stage(
     addMirrorX(holedBrick('1x4', 'lightGray', [1, 2, -2], 'x')),
   ),
   step(
-    'Cover the base, and put an amber lamp on each corner.',
+    'Cover the base, and put a yellow light on each corner.',
     plate('4x6', 'darkRed', [-2, DECK_Y, -3]),
     addMirrorZ(addMirrorX(roundTile('1x1', 'yellow', [1, DECK_Y + 1, 2]))),
   ),
   step(
-    'Raise the column in the center, with a brass ring halfway up.',
+    'Raise the column in the center, with a yellow ring halfway up.',
     roundBrick('2x2', 'lightGray', [-1, DECK_Y + 1, -1]),
     roundPlate('2x2', 'yellow', [-1, DECK_Y + 4, -1]),
     roundBrick('2x2', 'lightGray', [-1, DECK_Y + 5, -1]),
@@ -95,7 +95,7 @@ const torso = stage(
     holedBrick('2x1', 'white', [-1, WAIST_Y + 1, 1], 'z'),
   ),
   step(
-    'Flare the vest out on both sides.',
+    'Widen the vest on both sides.',
     addMirrorX(addMirrorZ(invertedSlope('2x2', 'black', [1, WAIST_Y + 1, 0], 'right'))),
   ),
   step(
@@ -187,7 +187,7 @@ const head = stage(
     fillHipRoof('4x4', 'lightGray', [-2, EYE_Y + 4, -2]),
   ),
   step(
-    'Top the dome with a brass knob, like a service bell.',
+    'Top the dome with a yellow knob, like the bell on a hotel desk.',
     jumper('2x2', 'lightGray', [-1, EYE_Y + 7, -1]),
     cone('1x1', 'yellow', [-0.5, EYE_Y + 8, -0.5]),
   ),
@@ -196,19 +196,19 @@ const head = stage(
 const service = stage(
   'Towel and tray',
   step(
-    'Lay a white plate across the right arm, and put a dark hand at the end.',
+    'Lay a white plate across the arm on the right, and put a dark hand at the end.',
     plate('2x4', 'white', [5, CHEST_Y, -2]),
     slope('2x2', 'darkGray', [7, CHEST_Y, -1], 'left'),
   ),
   step(
-    'Drape the towel from the front of that plate, with a red stripe near its hem.',
+    'Drape the towel from the front of that plate, with a red stripe near the bottom.',
     tile('2x4', 'white', [5, CHEST_Y + 1, -2]),
     repeatGroup(brick('2x1', 'white', [5, ELBOW_Y, 1]), 2, [0, -3, 0]),
     plate('2x1', 'red', [5, ELBOW_Y - 4, 1]),
     plate('2x1', 'white', [5, ELBOW_Y - 5, 1]),
   ),
   step(
-    'Raise the left forearm high, with a flat round hand on top.',
+    'Raise the other arm high, with a flat round hand on top.',
     repeatGroup(roundBrick('2x2', 'lightGray', [-9, CHEST_Y, -1]), 3, [0, 3, 0]),
     roundPlate('2x2', 'darkGray', [-9, TRAY_Y - 1, -1]),
   ),
@@ -224,7 +224,7 @@ const service = stage(
     roundTile('1x1', 'red', [-9, TRAY_Y + 8, -2]),
   ),
   step(
-    'Set down three drinks on coasters: cherry, lemon and iced water. Order up!',
+    'Set down three drinks on coasters: cherry soda, lemonade and ice water. Order up!',
     createGlass('transYellow', -10, 0),
     createGlass('transBlue', -7, 0),
     createGlass('transRed', -9, 2),

@@ -31,7 +31,7 @@ const body = stage(
     addMirrorZ(brick('6x2', 'blue', [-3, HIP_Y, -2])),
   ),
   step(
-    'Build the tummy from front to back, with the red power button in the middle.',
+    'Lay three bricks side by side for the tummy. The red one in the middle is the power button.',
     addMirrorX(brick('2x4', 'yellow', [1, HIP_Y + 3, -2])),
     brick('2x4', 'red', [-1, HIP_Y + 3, -2]),
   ),
@@ -87,17 +87,17 @@ const head = stage(
 const arms = stage(
   'Arms',
   step(
-    'Hang the resting arm and its blue hand under the right shoulder, and slope the top.',
+    'Hang the resting arm and its blue hand under the shoulder on the right, and slope the top.',
     brick('2x2', 'lightGray', [4, SHOULDER_Y - 3, -1]),
     brick('2x2', 'blue', [4, SHOULDER_Y - 6, -1]),
     slope('2x2', 'yellow', [4, SHOULDER_Y + 3, -1], 'right'),
   ),
   step(
-    'Raise the other arm from the tip of the left shoulder.',
+    'Raise the other arm from the tip of the long shoulder.',
     repeatGroup(brick('2x2', 'lightGray', [-8, SHOULDER_Y + 3, -1]), 2, [0, 3, 0]),
   ),
   step(
-    'Put the palm on it, jutting out to the left, with the thumb leaning toward the head.',
+    'Put the palm on it, sticking out to the left, with the thumb on the side nearest the head.',
     brick('4x2', 'blue', [-10, WRIST_Y, -1]),
     slope('2x1', 'blue', [-7, WRIST_Y + 3, 0], 'left'),
   ),

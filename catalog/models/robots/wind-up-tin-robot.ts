@@ -123,16 +123,16 @@ const armsAndKey = stage(
     addMirrorX(invertedSlope('2x1', 'lightGray', [5, CLAW_Y - 3, 0], 'right')),
   ),
   step(
-    'Open a red claw on the left arm: two jaws back to back, with a tip on each.',
+    'Open a red claw on the arm at the left: two jaws back to back, with a tip on each.',
     mirrorX(claw),
   ),
-  step('Give the right arm its claw, and the robot is cheering.', claw),
+  step('Give the other arm its claw, and the robot is cheering.', claw),
   step(
-    'Slide the axle into the hole in the back, as the shaft of the key.',
+    'Slide the yellow axle into the hole in the back to start the key.',
     axle(3, 'yellow', keySocket, 'back'),
   ),
   step(
-    'Push a brick onto its end, with a holed brick above and below. All wound up!',
+    "Push the key's handle onto the end, with a loop above and a loop below. All wound up!",
     axleBrick('2x1', 'yellow', [-1, LIGHTS_Y, -4], 'z'),
     repeatGroup(holedBrick('2x1', 'yellow', [-1, LIGHTS_Y - 3, -4], 'z'), 2, [0, 6, 0]),
   ),
@@ -141,7 +141,7 @@ const armsAndKey = stage(
 export const model: ModelSource = {
   title: 'Wind-Up Tin Robot',
   description:
-    'A smiling toy-shop robot with red boots, a panel of lights and a bulb on its antenna. ' +
+    'A smiling toy robot with red boots, a panel of lights and a bulb on its antenna. ' +
     'It has a big yellow key in its back, and throws both claws up in a cheer.',
   stages: [body, head, armsAndKey],
 };

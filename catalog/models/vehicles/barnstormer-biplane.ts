@@ -62,7 +62,7 @@ const undercarriage = stage(
     plate('4x4', 'purple', [-2, LOWER_WING_Y, 3]),
   ),
   step(
-    'Start the tail behind the wing, with the skid under its tip. The plane rests back on this.',
+    'Start the tail behind the wing, with a gray foot under its tip. The plane rests back on this.',
     plate('2x6', 'purple', [-1, LOWER_WING_Y, -7]),
     addMirrorX(plate('1x3', 'purple', [-2, LOWER_WING_Y, -4])),
     invertedSlope('2x2', 'lightGray', [-1, LOWER_WING_Y - 3, -7], 'front'),
@@ -70,9 +70,9 @@ const undercarriage = stage(
 );
 
 const fuselage = stage(
-  'Fuselage',
+  'Body',
   step(
-    'Clamp the left half of the wing with the side of the fuselage, tapered at the back.',
+    "Lock the left wing down with the side of the plane's body, sloping down at the back.",
     leftFuselageSide,
   ),
   step(
@@ -80,13 +80,13 @@ const fuselage = stage(
     addMirrorX(invertedSlope('1x3', 'purple', [-1, FUSELAGE_Y, -9], 'back')),
   ),
   step(
-    'Build the narrow rear fuselage ahead of them, then the brown seat.',
+    'Build the narrow part of the body ahead of them, then the brown seat.',
     brick('2x4', 'purple', [-1, FUSELAGE_Y, -6]),
     brick('2x2', 'brown', [-1, FUSELAGE_Y, -2]),
   ),
-  step('Clamp the right half of the wing with the other side.', mirrorX(leftFuselageSide)),
+  step('Lock the right wing down with the other side of the body.', mirrorX(leftFuselageSide)),
   step(
-    'Make the engine: an exhaust on each side, then the propeller hole between two cylinders.',
+    'Make the engine: an exhaust pipe on each side, then the propeller hole between two round bricks.',
     addMirrorX(sideStudBrick('1x1', 'darkGray', [-2, FUSELAGE_Y, 5], 'left')),
     engineBearing,
     addMirrorX(roundBrick('1x1', 'lightGray', [-2, FUSELAGE_Y, 6])),
@@ -110,7 +110,7 @@ const fuselage = stage(
 const tail = stage(
   'Tail and cockpit',
   step(
-    'Lay the tailplane across the end of the spine.',
+    'Lay the small tail wing across the end of the spine.',
     plate('8x2', 'yellow', [-4, COWL_Y, -12]),
     plate('4x1', 'yellow', [-2, COWL_Y, -10]),
   ),
@@ -147,7 +147,7 @@ const tail = stage(
     addMirrorX(slope('1x1', 'transBlue', [-1, COWL_Y, 1], 'front')),
   ),
   step(
-    'Stack a short wing strut on each side, just ahead of it.',
+    'Stack a short white post on each side, just ahead of the windshield. These hold up the top wing.',
     addMirrorX(repeatGroup(roundBrick('1x1', 'white', [-2, COWL_Y, 2]), 2, [0, 3, 0])),
   ),
 );
@@ -155,13 +155,13 @@ const tail = stage(
 const upperWing = stage(
   'Upper wing',
   step(
-    'Taper both tips of the lower wing.',
+    'Slope off both tips of the lower wing.',
     addMirrorX(fillSlopeRow('1x4', 'yellow', [-8, FUSELAGE_Y, -1], 'left')),
   ),
-  step('Stand two tall struts on a purple foot near the left tip.', leftWingStruts),
+  step('Stand two tall posts on a purple foot near the left tip.', leftWingStruts),
   step('Stand a matching pair near the right tip.', mirrorX(leftWingStruts)),
   step(
-    'Press the upper wing onto the struts in three sections, a stud ahead of the lower one.',
+    'Press the upper wing onto the posts in three sections, a stud ahead of the lower one.',
     plate('8x4', 'yellow', [-4, UPPER_WING_Y, 0]),
     addMirrorX(plate('6x4', 'yellow', [-10, UPPER_WING_Y, 0])),
   ),
@@ -177,7 +177,7 @@ const upperWing = stage(
     ]),
   ),
   step(
-    'Taper the tips of this wing too.',
+    'Slope off the tips of this wing too.',
     addMirrorX(fillSlopeRow('1x4', 'yellow', [-10, UPPER_WING_Y + 1, 0], 'left')),
   ),
 );
@@ -186,16 +186,16 @@ const propeller = stage(
   'Propeller',
   step('Push the smooth pin into the hole in the nose.', pin('yellow', engineBearing, 'front')),
   step(
-    'Slide the propeller hub onto the pin.',
+    'Slide the white center of the propeller onto the pin.',
     holedBrick('1x1', 'white', [-0.5, FUSELAGE_Y, 7], 'z'),
   ),
   step(
-    'Fix one blade under the hub and one on top, pointing opposite ways.',
+    'Press one red blade under it and one on top, pointing opposite ways.',
     plate('4x1', 'red', [-0.5, FUSELAGE_Y - 1, 7]),
     plate('4x1', 'red', [-3.5, SPINE_Y, 7]),
   ),
   step(
-    'Smooth each blade and tip it in white, then give the propeller a flick. Chocks away!',
+    'Smooth each blade and tip it in white, then give the propeller a flick. Ready for takeoff!',
     tile('2x1', 'red', [0.5, FUSELAGE_Y, 7]),
     tile('1x1', 'white', [2.5, FUSELAGE_Y, 7]),
     tile('3x1', 'red', [-2.5, COWL_Y, 7]),
@@ -207,6 +207,6 @@ export const model: ModelSource = {
   title: 'Barnstormer Biplane',
   description:
     'An air-show airplane with two yellow wings, an open cockpit and a pilot in a red scarf. ' +
-    'Its propeller spins on a pin, and it parks nose up on two wheels and a tail skid.',
+    'Its propeller spins on a pin, and it parks nose up on two wheels and its tail.',
   stages: [undercarriage, fuselage, tail, upperWing, propeller],
 };

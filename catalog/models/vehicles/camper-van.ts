@@ -49,7 +49,7 @@ const leftWindows = repeatGroup(
 const leftRoofEdge = fillSlopeRow('1x12', 'white', [-3, RACK_Y, -7], 'left');
 
 const chassis = stage(
-  'Chassis',
+  'Frame and wheels',
   step(
     'Lay a wheel holder one stud from each end of the floor, and a bumper two studs beyond it.',
     addMirrorZ(plate('6x2', 'white', [-3, 0, 6])),
@@ -63,14 +63,14 @@ const chassis = stage(
   step('Click two white wheels onto the left side, each with its tire.', createWheels('left')),
   step('Add the two wheels and tires on the right.', createWheels('right')),
   step(
-    'Wrap all four corners, and stand a skirt between the wheels on each side.',
+    'Wrap all four corners, and stand a low wall between the wheels on each side.',
     addMirrorX([
       addMirrorZ(cornerBrick('azure', [-3, SKIRT_Y, 5], 'frontLeft')),
       brick('1x4', 'azure', [-3, SKIRT_Y, -2]),
     ]),
   ),
   step(
-    'Cover the chassis with the cabin floor.',
+    'Cover everything so far with the cabin floor.',
     plate('6x6', 'azure', [-3, FLOOR_Y, -7]),
     plate('6x8', 'azure', [-3, FLOOR_Y, -1]),
   ),
@@ -79,7 +79,7 @@ const chassis = stage(
 const cabin = stage(
   'Cabin',
   step(
-    'Build the left wall, then the tailgate between two red lights.',
+    'Build the left wall, then the back door between two red lights.',
     repeatGroup(brick('1x6', 'azure', [-3, WALL_Y, -6]), 2, [0, 0, 6]),
     brick('4x1', 'azure', [-2, WALL_Y, -7]),
     addMirrorX(roundBrick('1x1', 'transRed', [-3, WALL_Y, -7])),
@@ -91,37 +91,37 @@ const cabin = stage(
     addMirrorX(tile('2x4', 'orange', [-2, WALL_Y, -5])),
   ),
   step(
-    'Fit a little cupboard against the wall, and the front seat ahead of it.',
+    'Put a little cabinet against the wall, and the front seat ahead of it.',
     brick('1x2', 'tan', [-2, WALL_Y, -1]),
     slope('4x2', 'orange', [-2, WALL_Y, 2], 'front'),
   ),
   step('Close the right side.', repeatGroup(brick('1x6', 'azure', [2, WALL_Y, -6]), 2, [0, 0, 6])),
   step(
-    'Make the white V on the nose, narrow at the bottom and wider above.',
+    'Make a white patch on the nose, narrow at the bottom and wider above.',
     plate('2x1', 'white', [-1, WALL_Y, 6]),
     addMirrorX(plate('1x1', 'azure', [-2, WALL_Y, 6])),
     repeatGroup(plate('4x1', 'white', [-2, WALL_Y + 1, 6]), 2, [0, 1, 0]),
   ),
   step(
-    'Point a headlight forward on each side of the V.',
+    'Point a headlight forward on each side of the patch.',
     addMirrorX(headlightBrick('1x1', 'yellow', [-3, WALL_Y, 6], 'front')),
   ),
   step(
-    'Run a white band around the top of the walls. The second color starts here.',
+    'Run a white band around the top of the walls. From here up, the van is white.',
     fillRing('plate', '6x14', 'white', [-3, BELT_Y, -7]),
   ),
 );
 
 const roof = stage(
   'Windows and roof',
-  step('Line the left side with three windows, each with a pillar behind it.', leftWindows),
+  step('Line the left side with three windows, each with a white post behind it.', leftWindows),
   step(
-    'Put the rear window over the tailgate.',
+    'Put the clear window over the back door.',
     addMirrorX(brick('2x1', 'transClear', [-2, WINDOW_Y, -7])),
   ),
-  step('Match the windows and pillars on the right.', mirrorX(leftWindows)),
+  step('Match the windows and posts on the right.', mirrorX(leftWindows)),
   step(
-    'Lean the split windshield between two sloping pillars.',
+    'Lean both halves of the windshield between two sloping posts.',
     addMirrorX([
       slope('1x2', 'white', [-3, WINDOW_Y, 5], 'front'),
       slope('2x2', 'transBlue', [-2, WINDOW_Y, 5], 'front'),
@@ -147,7 +147,7 @@ const roof = stage(
 const surfboard = stage(
   'Surfboard',
   step(
-    'Lay two wooden rack bars across the roof, each with two center-stud plates on top.',
+    'Lay two wooden bars across the roof for the surfboard rack, with two mounts on each.',
     repeatGroup(
       [
         plate('4x1', 'brown', [-2, RACK_Y, -4]),

@@ -40,11 +40,11 @@ const leftSide = [
 ];
 
 const hull = stage(
-  'Hull',
+  'Bottom and sides',
   splitSteps(
     [
-      'Lay out the red bottom of the hull, starting with the narrow stern.',
-      'Add two smaller plates in front, to make the pointed bow.',
+      'Lay out the red bottom of the boat, starting at the narrow back end. Sailors call it the stern.',
+      'Add two smaller plates to make the pointed front, called the bow.',
     ],
     createHullPlates('red', 0),
   ),
@@ -54,11 +54,11 @@ const hull = stage(
     addMirrorX(brick('1x3', 'blue', [-2, HULL_Y, 4])),
     brick('2x6', 'blue', [-1, HULL_Y, 3]),
   ),
-  step('Build the left side, with three white portholes.', leftSide),
+  step('Build the left side, with three white bricks for little windows.', leftSide),
   step('Build the right side to match.', mirrorX(leftSide)),
   splitSteps(
     [
-      'Cover the stern and the middle of the hull with the deck.',
+      'Cover the stern and the middle of the boat with the deck.',
       'Carry the deck out to the tip of the bow.',
     ],
     createHullPlates('tan', DECK_Y),
@@ -85,12 +85,12 @@ const cabin = stage(
     plate('2x2', 'white', [-1, CABIN_Y + 3, 7]),
   ),
   step(
-    'Roof the cabin, and stack the funnel at the back of the roof.',
+    'Roof the cabin, and build the yellow smokestack at the back of the roof.',
     plate('4x6', 'red', [-2, CABIN_Y + 3, -4]),
     repeatGroup(brick('2x2', 'yellow', [-1, WHEELHOUSE_Y, -4]), 3, [0, 3, 0]),
   ),
   step(
-    'Give the funnel a red band and a sooty top.',
+    'Give the smokestack a red band and a smoky black top.',
     plate('2x2', 'red', [-1, WHEELHOUSE_Y + 9, -4]),
     brick('2x2', 'black', [-1, WHEELHOUSE_Y + 10, -4]),
   ),
@@ -99,7 +99,7 @@ const cabin = stage(
 const wheelhouse = stage(
   'Wheelhouse',
   step(
-    'Start the wheelhouse at the front of the roof.',
+    'At the front of the roof, start the wheelhouse, where the captain steers.',
     addMirrorX(brick('2x3', 'white', [-2, WHEELHOUSE_Y, -1])),
   ),
   step(
@@ -121,7 +121,7 @@ const wheelhouse = stage(
 export const model: ModelSource = {
   title: 'Harbor Tugboat',
   description:
-    'A stout little tug with a high bow, a lookout wheelhouse and a tall yellow funnel. ' +
+    'A stout little tug with a high bow, a lookout wheelhouse and a tall yellow smokestack. ' +
     'It uses only plain bricks, plates and slopes, so it can come out of a mixed tub.',
   stages: [hull, cabin, wheelhouse],
 };

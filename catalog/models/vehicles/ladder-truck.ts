@@ -36,9 +36,9 @@ function createWheels(side: Side): Piece[] {
 }
 
 const chassis = stage(
-  'Chassis',
+  'Frame and wheels',
   step(
-    'Line up the rear bumper, two wheel holders and the running board, and join them with a beam.',
+    'Line up the rear bumper, two wheel holders and the wide gray step, and join them with a beam.',
     plate('6x2', 'lightGray', [-3, 0, -9]),
     holders.slice(0, 2),
     plate('6x4', 'lightGray', [-3, 0, -1]),
@@ -51,17 +51,17 @@ const chassis = stage(
     brick('2x8', 'black', [-1, 1, 0]),
   ),
   step('Click three wheels onto the pins on the left, and give each a tire.', createWheels('left')),
-  step('Do the same on the right, and the chassis is ready to roll.', createWheels('right')),
+  step('Do the same on the right, and the truck is ready to roll.', createWheels('right')),
   step(
-    'Close the tail beside the beam, with a red light at each corner.',
+    'Close the back on both sides of the beam, with a red light at each corner.',
     addMirrorX([brick('1x1', 'transRed', [-3, 1, -8]), brick('1x1', 'red', [-2, 1, -8])]),
   ),
   step(
-    'Stand a skirt on each edge of the running board, and wrap both front corners.',
+    'Stand a low red wall on each edge of the gray step, and wrap both front corners.',
     addMirrorX([brick('1x4', 'red', [-3, 1, -1]), cornerBrick('red', [-3, 1, 6], 'frontLeft')]),
   ),
   step(
-    'Cover the whole chassis with the red deck.',
+    'Cover the whole frame with the red deck.',
     plate('6x6', 'red', [-3, DECK_Y, -8]),
     plate('6x4', 'red', [-3, DECK_Y, -2]),
     plate('6x6', 'red', [-3, DECK_Y, 2]),
@@ -94,7 +94,7 @@ const lockers = stage(
     plate('6x6', 'white', [-3, STRIPE_Y, -4]),
   ),
   step(
-    'Down the middle of that roof, set the black turntable base and two coiled hoses.',
+    "Down the middle of that roof, set the ladder's round black base and two coiled hoses.",
     roundPlate('2x2', 'black', [-1, 9, -7]),
     repeatGroup(roundPlate('2x2', 'yellow', [-1, 9, -4]), 2, [0, 0, 3]),
   ),
@@ -103,16 +103,16 @@ const lockers = stage(
     addMirrorX(repeatGroup(grille('1x2', 'darkGray', [-2, 9, -7]), 4, [0, 0, 2])),
   ),
   step(
-    'Round off both edges of the roof with slopes that lean outward.',
+    'Round off both edges of the roof with red slopes, low side out.',
     addMirrorX(fillSlopeRow('1x8', 'red', [-3, 9, -7], 'left')),
   ),
   step(
-    'Finish the rear edge with a red strip and an amber beacon on each corner.',
+    'Finish the rear edge with a red strip and a yellow warning light on each corner.',
     tile('4x1', 'red', [-2, 9, -8]),
     addMirrorX(roundBrick('1x1', 'transYellow', [-3, 9, -8])),
   ),
   step(
-    'Stand the turntable on its base, and a nozzle above each hose outlet.',
+    "Stand the ladder's round post on its black base, and a nozzle above each hose outlet.",
     roundBrick('2x2', 'darkGray', [-1, 10, -7]),
     addMirrorX(cone('1x1', 'lightGray', [-3, 9, 1])),
   ),
@@ -131,13 +131,13 @@ const cab = stage(
     brick('4x1', 'darkGray', [-2, 5, 6]),
   ),
   step(
-    'Stack the radiator in the middle of the nose: black, gray, black.',
+    "Stack the engine's air vent in the middle of the nose: black, gray, black.",
     plate('4x1', 'black', [-2, 5, 7]),
     plate('4x1', 'lightGray', [-2, 6, 7]),
     plate('4x1', 'black', [-2, 7, 7]),
   ),
   step(
-    'Point a headlight forward on each side of it, and put two fog lamps on the bumper.',
+    'Point a headlight forward on each side of it, and put two fog lights on the bumper.',
     addMirrorX([
       sideStudBrick('1x1', 'yellow', [-3, 5, 7], 'front'),
       slope('1x1', 'transYellow', [-3, 1, 8], 'front'),
@@ -172,7 +172,7 @@ const cab = stage(
 const ladder = stage(
   'Ladder',
   step(
-    'Put one ladder rest on the turntable, and one over the back edge of the cab.',
+    'Put one ladder rest on the round post, and one over the back edge of the cab.',
     repeatGroup(plate('4x2', 'darkGray', [-2, 13, -7]), 2, [0, 0, 8]),
   ),
   step(

@@ -34,7 +34,7 @@ function createWheels(side: Side): Piece[] {
 }
 
 const chassis = stage(
-  'Chassis',
+  'Frame and wheels',
   step(
     'Lay two long plates end to end, and join them with the wide floor.',
     repeatGroup(plate('2x8', 'darkGray', [-1, -1, -8]), 2, [0, 0, 8]),
@@ -46,7 +46,7 @@ const chassis = stage(
     rearHolder,
   ),
   step(
-    'Fit the front wheel holder the same way, and lay the front wing across the tip.',
+    'Ahead of the floor, set the other holder between two small plates, and lay the front wing on the tip.',
     plate('2x2', 'darkBlue', [-1, 0, 3]),
     frontHolder,
     plate('2x1', 'darkBlue', [-1, 0, 6]),
@@ -58,9 +58,9 @@ const chassis = stage(
 
 const body = stage(
   'Body',
-  step('Shape the left side pod from two slopes set back to back.', leftSidePod),
+  step("Shape the car's left side from two slopes set back to back.", leftSidePod),
   step(
-    "Work forward from the tail: twin exhausts, the engine, then the driver's white suit.",
+    "Work forward from the tail: two exhaust pipes, the engine, then the driver's white suit.",
     twoHoleBrick('2x1', 'lightGray', [-1, BODY_Y, -8], 'z'),
     repeatGroup(brick('2x3', 'lime', [-1, BODY_Y, -7]), 2, [0, 0, 3]),
     brick('2x2', 'white', [-1, BODY_Y, -1]),
@@ -70,13 +70,13 @@ const body = stage(
     brick('2x4', 'lime', [-1, BODY_Y, 1]),
     slope('2x3', 'lime', [-1, BODY_Y, 5], 'front'),
   ),
-  step('Shape a matching pod on the right of the driver.', mirrorX(leftSidePod)),
+  step('Shape the right side to match, next to the driver.', mirrorX(leftSidePod)),
   step(
     'Smooth both edges of the floor with a white racing stripe.',
     addMirrorX(tile('1x6', 'white', [-3, BODY_Y, -3])),
   ),
   step(
-    'Cover the engine with two cooling vents and the tall air intake.',
+    'Cover the engine with two cooling vents and a tall scoop that gulps in air.',
     addMirrorX(grille('1x2', 'darkGray', [-1, COWL_Y, -6])),
     slope('2x3', 'lime', [-1, COWL_Y, -4], 'back'),
   ),
@@ -98,17 +98,17 @@ const body = stage(
 const wings = stage(
   'Wings',
   step(
-    'Give the front wing a white leading edge, and turn up both of its tips.',
+    'Give the front wing a white front edge, and turn up both of its tips.',
     tile('4x1', 'white', [-2, BODY_Y, 8]),
     addMirrorX(slope('1x2', 'lime', [-3, BODY_Y, 7], 'right')),
   ),
   step(
-    'Stand the wing mount on the tail, leaning backward over the exhausts.',
+    'Stand the wing mount on the tail, leaning backward over the exhaust pipes.',
     invertedSlope('2x2', 'darkGray', [-1, COWL_Y, -9], 'back'),
     slope('2x1', 'darkGray', [-1, COWL_Y, -7], 'front'),
   ),
   step(
-    'Top it with the rear wing, tips turned up to match the front. Lights out, and away you go!',
+    'Top it with the rear wing, tips turned up to match the front. Start your engine!',
     plate('6x2', 'darkBlue', [-3, REAR_WING_Y, -9]),
     tile('4x2', 'white', [-2, REAR_WING_Y + 1, -9]),
     addMirrorX(slope('1x2', 'lime', [-3, REAR_WING_Y + 1, -9], 'right')),

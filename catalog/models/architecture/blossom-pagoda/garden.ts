@@ -22,14 +22,14 @@ import {
 const lawn = fillArea('plate', '24x16', 'green', [-8, 0, -7]);
 
 export const terrace = stage(
-  'Terrace',
+  'Platform',
   step('Lay out the garden, three plates wide and two deep.', lawn),
   step(
-    'Outline the stone terrace toward the left, across the seams.',
+    'Outline the stone platform toward the left, across the seams.',
     fillRing('brick', '10x10', 'lightGray', [-5, 1, -5], { on: lawn }),
   ),
   step(
-    'Floor the terrace with a pinwheel of plates.',
+    'Cover the platform with four plates, arranged like a pinwheel.',
     repeatAround(plate('6x4', 'lightGray', [-5, 4, 1])),
   ),
   step(
@@ -72,13 +72,13 @@ function createLantern(x: number, z: number): Piece[] {
 export const garden = stage(
   'Garden',
   step(
-    'Plant the cherry tree’s trunk in the back right corner.',
+    "Plant the cherry tree's trunk in the back right corner.",
     repeatGroup(roundBrick('2x2', 'brown', [12, 1, -6]), 3, [0, 3, 0]),
   ),
-  step('Start the pond in front of the tree, narrowing it to a channel.', backPool),
-  step('Widen it again at the front, where an orange koi swims.', frontPool),
+  step('Start the pond in front of the tree, narrowing it to a stream.', backPool),
+  step('Widen it again at the front, where an orange fish swims.', frontPool),
   step(
-    'Lay a stone footing on each bank of the channel.',
+    'Lay a flat stone on each side of the stream, ready for the bridge.',
     addMirrorX(plate('2x2', 'lightGray', [7, 1, 1]), 11),
   ),
   step(
@@ -87,13 +87,13 @@ export const garden = stage(
     plate('4x8', 'pink', [11, 11, -9]),
   ),
   step(
-    'Heap blossom in the middle, and at the end of each branch.',
+    'Heap blossoms in the middle, and at the end of each branch.',
     addMirrorZ(brick('4x2', 'pink', [11, 12, -7]), -5),
     addMirrorX(roundPlate('2x2', 'white', [9, 11, -6]), 13),
     addMirrorZ(roundPlate('2x2', 'white', [12, 12, -9]), -5),
   ),
   step(
-    'Dot the corners of the crown with white flowers.',
+    'Dot the corners of the treetop with white flowers.',
     repeatAround(roundPlate('1x1', 'white', [14, 15, -4]), [13, -5]),
   ),
   step(
@@ -102,12 +102,12 @@ export const garden = stage(
     roundPlate('2x2', 'white', [12, 15, -6]),
   ),
   step(
-    'Span the channel with two red arches, and put a step at each end.',
+    'Cross the stream with two red arches, and put a step at each end.',
     repeatGroup(arch('6x1', 'red', [8, 2, 1]), 2, [0, 0, 1]),
     addMirrorX(tile('1x2', 'tan', [7, 2, 1]), 11),
   ),
   step(
-    'Hump the bridge with a slope at each end and a plate between them.',
+    'Curve the top of the bridge, with a slope at each end and a plate between them.',
     addMirrorX(slope('1x2', 'red', [8, 5, 1], 'left'), 11),
     plate('4x2', 'red', [9, 5, 1]),
   ),
@@ -117,7 +117,7 @@ export const garden = stage(
     createBamboo(3, -7, 6),
     createBamboo(2, -6, 8),
   ),
-  step('Light a stone lantern on each side of the pagoda’s step.', addMirrorX(createLantern(3, 6))),
+  step("Light a stone lantern on each side of the pagoda's step.", addMirrorX(createLantern(3, 6))),
   step(
     'Finish with a mossy boulder by the pond, and a low rock over the seam on the right edge.',
     slope('2x2', 'darkGray', [13, 1, 7], 'right'),

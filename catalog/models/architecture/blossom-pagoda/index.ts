@@ -6,6 +6,6 @@ export const model: ModelSource = {
   title: 'Cherry Blossom Pagoda',
   description:
     'Four tiers of sweeping, gold-tipped roofs rise to a golden spire. ' +
-    'In the garden, a red bridge crosses the koi pond beside a cherry tree in bloom.',
+    'In the garden, a red bridge crosses the fish pond beside a cherry tree in bloom.',
   stages: [terrace, hall, secondTier, thirdTier, topTier, garden],
 };

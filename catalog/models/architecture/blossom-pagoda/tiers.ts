@@ -19,9 +19,15 @@ import {
   roundPlate,
   stage,
   step,
-  type StepSource,
   windowFrame,
 } from '../../../authoring';
+
+type Room = Record<
+  'backPosts' | 'backWall' | 'leftWall' | 'rightWall' | 'frontWall' | 'frontPosts',
+  Group
+>;
+type SmallRoom = Record<'backPosts' | 'windows' | 'beamsAndFrontPosts' | 'eaves', Group>;
+type Roof = Record<'tips' | 'corners' | 'sides', Group>;
 
 const HALL_Y = 5;
 const SECOND_TIER_Y = 18;
@@ -49,114 +55,152 @@ function createWall(width: number, y: number): Group {
   ];
 }
 
-function createRoomSteps(roomName: string, width: number, y: number): StepSource[] {
+function createRoom(width: number, y: number): Room {
+  const backPosts = createPosts(width, y);
   const backWall = createWall(width, y);
-  return [
-    step(`Stack a red post on each back corner of the ${roomName}.`, createPosts(width, y)),
-    step(
-      `Between the posts, build the ${roomName}’s back wall, with a beam over its window.`,
-      backWall,
-    ),
-    step(`Build the same wall on the left of the ${roomName}.`, rotateGroup(backWall, 1)),
-    step(`Give the ${roomName} its right wall.`, rotateGroup(backWall, 3)),
-    step(`Close the front of the ${roomName}.`, mirrorZ(backWall)),
-    step(
-      `Fill the ${roomName}’s front corners with two more posts.`,
-      mirrorZ(createPosts(width, y)),
-    ),
-  ];
+  return {
+    backPosts,
+    backWall,
+    leftWall: rotateGroup(backWall, 1),
+    rightWall: rotateGroup(backWall, 3),
+    frontWall: mirrorZ(backWall),
+    frontPosts: mirrorZ(backPosts),
+  };
+}
+
+/** A 4 × 4 room, whose walls are no wider than their windows. */
+function createSmallRoom(y: number): SmallRoom {
+  const backPosts = createPosts(4, y);
+  return {
+    backPosts,
+    windows: repeatAround(windowFrame('2x1', 'white', [-1, y, 1], 'front')),
+    beamsAndFrontPosts: [repeatAround(brick('2x1', 'red', [-1, y + 6, 1])), mirrorZ(backPosts)],
+    eaves: plate('8x8', 'red', [-4, y + WALL_HEIGHT_PLATES, -4]),
+  };
 }
 
 /** Tiles for eaves that extend two studs past a room `width` studs wide, whose floor is at `roomY`. */
-function createRoofSteps(roofName: string, width: number, roomY: number): StepSource[] {
+function createRoof(width: number, roomY: number): Roof {
   const edge = -width / 2;
   const y = roomY + WALL_HEIGHT_PLATES + 1;
   const tip = [
     cornerPlate('darkGray', [edge - 2, y, edge - 2], 'backLeft'),
     cone('1x1', 'yellow', [edge - 2, y + 1, edge - 2]),
   ];
-  return [
-    step(`Turn up each corner of the ${roofName} with a golden tip.`, repeatAround(tip)),
-    step(
-      `Tuck a corner slope inside each tip of the ${roofName}.`,
-      repeatAround(cornerSlope('darkGray', [edge - 1, y, edge - 1], 'backLeft')),
+  return {
+    tips: repeatAround(tip),
+    corners: repeatAround(cornerSlope('darkGray', [edge - 1, y, edge - 1], 'backLeft')),
+    sides: repeatAround(
+      fillSlopeRow(`${width - 2}x3`, 'darkGray', [edge + 1, y, edge - 2], 'back'),
     ),
-    step(
-      `Sweep shallow tiles down all four sides of the ${roofName}.`,
-      repeatAround(fillSlopeRow(`${width - 2}x3`, 'darkGray', [edge + 1, y, edge - 2], 'back')),
-    ),
-  ];
+  };
 }
+
+const hallRoom = createRoom(8, HALL_Y);
+const hallRoof = createRoof(8, HALL_Y);
 
 export const hall = stage(
   'Hall',
-  createRoomSteps('hall', 8, HALL_Y),
   step(
-    'Cover the hall with wide eaves, two studs past every wall.',
+    'Start the hall with a red post near each back corner of the platform, one stud in.',
+    hallRoom.backPosts,
+  ),
+  step(
+    'Between the posts, build a white wall with a red window, and lay a beam on top.',
+    hallRoom.backWall,
+  ),
+  step('Build the same wall down the left side.', hallRoom.leftWall),
+  step('Make a third one on the right, facing it.', hallRoom.rightWall),
+  step('Close the hall with a fourth wall across the front.', hallRoom.frontWall),
+  step('Stack a post in each of the two empty corners.', hallRoom.frontPosts),
+  step(
+    'Cover the hall with four red plates that stick out two studs past every wall.',
     repeatAround(plate('6x6', 'red', [0, HALL_Y + WALL_HEIGHT_PLATES, 0])),
   ),
   step(
     'Join the four plates with a square of bricks in the middle.',
     fillRing('brick', '6x6', 'red', [-3, SECOND_TIER_Y - 3, -3]),
   ),
-  createRoofSteps('lowest roof', 8, HALL_Y),
+  step("A pagoda's roof turns up at the corners. Give each corner a golden tip.", hallRoof.tips),
+  step('Tuck a corner slope just inside each tip.', hallRoof.corners),
+  step(
+    "Fill in all four sides with long, low slopes. That's the first of four roofs.",
+    hallRoof.sides,
+  ),
 );
 
+const secondRoom = createRoom(6, SECOND_TIER_Y);
+const secondRoof = createRoof(6, SECOND_TIER_Y);
+
 export const secondTier = stage(
-  'Second tier',
-  createRoomSteps('second tier', 6, SECOND_TIER_Y),
+  'Second floor',
   step(
-    'Lay the next eaves like a pinwheel, with a small hole in the middle.',
+    'The second floor stands on the red square. Stack a post on each of its back corners.',
+    secondRoom.backPosts,
+  ),
+  step('Fit a narrower wall between these posts, with its window and beam.', secondRoom.backWall),
+  step('Turn the corner and build the left wall.', secondRoom.leftWall),
+  step('Put the right wall straight across from it.', secondRoom.rightWall),
+  step('Add the front wall, so that a window looks out each way.', secondRoom.frontWall),
+  step('Finish this room with its two front posts.', secondRoom.frontPosts),
+  step(
+    'Lay the base of the next roof like a pinwheel, with a small hole in the middle.',
     repeatAround(plate('6x4', 'red', [-5, SECOND_TIER_Y + WALL_HEIGHT_PLATES, 1])),
   ),
   step(
     'Cover the hole with two bricks that lock the pinwheel together.',
     addMirrorZ(brick('4x2', 'red', [-2, THIRD_TIER_Y - 3, 0])),
   ),
-  createRoofSteps('second roof', 6, SECOND_TIER_Y),
+  step('Put a golden tip on each corner of the pinwheel.', secondRoof.tips),
+  step('Nestle a corner slope against each of the new tips.', secondRoof.corners),
+  step('One wide slope on each side finishes the second roof.', secondRoof.sides),
 );
 
-/** A 4 × 4 room, whose walls are no wider than their windows. */
-function createSmallRoomSteps(roomName: string, y: number): StepSource[] {
-  return [
-    step(`Stack a post on each back corner of the ${roomName}.`, createPosts(4, y)),
-    step(
-      `Stand a white window on each side of the ${roomName}.`,
-      repeatAround(windowFrame('2x1', 'white', [-1, y, 1], 'front')),
-    ),
-    step(
-      `Put a beam on each window, and add the ${roomName}’s front posts.`,
-      repeatAround(brick('2x1', 'red', [-1, y + 6, 1])),
-      mirrorZ(createPosts(4, y)),
-    ),
-    step(
-      `Center one big plate on the ${roomName} for its eaves.`,
-      plate('8x8', 'red', [-4, y + WALL_HEIGHT_PLATES, -4]),
-    ),
-  ];
-}
+const thirdRoom = createSmallRoom(THIRD_TIER_Y);
+const thirdRoof = createRoof(4, THIRD_TIER_Y);
 
 export const thirdTier = stage(
-  'Third tier',
-  createSmallRoomSteps('third tier', THIRD_TIER_Y),
-  createRoofSteps('third roof', 4, THIRD_TIER_Y),
+  'Third floor',
+  step('The third floor is smaller still. Begin with its two back posts.', thirdRoom.backPosts),
+  step('Up here the walls are all window. Stand a white one on each side.', thirdRoom.windows),
+  step(
+    'Put a short beam on each window, and stack the two front posts.',
+    thirdRoom.beamsAndFrontPosts,
+  ),
+  step('Center one big plate on the room to carry the third roof.', thirdRoom.eaves),
+  step('Tip its four corners in gold, like the roofs below.', thirdRoof.tips),
+  step('Set the corner slopes next, each running down toward a tip.', thirdRoof.corners),
+  step('Slip a narrow slope into each gap between them.', thirdRoof.sides),
 );
 
+const topRoom = createSmallRoom(TOP_TIER_Y);
+const topRoof = createRoof(4, TOP_TIER_Y);
 const PEAK_Y = TOP_TIER_Y + WALL_HEIGHT_PLATES + 4;
 const backPeak = addMirrorX(cornerSlope('darkGray', [-2, PEAK_Y, -2], 'backLeft'));
 
 export const topTier = stage(
-  'Top tier',
-  createSmallRoomSteps('top tier', TOP_TIER_Y),
-  createRoofSteps('top roof', 4, TOP_TIER_Y),
+  'Top floor',
+  step('One floor to go! Stack its back posts on top of the slopes.', topRoom.backPosts),
+  step(
+    'Stand the last four windows, one facing each way. They have the best view.',
+    topRoom.windows,
+  ),
+  step(
+    'Top these windows with beams, and fill the front corners with posts.',
+    topRoom.beamsAndFrontPosts,
+  ),
+  step('Cover the top room with the other big red plate.', topRoom.eaves),
+  step('The last four golden tips go on its corners.', topRoof.tips),
+  step('Back each one with a corner slope, just as you did below.', topRoof.corners),
+  step('Close the gap in each side of the top roof.', topRoof.sides),
   step('Start the peak with two corner slopes at the back.', backPeak),
   step(
-    'Close the peak, and join it with a golden disc.',
+    'Close the peak, and join it with a golden disk.',
     mirrorZ(backPeak),
     roundPlate('2x2', 'yellow', [-1, PEAK_Y + 3, -1]),
   ),
   step(
-    'Raise the golden spire.',
+    'Raise the tall golden point on the very top.',
     cone('2x2', 'yellow', [-1, PEAK_Y + 4, -1]),
     repeatGroup(roundPlate('1x1', 'yellow', [-0.5, PEAK_Y + 10, -0.5]), 2, [0, 1, 0]),
     cone('1x1', 'yellow', [-0.5, PEAK_Y + 12, -0.5]),

@@ -1,11 +1,13 @@
 import type { ModelSource } from '../../../authoring';
-import { blueHouse, brickHouse, yellowHouse } from './houses';
+import { blueHouse } from './blueHouse';
+import { darkRedHouse } from './darkRedHouse';
 import { quay, streetAndBoat } from './waterfront';
+import { yellowHouse } from './yellowHouse';
 
 export const model: ModelSource = {
   title: 'Old Town Canal Houses',
   description:
-    'Three tall merchants’ houses, with a neck gable, a stepped gable and a bell gable, each with its own hoist. ' +
-    'A canal boat is moored at the lamplit quay.',
-  stages: [quay, blueHouse, brickHouse, yellowHouse, streetAndBoat],
+    'Three tall, narrow houses, each with a fancy top of its own and a beam for lifting furniture. ' +
+    'A canal boat is tied up beside the lamplit street.',
+  stages: [quay, blueHouse, darkRedHouse, yellowHouse, streetAndBoat],
 };

@@ -25,7 +25,7 @@ const CABIN_ROOF_Y = 9;
 const canal = fillArea('plate', '24x16', 'azure', [-12, 0, -8]);
 
 export const quay = stage(
-  'Quay',
+  'Canal wall',
   step('Lay out the canal, three plates wide and two deep.', canal),
   step(
     'Join the plates with a wall along the back edge and part of each side.',
@@ -33,12 +33,12 @@ export const quay = stage(
     addMirrorX(brick('1x8', 'darkGray', [-12, 1, -7])),
   ),
   step(
-    'Set three piers inside, then close the front with the quay wall.',
+    "Set three supports inside, then close the front with the canal's stone wall.",
     repeatGroup(brick('4x2', 'darkGray', [-7, 1, -3]), 3, [5, 0, 0]),
     repeatGroup(brick('6x1', 'darkGray', [-12, 1, 1]), 4, [6, 0, 0]),
   ),
   step(
-    'Cover the quay: a floor for each house at the back, and the street in front.',
+    'Cover the walls: a floor for each house at the back, and the street in front.',
     repeatGroup(plate('8x6', 'lightGray', [-12, QUAY_TOP_Y, -8]), 3, [8, 0, 0]),
     repeatGroup(plate('6x4', 'lightGray', [-12, QUAY_TOP_Y, -2]), 4, [6, 0, 0]),
   ),
@@ -57,11 +57,11 @@ export const streetAndBoat = stage(
     repeatGroup(tile('4x2', 'tan', [-12, STREET_Y, -2]), 6, [4, 0, 0]),
   ),
   step(
-    'Stand a street lamp near each end of the quay, and two mooring posts between them.',
+    'Stand a lamp near each end of the street, and two posts between them for tying up boats.',
     addMirrorX([streetLamp, cone('1x1', 'black', [-5, STREET_Y, 1])]),
   ),
   step(
-    'Set a tub of flowers on the street in front of the blue house and the yellow one.',
+    'Set a flower box on the street in front of the blue house, and another in front of the yellow one.',
     addMirrorX([
       plate('2x1', 'green', [7, STREET_Y, 1]),
       roundPlate('1x1', 'pink', [7, STREET_Y + 1, 1]),
@@ -73,7 +73,7 @@ export const streetAndBoat = stage(
     addMirrorX(repeatGroup(tile('4x2', 'azure', [-12, 1, 2]), 3, [0, 0, 2])),
   ),
   step(
-    'Run a strip of water along the quay wall, and another along the front edge.',
+    'Run a strip of water along the stone wall, and another along the front edge.',
     addMirrorZ(
       [
         addMirrorX(tile('2x1', 'azure', [-8, 1, 2])),
@@ -83,17 +83,17 @@ export const streetAndBoat = stage(
     ),
   ),
   step(
-    'Leave a berth for the boat, with water ahead of it and a white wake behind.',
+    'Leave a space for the boat, with water on the right and two streaks of white foam on the left.',
     repeatGroup(tile('2x4', 'azure', [4, 1, 3]), 2, [2, 0, 0]),
     addMirrorZ([tile('3x1', 'white', [-8, 1, 3]), tile('3x1', 'azure', [-8, 1, 4])], 5),
   ),
   step(
-    'Lay the boat’s white waterline in the berth.',
+    "Lay the boat's white bottom in that space.",
     plate('8x4', 'white', [-5, 1, 3]),
     plate('1x2', 'white', [3, 1, 4]),
   ),
   step(
-    'Start the hull on top, with its stern overhanging to the left.',
+    'Build the green boat on top, with its back end hanging over on the left.',
     addMirrorZ(
       [
         invertedSlope('2x2', 'green', [-6, HULL_Y, 3], 'left'),
@@ -103,29 +103,29 @@ export const streetAndBoat = stage(
     ),
   ),
   step(
-    'Taper the bow to the right.',
+    'Bring the front of the boat to a point on the right.',
     addMirrorZ(invertedSlope('2x1', 'green', [2, HULL_Y, 3], 'right'), 5),
     brick('1x2', 'green', [2, HULL_Y, 4]),
     invertedSlope('3x2', 'green', [3, HULL_Y, 4], 'right'),
   ),
   step(
-    'Lay the deck from stern to bow.',
+    'Lay the deck from end to end.',
     plate('4x4', 'nougat', [-6, DECK_Y, 3]),
     addMirrorZ(plate('6x1', 'nougat', [-2, DECK_Y, 3]), 5),
     plate('8x2', 'nougat', [-2, DECK_Y, 4]),
   ),
   step(
-    'Add the long cabin with its row of portholes.',
+    'Add the long cabin with its row of round windows.',
     addMirrorZ(holedBrick('6x1', 'white', [-4, CABIN_Y, 4], 'z'), 5),
   ),
   step(
-    'Roof the cabin in red, with a stovepipe at the stern end.',
+    'Roof the cabin in red, with a yellow chimney near its left end.',
     plate('2x2', 'red', [-4, CABIN_ROOF_Y, 4]),
     tile('4x2', 'red', [-2, CABIN_ROOF_Y, 4]),
     roundBrick('1x1', 'yellow', [-3, CABIN_ROOF_Y + 1, 5]),
   ),
   step(
-    'Coil a rope on the bow, and the boat is ready to cast off.',
+    'Coil a rope on the front of the deck, and the boat is ready to go.',
     roundPlate('2x2', 'white', [3, CABIN_Y, 4]),
   ),
 );

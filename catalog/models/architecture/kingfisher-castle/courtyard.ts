@@ -21,7 +21,7 @@ import { GROUND_Y } from './masonry';
 
 const wellSteps = [
   step(
-    'Left of the path, ring a square of water with stone to make the well.',
+    'Left of the path, start the well with a square of water and a stone wall around its back half.',
     tile('2x2', 'azure', [-1, 0, -1]),
     addMirrorX(cornerBrick('darkGray', [-2, 0, -2], 'backLeft')),
   ),
@@ -43,7 +43,7 @@ const appleTreeSteps = [
     repeatGroup(roundBrick('2x2', 'brown', [-1, 0, -1]), 3, [0, 3, 0]),
   ),
   step(
-    'Spread its lowest leaves, and fill them with four round clumps.',
+    'Spread out its lowest leaves, and pile four round clumps on them.',
     plate('4x4', 'green', [-2, 9, -2]),
     repeatAround(roundBrick('2x2', 'green', [0, 10, 0])),
   ),
@@ -53,7 +53,7 @@ const appleTreeSteps = [
     roundPlate('2x2', 'lime', [-1, 13, -1]),
   ),
   step(
-    'Round off the top of the tree.',
+    'Round off the tree, with one last apple on top.',
     roundBrick('2x2', 'green', [-1, 14, -1]),
     roundPlate('1x1', 'red', [0, 17, -1]),
   ),
@@ -74,7 +74,7 @@ const stallSteps = [
     ),
   ),
   step(
-    'Shade the stall with a striped awning.',
+    'Shade the stall with a red and white striped roof.',
     plate('2x4', 'white', [0, 9, -2]),
     repeatGroup([tile('2x1', 'red', [0, 10, -2]), tile('2x1', 'white', [0, 10, -1])], 2, [0, 0, 2]),
   ),
@@ -91,7 +91,7 @@ function createCypress(x: number, z: number): Piece[] {
 export const courtyard = stage(
   'Courtyard',
   step(
-    'Pave a path from the hall’s door across the courtyard.',
+    "Pave a path from the hall's door across the courtyard.",
     repeatGroup(tile('2x4', 'tan', [0, GROUND_Y, -8]), 2, [0, 0, 4]),
     tile('4x1', 'tan', [-2, GROUND_Y, 0]),
   ),
@@ -100,14 +100,17 @@ export const courtyard = stage(
     repeatGroup(tile('4x2', 'tan', [-2, GROUND_Y, 1]), 5, [0, 0, 2]),
   ),
   step(
-    'Lay a side path along the hall to the keep’s door.',
+    "Lay a side path along the hall to the keep's door.",
     repeatGroup(tile('4x2', 'tan', [-8, GROUND_Y, -8]), 2, [4, 0, 0]),
     tile('1x2', 'tan', [-9, GROUND_Y, -8]),
     tile('2x1', 'tan', [-9, GROUND_Y, -9]),
   ),
   translateSteps(stallSteps, [-10, GROUND_Y, -1]),
   translateSteps(wellSteps, [-3, GROUND_Y, -3]),
-  step('Plant a tall cypress in the front left corner of the courtyard.', createCypress(-8, 3)),
-  step('Plant a second cypress by the hall’s front right corner.', createCypress(8, -8)),
+  step(
+    'Plant a tall, pointed tree in the front left corner of the courtyard.',
+    createCypress(-8, 3),
+  ),
+  step("Plant another like it by the hall's front right corner.", createCypress(8, -8)),
   translateSteps(appleTreeSteps, [6, GROUND_Y, -1]),
 );

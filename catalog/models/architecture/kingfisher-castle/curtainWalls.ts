@@ -59,15 +59,15 @@ const frontRightWall = mirrorX(frontLeftWall);
 export const leftRampart = stage(
   'Left wall',
   step(
-    'Before the wall goes up, plant two rose bushes near the island’s left edge.',
+    "Before the wall goes up, plant two rose bushes near the island's left edge.",
     [-6, 0].map((z) => createRoseBush([-13, GROUND_Y, z])),
   ),
   step(
-    'Run a dark footing forward from the keep, down the left side of the island.',
+    'Start a wall with a dark row that runs forward from the keep, down the left side of the island.',
     selectLevels(leftWall, GROUND_Y),
   ),
   step(
-    'Lay the next course, with two yellow bricks for the fringes of the banners.',
+    'Lay the next row, with two yellow bricks for the fringes of the banners.',
     selectLevels(leftWall, GROUND_Y + 3),
   ),
   step(
@@ -76,12 +76,12 @@ export const leftRampart = stage(
   ),
   splitSteps(
     [
-      'At the back, lean two brackets out toward the moat, with the banner’s top between them.',
-      'Add two more brackets around the front banner.',
+      "At the back, lean two supports out toward the moat, with the banner's top between them.",
+      'Add two more supports around the front banner.',
     ],
     selectLevels(leftWall, CORBEL_Y),
   ),
-  step('Lay the guards’ walkway over the brackets.', selectLevels(leftWall, WALK_Y)),
+  step("Lay the guards' walkway over the supports.", selectLevels(leftWall, WALK_Y)),
   step(
     'Pave the inner half of the walkway.',
     repeatGroup(tile('1x4', 'tan', [-11, WALK_Y + 1, -9]), 4, [0, 0, 4]),
@@ -99,7 +99,7 @@ export const frontLeftWallSteps = [
     selectLevels(frontLeftWall, GROUND_Y, CORBEL_Y),
   ),
   step(
-    'Lean a bracket forward from it, with a small brick on either side.',
+    'Lean a support forward from it, with a small brick on either side.',
     selectLevels(frontLeftWall, CORBEL_Y),
   ),
   step(
@@ -114,32 +114,35 @@ export const rightRampart = stage(
     'Stack a matching short wall on the right of the gatehouse.',
     selectLevels(frontRightWall, GROUND_Y, CORBEL_Y),
   ),
-  step('Add its bracket between two small bricks.', selectLevels(frontRightWall, CORBEL_Y)),
+  step(
+    'Lean its support toward the moat, between two small bricks.',
+    selectLevels(frontRightWall, CORBEL_Y),
+  ),
   step(
     'Top it with a walkway and a pair of capped battlements.',
     selectLevels(frontRightWall, WALK_Y, CAP_Y + 1),
   ),
   step(
-    'Run the right wall’s footing forward from the star tower.',
+    "Run the right wall's dark bottom row forward from the star tower.",
     selectLevels(rightWall, GROUND_Y),
   ),
   step(
-    'Add a light course, with yellow fringes for two more banners.',
+    'Add a light gray row, with yellow fringes for two more banners.',
     selectLevels(rightWall, GROUND_Y + 3),
   ),
   splitSteps(
     [
-      'Start the third course at the back, with orange over the yellow fringe.',
+      'Start the third row at the back, with orange over the yellow fringe.',
       'Fill the stretch between the banners.',
-      'Run the course on to the front, through the other banner.',
+      'Run the row on to the front, through the other banner.',
     ],
     selectLevels(rightWall, GROUND_Y + 6),
   ),
   splitSteps(
     [
-      'At the back, lean two brackets out to the right, with the banner’s top between them.',
-      'Carry the row of brackets through the middle of the wall.',
-      'End the row with the top of the front banner and one last bracket.',
+      "At the back, lean two supports out to the right, with the banner's top between them.",
+      'Add two more supports along the middle of the wall.',
+      'End the row with the top of the front banner and one last support.',
     ],
     selectLevels(rightWall, CORBEL_Y),
   ),

@@ -33,7 +33,7 @@ export const drawbridge = stage(
   ),
   step('Plant a rose bush at the foot of the right wall.', createRoseBush([12, GROUND_Y, -8])),
   step('Plant a second bush nearer the front.', createRoseBush([12, GROUND_Y, -2])),
-  step('Stand a clipped tree on the shore on each side of the gatehouse.', addMirrorX(topiary)),
+  step('Stand a small, neat tree on the shore on each side of the gatehouse.', addMirrorX(topiary)),
   step(
     'Light a torch on each side of the bridge. The castle is ready for visitors.',
     addMirrorX([

@@ -57,20 +57,23 @@ export const gatehouse = stage(
   'Gatehouse',
   frontLeftWallSteps,
   step(
-    'Lay a dark footing on each side of the road, at the front of the courtyard.',
+    'Start the gate with a dark base on each side of the road, at the front of the courtyard.',
     selectLevels(piers, GROUND_Y),
   ),
-  step('Raise both gate piers with a course of light stone.', selectLevels(piers, GROUND_Y + 3)),
-  step('Add another course to both piers, crossing the seams.', selectLevels(piers, GROUND_Y + 6)),
-  step('Take the piers up to four bricks high.', selectLevels(piers, GROUND_Y + 9)),
   step(
-    'Span the road with two arches and the black portcullis, and level the outer ends of the piers.',
+    'Raise both sides of the gate with a layer of light stone.',
+    selectLevels(piers, GROUND_Y + 3),
+  ),
+  step('Add another layer to both, crossing the seams.', selectLevels(piers, GROUND_Y + 6)),
+  step('Take the two sides up to four bricks high.', selectLevels(piers, GROUND_Y + 9)),
+  step(
+    'Bridge the road with two arches and the black iron gate between them, and fill in both ends.',
     arches,
     holedBrick('6x1', 'black', [-3, ARCH_Y, 9], 'z'),
     addMirrorX(brick('2x4', 'lightGray', [-5, ARCH_Y, 7])),
   ),
   step(
-    'Stack a round tower in front of each pier, dark stone first.',
+    'Stack a round tower in front of each side of the gate, dark stone first.',
     addMirrorX(roundBrick('2x2', 'darkGray', [-5, GROUND_Y, 11])),
     createRoundTowers(GROUND_Y + 3, 4),
   ),
@@ -84,10 +87,10 @@ export const gatehouse = stage(
     selectLevels(guardroom, GUARDROOM_Y),
   ),
   step(
-    'Bring the guardroom’s walls level with the tops of its windows.',
+    "Bring the guardroom's walls level with the tops of its windows.",
     selectLevels(guardroom, GUARDROOM_Y + 3),
   ),
-  step('Fill the gap with the castle’s coat of arms, checkered in orange and blue.', coatOfArms),
+  step("Fill the gap with the royal family's shield, checkered in orange and blue.", coatOfArms),
   step('Raise both round towers to the same height.', createRoundTowers(GUARDROOM_Y, 2)),
   step(
     'Roof the guardroom, reaching out over the round towers again.',
@@ -101,7 +104,7 @@ export const gatehouse = stage(
   step('Pave the middle of the roof.', tile('4x2', 'tan', [-2, ROOF_Y, 8])),
   step('Post two guards in red cloaks on the roof.', addMirrorX(createGuard([-3, ROOF_Y, 9]))),
   step(
-    'Crown each round tower with a white turret and a blue cap.',
+    'Crown each round tower with a white top and a blue cap.',
     addMirrorX(createTurret(1, [-5, ROOF_Y, 11])),
   ),
 );

@@ -16,6 +16,7 @@ import {
   roundPlate,
   selectLevels,
   slope,
+  splitSteps,
   stage,
   step,
   tallArch,
@@ -25,7 +26,7 @@ import {
   translateSteps,
   windowFrame,
 } from '../../../authoring';
-import { GROUND_Y, splitNamedLevels } from './masonry';
+import { GROUND_Y } from './masonry';
 
 /** The origin of this file's coordinates. */
 const HALL_CENTER: Position = [1, GROUND_Y, -12];
@@ -84,7 +85,7 @@ export const greatHall = stage(
         selectLevels(walls, 0),
       ),
       step(
-        'Inside, set two round legs for the banquet table, and roll a red carpet in from the door.',
+        'Inside, set two round legs for the feast table, and roll a red carpet in from the door.',
         addMirrorX(roundPlate('2x2', 'brown', [-3, 0, -2])),
         tile('2x4', 'red', [-1, 0, 0]),
       ),
@@ -94,14 +95,27 @@ export const greatHall = stage(
         tile('4x2', 'white', [-2, 2, -2]),
         addMirrorX(cone('1x1', 'yellow', [-3, 2, -2])),
       ),
-      ...splitNamedLevels(
+      ...splitSteps(
         [
-          'the hall’s sandstone window course',
-          'the hall’s middle course',
-          'the top course of sandstone',
+          'Stand three tall windows along the back wall, with tan bricks between them.',
+          'Make the left wall solid, and give the right wall one big, wide window.',
+          'At the front, put a tan brick and a tall window on each side of the doorway.',
         ],
-        selectLevels(walls, 3, 12),
-        fittings,
+        selectLevels([walls, fittings], 3),
+      ),
+      ...splitSteps(
+        [
+          'Build up between the back windows, in the back right corner and along the left wall.',
+          'Bring that layer around to the front, and set a tall white arch over the door.',
+        ],
+        selectLevels([walls, fittings], 6),
+      ),
+      ...splitSteps(
+        [
+          'One more layer brings the back and the left wall level with the tops of the windows.',
+          'Fill the last three gaps: the front right corner and both sides of the arch.',
+        ],
+        selectLevels(walls, 9),
       ),
       step(
         'Cover the hall with a wooden floor. The middle sticks out over the door as a balcony.',
@@ -110,14 +124,17 @@ export const greatHall = stage(
         plate('4x6', 'brown', [-2, GALLERY_Y - 1, 0]),
       ),
       step(
-        'Stand the gallery’s windows around the floor: three at the back, two on the right, three in front.',
+        'Stand the upstairs windows around the floor: three at the back, two on the right, three in front.',
         galleryWindows,
       ),
-      ...splitNamedLevels(
+      ...splitSteps(
         [
-          'the gallery’s white wall',
-          'the second white course',
-          'the course over the gallery’s windows',
+          'The upstairs walls are white. Lay the left one, and fill in beside the back windows.',
+          'Fill the gaps between the right and front windows too.',
+          'Stack a second white layer along the left and the back.',
+          'Bring the right and the front up to the tops of the windows.',
+          'Run long bricks over the back windows, and turn down both sides.',
+          'Close the ring along the front, locking in the rest of the windows.',
         ],
         galleryWalls,
       ),
@@ -136,35 +153,35 @@ export const hallRoof = stage(
   translateSteps(
     [
       step(
-        'Close the gallery with the attic floor.',
+        'Cover the upstairs room with the attic floor.',
         addMirrorX(plate('6x8', 'brown', [-6, ROOF_Y - 1, -4])),
       ),
       step(
-        'Hang the red eaves one stud over the back wall, and start a white gable at each end.',
+        'Hang the red roof one stud over the back wall, and start a white wall at each end.',
         mirrorZ(createFrontRoofRow(0)),
         addMirrorX(brick('1x6', 'white', [-6, ROOF_Y, -3])),
       ),
       step(
-        'Step the back of the roof and both gables up a row.',
+        'Step the back of the roof and both end walls up a row.',
         mirrorZ(createFrontRoofRow(1)),
         addMirrorX(brick('1x4', 'white', [-6, ROOF_Y + 3, -2])),
       ),
       step(
-        'Add a third row at the back, and the tip of each gable.',
+        'Add a third row at the back, and the tip of each end wall.',
         mirrorZ(createFrontRoofRow(2)),
         addMirrorX(brick('1x2', 'white', [-6, ROOF_Y + 6, -1])),
       ),
       step(
-        'Near the front, stack two dark piers to back the dormers.',
+        'Near the front, stack two brown posts. The attic windows will stand against them.',
         addMirrorX(repeatGroup(brick('2x1', 'brown', [-4, ROOF_Y, 2]), 3, [0, 3, 0])),
       ),
       step(
-        'Hang the front eaves, and stand a dormer window on them in front of each pier.',
+        'Hang the front edge of the roof, and stand an attic window on it in front of each post.',
         createFrontRoofRow(0),
         addMirrorX(windowFrame('2x1', 'white', [-4, ROOF_Y + 3, 3], 'front')),
       ),
       step(
-        'Tile two rows beside and between the dormers.',
+        'Add two rows of roof beside and between the attic windows.',
         createDormerRoofRow(1),
         createDormerRoofRow(2),
       ),
@@ -174,13 +191,13 @@ export const hallRoof = stage(
         fillSlopeRow('10x2', 'red', [-6, RIDGE_Y, -1], 'front', { family: 'ridge' }),
       ),
       step(
-        'Stand the chimney there, with two pots on top.',
+        'Stand the chimney there, with two pipes on top.',
         brick('2x2', 'tan', [4, RIDGE_Y, -1]),
         plate('2x2', 'darkGray', [4, RIDGE_Y + 3, -1]),
         repeatGroup(roundBrick('1x1', 'brown', [4, RIDGE_Y + 4, 0]), 2, [1, 0, -1]),
       ),
       step(
-        'Give each dormer a little pointed roof.',
+        'Give each attic window a little pointed roof.',
         addMirrorX(ridge('2x2', 'red', [-4, ROOF_Y + 9, 2], 'z')),
       ),
     ],

@@ -4,15 +4,16 @@ import { leftRampart, rightRampart } from './curtainWalls';
 import { drawbridge } from './drawbridge';
 import { gatehouse } from './gatehouse';
 import { greatHall, hallRoof } from './greatHall';
-import { highTower, keep } from './keep';
+import { highTower } from './highTower';
+import { keep } from './keep';
 import { moat } from './moat';
 import { beaconTower, starTower, watchtower } from './towers';
 
 export const model: ModelSource = {
   title: 'Kingfisher Castle',
   description:
-    'A moated castle with a drawbridge, a turreted gatehouse and blue spires flying orange pennants. ' +
-    'Inside the walls are a towering keep, a great hall laid for a banquet, and a courtyard with a well, a market stall and trees.',
+    'A moated castle with a drawbridge, a turreted gatehouse and blue spires flying orange flags. ' +
+    'Inside the walls are a towering keep, a great hall set for a feast, and a courtyard with a well, a market stall and trees.',
   stages: [
     moat,
     keep,

@@ -1,13 +1,10 @@
 import {
   type Color,
   cone,
-  type Group,
   type Piece,
   type Position,
   repeatGroup,
   roundBrick,
-  splitSteps,
-  type StepSource,
 } from '../../../authoring';
 
 export const GROUND_Y = 2;
@@ -15,20 +12,6 @@ export const COURSE_HEIGHT_PLATES = 3;
 
 export function paintStone({ courseIndex }: { courseIndex: number }): Color {
   return courseIndex === 0 ? 'darkGray' : 'lightGray';
-}
-
-/** `levelNames` has one noun phrase for each level of `groups`, from the bottom up. */
-export function splitNamedLevels(
-  levelNames: readonly string[],
-  ...groups: readonly Group[]
-): StepSource[] {
-  return splitSteps(
-    ({ verb, levelIndex, location }) =>
-      verb === 'Build'
-        ? `Add ${levelNames[levelIndex]}.`
-        : `${verb} ${levelNames[levelIndex]} ${location}.`,
-    groups,
-  );
 }
 
 export function createTurret(brickCount: number, [x, y, z]: Position): Piece[] {

@@ -22,7 +22,7 @@ import {
   windowFrame,
 } from '../../../authoring';
 import { COURSE_HEIGHT_PLATES, GROUND_Y, paintStone } from './masonry';
-import { createCorbelStep, createSpireSteps } from './towerParts';
+import { shaftCorbels, spire } from './towerParts';
 
 const lowerWindows = addMirrorZ(windowFrame('2x1', 'brown', [-1, 6, 1], 'front'));
 
@@ -49,68 +49,114 @@ function createShaftSteps(
 export const starTower = stage(
   'Star tower',
   step(
-    'Stack a short piece of wall against the hall’s back right corner.',
+    "Stack a short piece of wall against the hall's back right corner.",
     fillArea('brick', '2x1', paintStone, [7, GROUND_Y, -16], { courseCount: 4 }),
     slope('2x1', 'darkGray', [7, GROUND_Y + 12, -16], 'back'),
   ),
   createShaftSteps(
     [
-      'Mark out the star tower with a dark square in the island’s back right corner.',
-      'Change to light stone for the second course, crossing the seams.',
+      "Mark out the star tower with a dark square in the island's back right corner.",
+      'Change to light stone for the second layer, crossing the seams.',
       'Stand a window on the left and on the right, between two long bricks.',
       'Bring the front and back level with the tops of those windows.',
-      'Bridge both windows with a full course.',
-      'Add the star tower’s sixth course.',
-      'Go around once more, to clear the wall that will meet this tower.',
+      'Bridge both windows with a full ring of stone.',
+      'Add another ring, with the long bricks at the front and back.',
+      'Go around once more, with the long bricks on the sides.',
       'This time, face the windows to the front and the back.',
       'Raise the two sides next to them.',
-      'Close the course over the second pair of windows.',
+      'Lock in this second pair of windows with a ring on top.',
       'Set a last pair of windows high in the left and right sides.',
       'Bring the front and back up beside them.',
-      'Top off the star tower’s shaft with one more course.',
+      "Top off the star tower's walls with one more ring.",
     ],
     [createSideWindows(6), createSideWindows(30), translateGroup(lowerWindows, [0, 15, 0])],
     [11, GROUND_Y, -15],
   ),
-  createSpireSteps('star tower', [11, GROUND_Y + 13 * COURSE_HEIGHT_PLATES, -15]),
+  translateSteps(
+    [
+      step(
+        'Widen the top with four leaning supports and a small brick on each corner.',
+        spire.corbels,
+      ),
+      step(
+        "Lay the floor of the stargazer's room, with a window facing each part of the sky.",
+        spire.floorAndWindows,
+      ),
+      step('Stack white corners on both sides of the back window.', spire.backCorners),
+      step('Two more white corners close the room at the front.', spire.frontCorners),
+      step('Give the stargazer a wooden ceiling.', spire.ceiling),
+      step('Line the back of the ceiling with blue slopes.', spire.backEaves),
+      step('Keep the slopes going until they make a full ring.', spire.frontEaves),
+      step('Set two corner slopes on the back of that ring.', spire.backPeak),
+      step(
+        'Close the roof at the front, and press the pointed top onto the middle.',
+        spire.frontPeak,
+      ),
+      step("Raise the star tower's flag on a white pole.", spire.flag),
+    ],
+    [11, GROUND_Y + 13 * COURSE_HEIGHT_PLATES, -15],
+  ),
 );
 
 export const watchtower = stage(
   'Watchtower',
   createShaftSteps(
     [
-      'Lay the watchtower’s dark footing against the front end of the left wall.',
-      'Cover the footing with a course of light stone.',
+      "Lay the watchtower's dark base against the front end of the left wall.",
+      'Cover the base with a layer of light stone.',
       'Give the watchtower a window at the front and one at the back, with a wall on each side.',
       'Bring the sides up to the tops of the frames.',
       'Tie the four sides together over the windows.',
       'Set the next two windows in the left and right sides.',
       'Raise the front and back beside them.',
-      'Bridge the upper windows with a full course.',
-      'Finish the watchtower’s shaft with a ninth course.',
+      'Bridge the upper windows with a full ring.',
+      "One more ring finishes the watchtower's stone walls.",
     ],
     [lowerWindows, createSideWindows(15)],
     [-11, GROUND_Y, 9],
   ),
-  createSpireSteps('watchtower', [-11, GROUND_Y + 9 * COURSE_HEIGHT_PLATES, 9]),
+  translateSteps(
+    [
+      step(
+        'The lookout room is wider than the tower, so lean four supports out and fill the corners.',
+        spire.corbels,
+      ),
+      step(
+        "Put the lookout's floor on top, with a window on every side to watch for visitors.",
+        spire.floorAndWindows,
+      ),
+      step('Fill both back corners with white, two bricks high.', spire.backCorners),
+      step('Wall in the front corners, and the lookout is out of the wind.', spire.frontCorners),
+      step('Press a brown ceiling over the walls and windows.', spire.ceiling),
+      step('Begin one more blue roof, back edge first.', spire.backEaves),
+      step('Slope the other three edges to match.', spire.frontEaves),
+      step('Start the narrow part of the roof with its two back corners.', spire.backPeak),
+      step('Fit the front pair, and hold all four together with the blue cone.', spire.frontPeak),
+      step('Run the third flag up, blowing the same way as the other two.', spire.flag),
+    ],
+    [-11, GROUND_Y + 9 * COURSE_HEIGHT_PLATES, 9],
+  ),
 );
 
 export const beaconTower = stage(
-  'Beacon tower',
+  'Signal tower',
   createShaftSteps(
     [
-      'Fill the last corner, at the front right, with the beacon tower’s footing.',
-      'Go around the beacon tower in light stone.',
-      'Fit a window toward the moat and one opposite, between two side walls.',
+      'The last tower will hold a signal fire. Lay its dark base in the front right corner.',
+      'Go around that base in light stone.',
+      'Fit a window at the front and one at the back, between two side walls.',
       'Add a second brick to each side wall.',
-      'Lock the frames in with the beacon tower’s last full course.',
+      'Lock both frames in with a last ring of stone.',
     ],
     lowerWindows,
     [11, GROUND_Y, 9],
   ),
   translateSteps(
     [
-      createCorbelStep('beacon tower'),
+      step(
+        'This tower stays short. Spread its top with four supports, and fill in the corners.',
+        shaftCorbels,
+      ),
       step(
         'Lay the open platform, and put a battlement on each corner and an iron basket in the middle.',
         plate('6x6', 'tan', [-3, 3, -3]),
@@ -118,7 +164,7 @@ export const beaconTower = stage(
         roundBrick('2x2', 'black', [-1, 4, -1]),
       ),
       step(
-        'Light the beacon with four flames.',
+        'Light the signal fire with four flames.',
         repeatGroup(cone('1x1', 'orange', [-1, 7, -1]), 2, [1, 0, 1]),
         repeatGroup(cone('1x1', 'yellow', [0, 7, -1]), 2, [-1, 0, 1]),
       ),

@@ -38,7 +38,7 @@ const field = stage(
     ),
   ),
   step(
-    'Run a ditch from the mill’s right wall to the edge, covering the seam.',
+    "Run a ditch from the mill's right wall to the edge, covering the seam.",
     tile('4x2', 'azure', [4, 1, 2]),
     tile('2x2', 'azure', [8, 1, 2]),
     tile('1x2', 'azure', [10, 1, 2]),
@@ -57,7 +57,7 @@ const field = stage(
 export const model: ModelSource = {
   title: 'Tulip Field Windmill',
   description:
-    'A tapering red windmill above rows of bright tulips. ' +
-    'Its four lattice sails spin on a pin, and an axle carries the tail vane.',
+    'A tall red windmill above rows of bright tulips. ' +
+    'Its four sails spin on a pin, and an axle carries its yellow tail.',
   stages: [flourStore, tower, cap, sails, field],
 };

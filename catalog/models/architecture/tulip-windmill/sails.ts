@@ -28,27 +28,27 @@ const tailSocket = axleBrick('2x1', 'darkGray', [-1, CAP_Y, -2], 'z');
 const capRoof = fillGableRoof('4x6', 'darkGray', [-2, CAP_Y + 3, -2], { ridgeAxis: 'z' });
 
 export const cap = stage(
-  'Cap',
+  'Top floor',
   step(
-    'Lay the cap’s floor so that it juts out in front. Put the holed brick there, and the axle brick at the back.',
+    'Lay the top floor, sticking out in front. Three round holes go there, and the X-shaped hole at the back.',
     plate('4x6', 'white', [-2, CAP_Y - 1, -2]),
     bearing,
     tailSocket,
   ),
   step(
-    'Slide an axle into the back as a tail pole, and push the yellow vane onto its far end.',
+    'Slide an axle into the back, and push the yellow tail onto its end. It points the mill into the wind.',
     axle(4, 'black', tailSocket, 'back'),
     axleBrick('2x1', 'yellow', [-1, CAP_Y, -5], 'z'),
     ridge('2x1', 'yellow', [-1, CAP_Y + 3, -5], 'z'),
   ),
   step(
-    'Wall in both sides of the cap.',
+    'Wall in both sides of the top floor.',
     addMirrorX([
       brick('1x2', 'darkGray', [-2, CAP_Y, -2]),
       brick('1x3', 'darkGray', [-2, CAP_Y, 0]),
     ]),
   ),
-  step('Slope the cap’s roof down to the left and the right.', selectLevels(capRoof, CAP_Y + 3)),
+  step('Slope the roof down to the left and the right.', selectLevels(capRoof, CAP_Y + 3)),
   step('Run the ridge from back to front.', selectLevels(capRoof, CAP_Y + 6)),
 );
 
@@ -81,32 +81,32 @@ export const sails = stage(
     pin('lightGray', bearing, 'front', { holeIndex: 1 }),
   ),
   createSailStep(
-    'Push the yellow hub onto the pin. It turns freely, so hold it steady as you add the sails.',
+    'Push the yellow center, or hub, onto the pin. It turns freely, so hold it steady as you add the sails.',
     holedBrick('1x1', 'yellow', [0, 0, 0], 'z'),
   ),
   createSailStep(
-    'Press a plate under the hub, three studs out to the left, and seat a long spar on each end.',
+    'Press a plate under the hub, three studs out to the left, and put a long brown arm on each end.',
     plate('6x1', 'brown', [-3, -1, 0]),
     addMirrorX(brick('8x1', 'brown', [1, 0, 0]), 0.5),
   ),
   createSailStep(
-    'Clamp the spars with a plate on top, and start the upper sail above the hub.',
+    'Lock the arms with a plate on top, and start the upper sail above the hub.',
     plate('6x1', 'brown', [-2, 3, 0]),
     brick('2x1', 'brown', [0, 4, 0]),
     plate('3x1', 'white', [0, 7, 0]),
   ),
   createSailStep(
-    'Stand three frames on the left spar as its lattice, and join their tops.',
+    'Stand three white frames on the left arm to make its sail, and join their tops.',
     [-8, -6, -4].map((x) => createFrame(x, 3)),
     tile('6x1', 'white', [-8, 9, 0]),
   ),
   createSailStep(
-    'Hang three frames under the right spar, and join them from below.',
+    'Hang three frames under the right arm, and join them from below.',
     [3, 5, 7].map((x) => createFrame(x, -6)),
     plate('6x1', 'white', [3, -7, 0]),
   ),
   createSailStep(
-    'Grow the upper sail, with its lattice on the right.',
+    'Grow the upper sail, with its white frame on the right.',
     createUprightPanel(8),
     plate('3x1', 'white', [0, 14, 0]),
   ),
@@ -121,7 +121,7 @@ export const sails = stage(
     plate('3x1', 'white', [-2, -5, 0]),
   ),
   createSailStep(
-    'Press its first panel on from below, with the lattice on the left.',
+    'Press its first panel on from below, with the white frame on the left.',
     createHangingPanel(-11),
   ),
   createSailStep('Add the final panel, then give the sails a spin.', createHangingPanel(-18)),

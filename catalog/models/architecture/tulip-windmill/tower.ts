@@ -38,26 +38,26 @@ const store = [
 ];
 
 export const flourStore = stage(
-  'Flour store',
+  'Flour room',
   step(
     'Push four plates together for the field.',
     repeatAround(plate('8x8', 'green', [3, 0, 3]), [3, 3]),
   ),
   step(
-    'Outline the flour store a stud in from the back left corner, with a doorway in front.',
+    'Outline the flour room a stud in from the back left corner, with a doorway in front.',
     selectLevels(store, 1),
   ),
   splitSteps(
     [
       'Center a window in the back wall and one in the left wall, and fill the back corners.',
-      'Add a third window on the right, and carry the course around to the doorway.',
+      'Add a third window on the right, and carry the wall around to the doorway.',
     ],
     selectLevels(store, 4),
   ),
   step('Raise the walls to the tops of the windows.', selectLevels(store, 7)),
-  step('Arch the doorway, and close the course over the windows.', selectLevels(store, 10)),
+  step('Put an arch over the doorway, and run the wall over the windows.', selectLevels(store, 10)),
   step(
-    'Lay the miller’s deck like a pinwheel, one stud over every wall.',
+    'Lay the wooden deck like a pinwheel, one stud over every wall.',
     repeatAround(plate('6x4', 'brown', [-5, DECK_Y - 1, 1])),
   ),
   step(
@@ -83,11 +83,11 @@ const neck = fillRing('brick', '4x4', 'red', [-2, NECK_Y, -2], { courseCount: 3 
 export const tower = stage(
   'Tower',
   step(
-    'Start the tower’s sloping skirt just inside the back rail.',
+    "Start the tower's sloping base just inside the back rail.",
     skirt.filter(({ z }) => z === -4),
   ),
   step(
-    'Carry the skirt around the sides and the front.',
+    'Carry the slopes around the sides and the front.',
     skirt.filter(({ z }) => z > -4),
   ),
   step('Join the slopes with a square of bricks.', selectLevels(millFloor, MILL_FLOOR_Y)),
@@ -95,12 +95,12 @@ export const tower = stage(
   splitSteps(
     [
       'Fill in the back corners, on both sides of the window.',
-      'Carry that course around the front.',
+      'Carry that layer around the front.',
     ],
     selectLevels(millFloor, MILL_FLOOR_Y + 3),
   ),
   step('Build up level with both frames.', selectLevels(millFloor, MILL_FLOOR_Y + 6)),
-  step('Lock the frames in with a full course.', selectLevels(millFloor, MILL_FLOOR_Y + 9)),
+  step('Lock the frames in with a full ring of red.', selectLevels(millFloor, MILL_FLOOR_Y + 9)),
   step(
     'Narrow the tower again, starting with slopes along the back.',
     shoulder.filter(({ z }) => z === -3),
@@ -111,9 +111,9 @@ export const tower = stage(
   ),
   splitSteps(
     [
-      'Start the tower’s slim neck on top of the slopes.',
-      'Add a second course to the neck, crossing the corners.',
-      'Finish the neck with a third course.',
+      "Start the tower's slim neck on top of the slopes.",
+      'Add a second layer to the neck, crossing the corners.',
+      'Finish the neck with a third layer.',
     ],
     neck,
   ),

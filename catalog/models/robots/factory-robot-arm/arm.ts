@@ -49,12 +49,12 @@ const leaningCourses = repeatGroup(
 export const upperArm = stage(
   'Upper arm',
   step(
-    'Cover the pedestal, and lay the base of the shoulder across its middle.',
+    'Cover the stand, and lay the base of the shoulder across its middle.',
     plate('4x4', 'orange', [-6, 5, -2]),
     brick('4x2', 'orange', [-6, 6, -1]),
   ),
   step(
-    'Put a holed brick on its back row, with a pin pointing backward from each outer hole.',
+    'Start the shoulder joint on its back row, with a pin pointing backward from each outer hole.',
     mirrorZ([shoulderBrick, createJointPins(shoulderBrick)]),
   ),
   step(
@@ -100,7 +100,7 @@ export const forearm = stage(
     addMirrorZ(plate('6x1', 'orange', [-11, ELBOW_Y + 3, 1])),
   ),
   step(
-    'Bridge the beams, and slope the front and back edges of the motor housing.',
+    "Bridge the beams with the motor's orange cover, and slope its front and back edges.",
     plate('6x4', 'orange', [-11, FOREARM_Y - 1, -2]),
     addMirrorZ(fillSlopeRow('6x1', 'orange', [-11, FOREARM_Y, 1], 'front')),
   ),
@@ -145,7 +145,7 @@ export const gripper = stage(
   'Gripper',
 
   step(
-    'Join the two gray wrist bricks from below, with a spacer under each.',
+    'Hang an orange brick under each gray wrist brick, and join the two from below.',
     addMirrorZ(brick('2x1', 'orange', [3, FOREARM_Y - 3, 1])),
     plate('2x4', 'orange', [3, FOREARM_Y - 4, -2]),
   ),

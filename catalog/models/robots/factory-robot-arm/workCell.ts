@@ -44,7 +44,7 @@ export const floor = stage(
     plate('8x6', 'darkGray', [-7, 1, -3]),
   ),
   step(
-    "Start the robot's pedestal with a row of slopes at the back left of that plate.",
+    "Start the robot's stand with a row of slopes at the back left of that plate.",
     pedestalBack,
   ),
   step(
@@ -53,12 +53,12 @@ export const floor = stage(
     mirrorZ(pedestalBack),
   ),
   step(
-    'Leave a pallet with two finished crates behind the pedestal.',
+    'Leave a wooden tray with two finished crates behind the stand.',
     plate('4x2', 'brown', [-8, 1, -6]),
     [-8, -6].map((x) => createCrate([x, 2, -6])),
   ),
   step(
-    'Mark the danger zone with a striped line in front of the pedestal.',
+    'Mark the danger zone with a striped line in front of the stand.',
     repeatGroup(tile('2x1', 'yellow', [-8, 1, 3]), 3, [3, 0, 0]),
     repeatGroup(tile('1x1', 'black', [-6, 1, 3]), 3, [3, 0, 0]),
   ),
@@ -69,7 +69,7 @@ const rollerRail = holedBrick('1x6', 'blue', [6, RAIL_Y, 2], 'x');
 export const conveyor = stage(
   'Conveyor',
   step(
-    'Stand three supports across the right half of the floor, and bridge them with the bed of the belt.',
+    'Set three supports across the right half of the floor, and bridge them to carry the conveyor belt.',
     [-8, -3, 2].map((z) => brick('6x2', 'lightGray', [1, 1, z])),
     repeatGroup(plate('4x6', 'darkGray', [2, RAIL_Y, -8]), 2, [0, 0, 6]),
   ),
@@ -95,11 +95,11 @@ export const conveyor = stage(
     ),
   ),
   step(
-    'Fill each gap with a brown pallet.',
+    'Fill each gap with a brown tray.',
     CRATE_Z_POSITIONS.map((z) => plate('2x2', 'brown', [3, BELT_Y, z])),
   ),
   step(
-    'Send a crate down the line on each pallet.',
+    'Send a crate down the line on each tray.',
     CRATE_Z_POSITIONS.map((z) => createCrate([3, BELT_Y + 1, z])),
   ),
   step(

@@ -123,7 +123,7 @@ export const shoulders = stage(
     addMirrorX(plate('6x6', 'white', [6, SHOULDER_Y - 1, -3])),
   ),
   step(
-    'Wall in each shoulder, with a row of ports on the outside.',
+    'Wall in each shoulder, with a row of holes on the outside.',
     addMirrorX([
       addMirrorZ(brick('6x1', 'orange', [6, SHOULDER_Y, 2])),
       holedBrick('1x4', 'darkGray', [11, SHOULDER_Y, -2], 'x'),
@@ -160,7 +160,7 @@ export const shoulders = stage(
 export const sword = stage(
   'Sword',
   step(
-    'Stand the hilt on the front of the fist, and lay the gold guard across it with its tips turned up.',
+    "Stand the sword's handle on the front of the fist, and lay the yellow guard across it, tips turned up.",
     brick('2x1', 'black', [-11, BLADE_Y - 3, 8]),
     plate('6x1', 'yellow', [-13, BLADE_Y, 8]),
     addMirrorX(slope('1x1', 'yellow', [-13, BLADE_Y + 1, 8], 'right'), -10),

@@ -59,7 +59,7 @@ function createStory(storyIndex: number): Piece[] {
 export const launchPad = stage(
   'Launch pad',
   step(
-    'Lay out the hangar floor in two rows of four.',
+    'Lay out the ground, in two rows of four plates.',
     addMirrorZ(repeatGroup(plate('8x8', 'darkGray', [-12, 0, -8]), 4, [8, 0, 0])),
   ),
   step(
@@ -70,7 +70,10 @@ export const launchPad = stage(
     'Tie on the last two floor plates with walkways, one at the back and one near the front.',
     [-8, 2].map((z) => repeatGroup(tile('4x2', 'lightGray', [10, 1, z]), 2, [4, 0, 0])),
   ),
-  step('Paint a hazard stripe along the back of the pad.', createHazardStripe(-7)),
+  step(
+    'Paint a yellow and black warning stripe along the back of the pad.',
+    createHazardStripe(-7),
+  ),
   step('Paint another along the front.', createHazardStripe(6)),
   step(
     'Close the border down both sides of the pad.',
@@ -91,21 +94,21 @@ export const launchPad = stage(
     tile('2x2', 'blue', [11, 7, -2]),
   ),
   step(
-    'Set up the launch console at the left edge, with its operator behind it.',
+    'Set up the control desk at the left edge, with a tiny worker behind it.',
     slope('2x2', 'white', [-12, 1, 3], 'back'),
     createMechanic([-12, 1, 1]),
   ),
 );
 
 export const gantry = stage(
-  'Service gantry',
+  'Repair tower',
   step(
-    'Start the gantry between the walkways, with four yellow frames on a floor plate.',
+    'Start the repair tower between the walkways, with four yellow frames on a floor plate.',
     createStory(0),
   ),
   step('Add a second story just like the first.', createStory(1)),
   step(
-    'The third story has a wider floor, which juts toward the mech as a work platform.',
+    'The third story has a wider floor, which reaches toward the robot as a work platform.',
     createStory(2),
   ),
   step(
@@ -114,7 +117,7 @@ export const gantry = stage(
     tile('4x1', 'yellow', [TOWER_X - 4, PLATFORM_Y + 3, TOWER_Z + 5]),
   ),
   step('The fourth story is level with the hips.', createStory(3)),
-  step('One more brings the gantry up to the chest.', createStory(4)),
+  step('One more brings the tower up to the chest.', createStory(4)),
   step(
     'Lay the top deck, overhanging at the front, and stand three posts along its right edge.',
     plate('4x8', 'lightGray', [TOWER_X, DECK_Y - 1, TOWER_Z]),
@@ -135,7 +138,7 @@ export const gantry = stage(
 export const groundCrew = stage(
   'Ground crew',
   step(
-    'Leave two fuel drums in the front right corner.',
+    'Leave two fuel barrels in the front right corner.',
     repeatGroup(
       [
         roundBrick('2x2', 'blue', [15, 1, 5]),
@@ -148,7 +151,7 @@ export const groundCrew = stage(
   ),
 
   step(
-    'Post one mechanic in front of the pad and one by the drums. Cleared for takeoff!',
+    'Stand one mechanic in front of the pad and one by the barrels. Cleared for takeoff!',
     createMechanic([0, 1, 7]),
     createMechanic([12, 1, 6]),
   ),

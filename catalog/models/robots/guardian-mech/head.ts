@@ -44,7 +44,7 @@ export const head = stage(
     addMirrorX(brick('1x4', 'blue', [3, FACE_Y, -2])),
   ),
   step(
-    'Fit the face mask: two white cheeks, and a gray mouth guard jutting out between them.',
+    'Fit the face mask: two white cheeks, and a gray mouth guard sticking out between them.',
     addMirrorX(brick('2x1', 'white', [1, FACE_Y, 1])),
     slope('2x2', 'lightGray', [-1, FACE_Y, 1], 'front'),
   ),

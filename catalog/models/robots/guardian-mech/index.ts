@@ -9,7 +9,7 @@ import { chest, cockpit, hips } from './torso';
 export const model: ModelSource = {
   title: 'Sky Guardian Mech',
   description:
-    'A giant piloted robot stands beside its service gantry, sword in hand and jet pack fueled. ' +
+    'A giant piloted robot stands beside its repair tower, sword in hand and jet pack fueled. ' +
     'The pilot sits behind the glass in its chest, and the tiny ground crew shows just how big it is.',
   stages: [
     launchPad,

@@ -44,7 +44,7 @@ export const jetPack = stage(
     ]),
   ),
   step(
-    'Bridge the shelves with the engine block, two studs in from the back, and add its air ports.',
+    'Bridge the shelves with the orange engine, two studs in from the back, and add its air holes.',
     brick('6x2', 'orange', [-3, COCKPIT_Y, TANK_Z]),
     repeatGroup(holedBrick('6x1', 'darkGray', [-3, COCKPIT_Y + 3, TANK_Z], 'z'), 2, [0, 0, 1]),
   ),

@@ -44,12 +44,12 @@ export const feet = stage(
     mirrorAcrossLegs(grille('2x1', 'darkGray', [4, ANKLE_Y - 1, 2])),
   ),
   step(
-    'Start each ankle with a wall at the back and a pivot on either side.',
+    'Start each ankle with a wall at the back and a joint on either side.',
     addMirrorX(brick('4x1', 'darkGray', [2, ANKLE_Y, -2])),
     mirrorAcrossLegs(axleBrick('1x2', 'darkGray', [5, ANKLE_Y, -1], 'x')),
   ),
   step(
-    'Line the front of each ankle with four pistons.',
+    "Line the front of each ankle with four round rods. These pistons are the robot's muscles.",
     addMirrorX(repeatGroup(roundBrick('1x1', 'lightGray', [2, ANKLE_Y, 1]), 4, [1, 0, 0])),
   ),
 );
@@ -57,19 +57,19 @@ export const feet = stage(
 export const legs = stage(
   'Legs',
   step(
-    'Cap the ankles, and flare the calves out backward.',
+    'Cap the ankles, and lean the backs of the legs outward.',
     addMirrorX(plate('4x4', 'blue', [2, SHIN_Y - 1, -2])),
     mirrorAcrossLegs(invertedSlope('2x2', 'blue', [4, SHIN_Y, -3], 'back')),
   ),
   step(
-    'Fill in the sides, and flare the shins out forward.',
+    'Fill in the sides, and lean the shins out in front.',
     mirrorAcrossLegs([
       brick('1x2', 'blue', [5, SHIN_Y, -1]),
       invertedSlope('2x2', 'blue', [4, SHIN_Y, 1], 'front'),
     ]),
   ),
   step(
-    'Go once around each shin, with a row of thruster ports at the back.',
+    'Go once around each shin, with a row of jet holes at the back.',
     addMirrorX([
       holedBrick('4x1', 'darkGray', [2, SHIN_Y + 3, -3], 'z'),
       brick('4x1', 'blue', [2, SHIN_Y + 3, 2]),
@@ -91,7 +91,7 @@ export const legs = stage(
     mirrorAcrossLegs(brick('1x2', 'blue', [5, KNEE_Y - 3, -1])),
   ),
   step(
-    'Build the knees: a dark wall behind, a pivot on each side and an orange kneecap.',
+    'Build the knees: a dark wall behind, a joint on each side and an orange kneecap.',
     addMirrorX([
       brick('4x1', 'darkGray', [2, KNEE_Y, -2]),
       slope('4x2', 'orange', [2, KNEE_Y, 1], 'front'),

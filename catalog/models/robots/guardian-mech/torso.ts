@@ -43,7 +43,7 @@ export const hips = stage(
     addMirrorX(addMirrorZ(plate('2x1', 'darkGray', [4, HIP_Y + 1, 2]))),
   ),
   step(
-    'Hang a blue armor flap in front of each thigh, with an orange hem.',
+    'Hang a blue armor flap in front of each thigh, with an orange bottom edge.',
     addMirrorX([
       brick('4x1', 'blue', [2, HIP_Y - 3, 2]),
       plate('4x1', 'orange', [2, HIP_Y - 4, 2]),
@@ -62,7 +62,7 @@ export const hips = stage(
     addMirrorX(brick('2x2', 'darkGray', [2, WAIST_Y, -1])),
   ),
   step(
-    'Close the front of the waist with a holed brick between two pairs of pistons.',
+    'Close the front of the waist with a dark buckle between two pairs of pistons.',
     holedBrick('4x1', 'darkGray', [-2, WAIST_Y, 1], 'z'),
     addMirrorX(repeatGroup(roundBrick('1x1', 'lightGray', [2, WAIST_Y, 1]), 2, [1, 0, 0])),
   ),
@@ -82,17 +82,17 @@ export const chest = stage(
     brick('6x1', 'white', [-3, CHEST_Y, -3]),
   ),
   step(
-    'Flare the ribs out to both sides and to the front.',
+    'Spread the ribs out to both sides and to the front.',
     createRibs(3, CHEST_Y),
     fillSlopeRow('6x2', 'white', [-3, CHEST_Y, 2], 'front', { family: 'invertedSlope' }),
   ),
   step(
-    'Raise the back wall, and flare the sides out one stud more.',
+    'Raise the back wall, and widen the sides by one more stud.',
     brick('8x1', 'white', [-4, CHEST_Y + 3, -3]),
     createRibs(4, CHEST_Y + 3),
   ),
   step(
-    'Jut the orange nose of the cockpit out between two blue bricks.',
+    'Push the orange nose of the cockpit out between two blue bricks. The pilot will sit above it.',
     addMirrorX([
       brick('2x2', 'blue', [2, CHEST_Y + 3, 2]),
       invertedSlope('2x2', 'orange', [0, CHEST_Y + 3, 3], 'front'),
@@ -144,26 +144,26 @@ export const cockpit = stage(
     roundTile('1x1', 'white', [-0.5, COCKPIT_Y + 5, 2]),
   ),
   step(
-    'On each side of the pilot, set a white air intake in front of a black brick.',
+    'On each side of the pilot, set a white air vent in front of a black brick.',
     addMirrorX([
       brick('4x1', 'black', [2, COCKPIT_Y, 2]),
       holedBrick('4x1', 'white', [2, COCKPIT_Y, 3], 'z'),
     ]),
   ),
   step(
-    'Build the breastplate over both intakes, sloping back at the top.',
+    'Build the blue chest armor over both vents, sloping back at the top.',
     addMirrorX([
       brick('4x2', 'blue', [2, COCKPIT_Y + 3, 2]),
       slope('4x2', 'blue', [2, SHOULDER_Y, 2], 'front'),
     ]),
   ),
   step(
-    'Glaze the front of the cockpit, with one more pane on each side.',
+    'Line the front of the cockpit with glass, and add one more piece on each side.',
     addMirrorX(brick('1x1', 'transBlue', [1, COCKPIT_Y, 3])),
     repeatGroup(brick('1x1', 'transBlue', [-2, COCKPIT_Y, 4]), 4, [1, 0, 0]),
   ),
   step(
-    'Slope the canopy up over the pilot in two rows.',
+    'Slope the glass roof up over the pilot in two rows.',
     repeatGroup(
       addMirrorX(slope('2x2', 'transBlue', [0, COCKPIT_Y + 3, 3], 'front')),
       2,

@@ -33,7 +33,7 @@ export const body = stage(
     ]),
   ),
   step(
-    'Between them, lean the rump out backward, and lay the belly so that it juts forward.',
+    'Between them, lean the rear end out backward, and lay the belly so that it sticks out in front.',
     addMirrorX([
       invertedSlope('2x3', 'darkGray', [0, HIP_Y, -4], 'back'),
       brick('2x4', 'darkGray', [0, HIP_Y, -1]),
@@ -48,14 +48,14 @@ export const body = stage(
     addMirrorX(invertedSlope('2x3', 'darkGray', [0, HIP_Y, 3], 'front')),
   ),
   step(
-    'Extend the body at both ends, leaning out over the rump and the chest.',
+    'Make the body longer at both ends, leaning out over the rear and the chest.',
     addMirrorX([
       invertedSlope('2x3', 'darkGray', [0, RIB_Y, -6], 'back'),
       invertedSlope('2x2', 'darkGray', [0, RIB_Y, 5], 'front'),
     ]),
   ),
   step(
-    'Fill in the left side with a beam and four piston ribs.',
+    'Fill in the left side with a beam and four round ribs.',
     brick('1x4', 'darkGray', [-2, RIB_Y, -3]),
     repeatGroup(roundBrick('1x1', 'lightGray', [-2, RIB_Y, 1]), 4, [0, 0, 1]),
   ),
@@ -66,7 +66,7 @@ export const body = stage(
   ),
 
   step(
-    'Armor both hips with slopes that lean outward.',
+    'Armor both hips with lime slopes, low side out.',
     addMirrorX(addMirrorZ(slope('3x2', 'lime', [2, RIB_Y, 0], 'right'))),
   ),
   step(
@@ -94,7 +94,7 @@ export const body = stage(
     ]),
   ),
   step(
-    'Deck over the ribs. The last plate goes crosswise, to carry the arms.',
+    'Cover the ribs with gray plates. The last one goes sideways, to carry the arms.',
     plate('4x4', 'lightGray', [-2, FLANK_Y - 1, -6]),
     plate('4x8', 'lightGray', [-2, FLANK_Y - 1, -2]),
     plate('6x1', 'lightGray', [-3, FLANK_Y - 1, 6]),
@@ -108,13 +108,13 @@ export const body = stage(
     ]),
   ),
   step(
-    'Anchor the root of the tail on the last four rows, with a slope on each side, and add the chest.',
+    'Start the tail on the back four rows, with a slope on each side, and add the lime chest in front.',
     brick('2x8', 'darkGray', [-1, FLANK_Y, -10]),
     addMirrorX(slope('1x3', 'lime', [1, FLANK_Y, -6], 'back')),
     brick('4x2', 'lime', [-2, FLANK_Y, 5]),
   ),
   step(
-    'Line each flank with a lime panel and four blue power cells.',
+    'Line each side with a lime panel and four blue batteries.',
     addMirrorX([
       brick('1x4', 'lime', [1, FLANK_Y, -3]),
       repeatGroup(roundBrick('1x1', 'azure', [1, FLANK_Y, 1]), 4, [0, 0, 1]),
@@ -122,7 +122,7 @@ export const body = stage(
   ),
 
   step(
-    'Close the back, clamping the root of the tail.',
+    'Close the back, locking the tail in place.',
     plate('4x4', 'lime', [-2, BACK_Y - 1, -4]),
     plate('4x8', 'lime', [-2, BACK_Y - 1, 0]),
   ),
@@ -139,7 +139,7 @@ function createFin(y: number, z: number): Piece[] {
 export const tail = stage(
   'Tail and fins',
   step(
-    'Press a long plate under the root of the tail, and lay two holed beams on its free end.',
+    'Press a long plate under the tail, and lay two holed beams on its free end.',
     plate('2x10', 'lightGray', [-1, FLANK_Y - 1, -16]),
     addMirrorX(holedBrick('1x4', 'darkGray', [0, FLANK_Y, -14], 'x')),
   ),
@@ -149,7 +149,7 @@ export const tail = stage(
     invertedSlope('2x3', 'darkGray', [-1, FLANK_Y, -18], 'back'),
   ),
   step(
-    'Armor the top of the tail, and stand a beacon on its tip.',
+    'Armor the top of the tail, and stand a red warning light on its tip.',
     plate('2x6', 'lime', [-1, BACK_Y - 1, -18]),
     plate('2x8', 'lime', [-1, BACK_Y - 1, -12]),
     cone('2x2', 'lightGray', [-1, BACK_Y, -18]),
@@ -160,7 +160,7 @@ export const tail = stage(
     repeatGroup(grille('2x1', 'lightGray', [-1, BACK_Y, -14]), 4, [0, 0, 3]),
   ),
   step(
-    'Center an orange fin in each gap, on two jumper plates.',
+    'Put two mounts in each gap, and center an orange fin on them.',
     [-13, -10, -7].map((z) => createFin(BACK_Y, z)),
   ),
   step(

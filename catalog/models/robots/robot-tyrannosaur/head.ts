@@ -30,7 +30,7 @@ const upperTeeth = repeatGroup(roundBrick('1x1', 'white', [1, UPPER_JAW_Y - 3, 1
 export const jaws = stage(
   'Neck and jaws',
   step(
-    'Lean the neck forward from the shoulders, with three pistons on each side.',
+    'Lean the neck forward from the shoulders, with three steel rods on each side.',
     slope('4x2', 'darkGray', [-2, BACK_Y, 2], 'back'),
     addMirrorX([
       repeatGroup(roundBrick('1x1', 'lightGray', [1, BACK_Y, 4]), 3, [0, 0, 1]),
@@ -54,19 +54,19 @@ export const jaws = stage(
     slope('2x1', 'white', [-1, LOWER_JAW_Y + 2, 14], 'back'),
   ),
   step(
-    'Behind the tongue, slope the nape backward and the red throat forward, with a brick between.',
+    'Behind the tongue, build the red throat, a dark brick and the sloping back of the neck.',
     slope('4x2', 'lightGray', [-2, HINGE_Y - 3, 3], 'back'),
     brick('4x2', 'darkGray', [-2, HINGE_Y - 3, 5]),
     slope('4x2', 'darkRed', [-2, HINGE_Y - 3, 7], 'front'),
   ),
   step(
-    'Put an orange jaw hinge on each side, between the nape and the throat.',
+    'Put an orange jaw hinge on each side, and raise the throat and the back of the neck.',
     holedBrick('4x1', 'lightGray', [-2, HINGE_Y, 4], 'z'),
     addMirrorX(axleBrick('1x2', 'orange', [1, HINGE_Y, 5], 'x')),
     brick('4x1', 'darkRed', [-2, HINGE_Y, 7]),
   ),
   step(
-    'Stand two pistons on each hinge, and lean the throat forward.',
+    'Stand two rods on each hinge, close the back, and lean the throat forward.',
     brick('4x1', 'lightGray', [-2, HINGE_Y + 3, 4]),
     addMirrorX([
       repeatGroup(roundBrick('1x1', 'darkGray', [1, HINGE_Y + 3, 5]), 2, [0, 0, 1]),

@@ -49,7 +49,7 @@ export const legs = stage(
     addMirrorX(repeatGroup(holedBrick('1x4', 'darkGray', [3, ANKLE_Y, -3], 'x'), 2, [1, 0, 0])),
   ),
   step(
-    'Lean the shins forward from the ankles, and put an orange spur behind each.',
+    'Lean the shins forward from the ankles, and put an orange spike behind each.',
     addMirrorX([
       slope('2x1', 'orange', [3, ANKLE_Y + 3, -3], 'back'),
       slope('2x2', 'lightGray', [3, ANKLE_Y + 3, -2], 'back'),
@@ -57,7 +57,7 @@ export const legs = stage(
     ]),
   ),
   step(
-    'Flare the lime thighs out to the front and the back.',
+    'Spread the lime thighs out to the front and the back.',
     addMirrorX([
       invertedSlope('2x2', 'lime', [3, THIGH_Y, -2], 'back'),
       brick('2x1', 'lime', [3, THIGH_Y, 0]),

@@ -14,7 +14,7 @@ import { MAIN_DECK_Y } from './layout';
 const FLAG_Y = MAIN_DECK_Y + 13;
 
 export const foredeck = stage(
-  'Foredeck',
+  'Front deck',
   step(
     'Trim both edges of the bow in white.',
     addMirrorX([
@@ -29,13 +29,13 @@ export const foredeck = stage(
     roundBrick('2x2', 'brown', [1, MAIN_DECK_Y, 16]),
   ),
   step(
-    'Roll out the red carpet, and stand the flagstaff on the tip of the bow.',
+    'Roll out the red carpet, and stand the flagpole on the tip of the bow.',
     tile('2x4', 'red', [-1, MAIN_DECK_Y, 15]),
     jumper('2x2', 'white', [-1, MAIN_DECK_Y, 23]),
     repeatGroup(roundBrick('1x1', 'white', [-0.5, MAIN_DECK_Y + 1, 23.5]), 4, [0, 3, 0]),
   ),
   step(
-    'Fly a swallow-tailed flag from the top, and cast off.',
+    'Fly a red flag from the top, and steam off down the river!',
     plate('1x3', 'red', [-0.5, FLAG_Y, 21.5]),
     plate('1x2', 'red', [-0.5, FLAG_Y + 1, 22.5]),
     tile('1x3', 'red', [-0.5, FLAG_Y + 2, 21.5]),

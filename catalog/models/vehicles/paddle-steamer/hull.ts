@@ -37,11 +37,14 @@ function createBowPlates(color: Color, y: number): Piece[] {
 }
 
 export const hull = stage(
-  'Hull',
-  step('Lay the left waterline in one long row, with its thin end at the stern.', leftWaterline),
-  step("Join the row with the hull's blue side, along its outer edge.", leftSide),
+  'Bottom and sides',
   step(
-    'Lay a plate across the stern, and the right waterline against its other end.',
+    "Lay the left edge of the boat's red bottom in one long row. The thin end is the back, or stern.",
+    leftWaterline,
+  ),
+  step("Join the row with the boat's dark blue side, along its outer edge.", leftSide),
+  step(
+    'Lay a plate across the stern, and a matching red row on the right.',
     plate('6x2', 'red', [-3, 0, STERN_Z]),
     mirrorX(leftWaterline),
   ),
@@ -50,8 +53,11 @@ export const hull = stage(
     brick('8x1', 'darkBlue', [-4, SIDE_Y, STERN_Z]),
     repeatGroup(brick('8x2', 'lightGray', [-4, SIDE_Y, -8]), 3, [0, 0, 8]),
   ),
-  step('Build the right side of the hull.', mirrorX(leftSide)),
-  step('Lay out the bow in front, each plate narrower than the last.', createBowPlates('red', 0)),
+  step('Build the right side to match the left.', mirrorX(leftSide)),
+  step(
+    'Lay out the pointed front, called the bow, with each plate narrower than the last.',
+    createBowPlates('red', 0),
+  ),
   step(
     'Step the sides inward, with each brick reaching back over a seam.',
     addMirrorX([
@@ -62,12 +68,12 @@ export const hull = stage(
     brick('2x3', 'darkBlue', [-1, SIDE_Y, 22]),
   ),
   step(
-    'Plank the middle of the deck, from beam to beam.',
+    'Lay the middle of the wooden deck, from beam to beam.',
     repeatGroup(plate('6x8', 'tan', [-3, PLANK_Y, STERN_Z]), 3, [0, 0, 8]),
     plate('6x6', 'tan', [-3, PLANK_Y, 9]),
   ),
   step(
-    'Plank both edges, leaving the two arms at the stern bare.',
+    'Cover both edges too, leaving the two arms at the stern bare.',
     addMirrorX(repeatGroup(plate('2x10', 'tan', [LEFT_EDGE_X, PLANK_Y, STERN_Z]), 3, [0, 0, 10])),
   ),
   step('Carry the deck out to the tip of the bow.', createBowPlates('tan', PLANK_Y)),

@@ -9,8 +9,8 @@ import { funnels, pilothouse, railings, topDeck } from './topDeck';
 export const model: ModelSource = {
   title: 'Magnolia Paddle Steamer',
   description:
-    'A grand riverboat with three decks, arched promenades, four lifeboats and two crowned ' +
-    'funnels. Lift the ship, and the big red wheel at its stern turns on its axles.',
+    'A grand riverboat with three decks, arched walkways, four lifeboats and two crowned ' +
+    'smokestacks. Lift the ship, and the big red wheel at its stern turns on its axles.',
   stages: [
     hull,
     paddleWheel,

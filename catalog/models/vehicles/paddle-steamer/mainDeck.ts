@@ -40,17 +40,17 @@ export const mainDeck = stage(
   'Main deck',
   step('Outline the engine room at the stern, right up to the edges of the deck.', engineRoomBase),
   step(
-    'Run a brass stripe around the top of it.',
+    'Run a yellow stripe around the top of it.',
     fillRing('plate', '10x12', 'yellow', [LEFT_EDGE_X, STRIPE_Y, STERN_Z], { on: engineRoomBase }),
   ),
-  step('Stack four piers on the left wall, turning the corner at both ends.', leftPiers),
+  step('Stack four posts on the left wall, turning the corner at both ends.', leftPiers),
   step(
-    'Fit windows between the piers, and close the back wall with a row of vents on top.',
+    'Fit windows between the posts, and close the back wall with a row of vents on top.',
     leftWindows,
     brick('6x1', 'white', [-3, WINDOW_Y, STERN_Z]),
     holedBrick('6x1', 'white', [-3, WINDOW_Y + 3, STERN_Z], 'z'),
   ),
-  step('Stack the four piers on the right wall.', mirrorX(leftPiers)),
+  step('Stack four matching posts on the right wall.', mirrorX(leftPiers)),
   step(
     'Fit their windows, and close the front of the engine room.',
     mirrorX(leftWindows),
@@ -61,15 +61,15 @@ export const mainDeck = stage(
     floorY: MAIN_DECK_Y,
     firstBayIndex: 2,
     bayTexts: [
-      'Ahead of the engine room on the left, make a bay: a fretwork railing between two columns.',
-      'Add a second bay ahead of the first.',
-      'A third bay takes the row up to the bow.',
+      'Ahead of the engine room on the left, stand a fancy railing between two round columns.',
+      'Add a second railing and its columns ahead of the first.',
+      'A third set takes the row up to the bow.',
     ],
-    capitalText: 'Put a brass cap on each of the six columns.',
-    archText: 'Span each bay with an arch.',
+    capitalText: 'Put a yellow cap on each of the six columns.',
+    archText: 'Join the columns with an arch over each railing.',
   }),
   step(
-    'Stand two boilers along the middle of the deck. They also prop up the deck above.',
+    'Stand two boilers along the middle of the deck. They make the steam that turns the wheel.',
     repeatGroup(boiler, 2, [0, 0, 8]),
   ),
   createArcadeSteps({
@@ -77,11 +77,11 @@ export const mainDeck = stage(
     floorY: MAIN_DECK_Y,
     firstBayIndex: 2,
     bayTexts: [
-      'Start the same row on the right, against the engine room.',
-      'Add its middle bay, beside the boilers.',
+      'Start the same row of railings on the right, against the engine room.',
+      'Add the middle railing, with a column at each end.',
       'Finish the right row at the bow.',
     ],
-    capitalText: 'Cap these six columns in brass too.',
+    capitalText: 'Cap these six columns in yellow too.',
     archText: 'Join them in pairs with three more arches.',
   }),
   step(

@@ -52,7 +52,10 @@ const leftPost = [
 
 const steps = [
   step('Lengthen the left arm at the stern, and lock the joint with a plate.', leftArm),
-  step('Brace a post on the arm, and top it with a yellow bearing.', leftPost),
+  step(
+    "Stand a post between two slopes on the arm. The yellow brick on top will hold the wheel's axle.",
+    leftPost,
+  ),
   step(
     'Lay the lowest paddle on the table, in line with the post, and start a rim on each end.',
     plate('8x1', 'red', [RIM_X, HUB_Y - 9, 0]),
@@ -74,25 +77,25 @@ const steps = [
     createVerticalSpokes(HUB_Y - 3),
   ),
   step(
-    'Put a hub on each spoke, and push an axle through the left one and its bearing.',
+    'Put a holed brick on each spoke. On the left, push an axle through the yellow brick and the white one.',
     addMirrorX(holedBrick('1x1', 'white', [RIM_X, HUB_Y, 0], 'x')),
     leftAxle,
   ),
   step(
-    'Run level spokes out from both hubs, ending each with a red piece of rim.',
+    'Run spokes forward and back from both holed bricks, ending each with a red piece of rim.',
     repeatOnRims([
       brick('1x3', 'white', [RIM_X, HUB_Y, 1]),
       brick('1x1', 'red', [RIM_X, HUB_Y, 4]),
     ]),
   ),
   step(
-    'Lock each hub to its spokes, then add a paddle at each end with two small plates inside it.',
+    'Lock the spokes together in the middle, then add a paddle at each end with two small plates inside it.',
     addMirrorX(plate('1x3', 'white', [RIM_X, HUB_Y + 3, -1])),
     createPaddlePair(HUB_Y + 3, 4),
     repeatOnRims(plate('1x1', 'red', [RIM_X, HUB_Y + 3, 3])),
   ),
   step(
-    'Start curving the rims back inward, with a spoke above each hub.',
+    'Start curving the rims back inward, with a spoke pointing up in the middle of each.',
     repeatOnRims(slope('1x2', 'red', [RIM_X, HUB_Y + 4, 3], 'front')),
     createVerticalSpokes(HUB_Y + 4),
   ),
@@ -112,8 +115,11 @@ const steps = [
     plate('8x1', 'red', [RIM_X, HUB_Y + 12, 0]),
   ),
   step('Lengthen the right arm to match the left.', mirrorX(leftArm)),
-  step('Give it the same braced post and bearing.', mirrorX(leftPost)),
-  step('Push the second axle through this bearing and the hub behind it.', mirrorX(leftAxle)),
+  step('Give it the same post, slopes and yellow axle holder.', mirrorX(leftPost)),
+  step(
+    'Push the second axle through the yellow brick and into the center of the wheel.',
+    mirrorX(leftAxle),
+  ),
 ];
 
 export const paddleWheel = stage('Paddle wheel', translateSteps(steps, [0, 0, HUB_Z]));

@@ -56,10 +56,10 @@ const topCourse = [
 ];
 
 export const saloonDeck = stage(
-  'Saloon deck',
+  'Middle deck',
   splitSteps(
     [
-      'Lay the red saloon deck over the engine room.',
+      'Lay the red middle deck over the engine room.',
       'Carry it forward over the arches and the boilers.',
     ],
     createDeckPlates('red', SALOON_DECK_Y),
@@ -69,43 +69,46 @@ export const saloonDeck = stage(
     floorY: SALOON_DECK_Y,
     firstBayIndex: 0,
     bayTexts: [
-      'Start the promenade at the back left corner, with a bay like those below.',
-      'Add the next bay, still above the engine room.',
-      'Build the middle bay of the left promenade.',
-      'Keep going with a fourth bay.',
-      'The fifth bay reaches the front left corner.',
+      'Passengers stroll around this deck. Start its railing at the back left corner, like the ones below.',
+      'Add the next railing and its columns, still above the engine room.',
+      'The third set goes in the middle of the left side.',
+      'Keep going with a fourth.',
+      'The fifth railing reaches the front left corner.',
     ],
-    capitalText: 'Give all ten columns their brass caps.',
-    archText: 'Run five arches along the left promenade.',
+    capitalText: 'Give all ten columns their yellow caps.',
+    archText: 'Run five arches along the tops of the columns.',
   }),
   step(
-    'Put a bay across the stern, overlooking the wheel.',
+    'Put a railing and two columns across the stern, where people can watch the wheel.',
     createEndBay([bay.railing, bay.columns], SALOON_DECK_Y, STERN_Z),
   ),
   step(
-    'Cap its two columns, and arch it over.',
+    'Cap those two columns, and join them with an arch.',
     createEndBay([bay.capitals, bay.arch], SALOON_DECK_Y, STERN_Z),
   ),
   step(
-    "Leave three rows of studs free, then stand the saloon's rear windows between two posts.",
+    "Leave three rows of studs free, then stand the dining room's back windows between two posts.",
     rearWall,
   ),
-  step("Space four piers along the saloon's left side.", leftPiers),
+  step("Space four wide posts along the dining room's left side.", leftPiers),
   step('Fill each gap with a pair of windows.', leftWindows),
-  step("Space four more piers along the saloon's right side.", mirrorX(leftPiers)),
+  step(
+    'Stand four more wide posts on the right, straight across from the first four.',
+    mirrorX(leftPiers),
+  ),
   step('Give this side its six windows too.', mirrorX(leftWindows)),
-  step('Close the saloon with its front windows and their posts.', frontWall),
+  step('Close the dining room with its front windows and their posts.', frontWall),
   splitSteps(
     [
-      'Tie the windows and piers together with plates, from the back.',
-      'Complete that band around the front of the saloon.',
+      'Tie the windows and posts together with a thin white band, starting at the back.',
+      'Complete that band around the front of the room.',
     ],
     lintels,
   ),
   splitSteps(
     [
-      'Raise the back of the saloon to the height of the arches.',
-      'Bring the front of the saloon up level with it.',
+      'Raise the back of the dining room to the height of the arches.',
+      'Bring the front of the room up level with it.',
     ],
     topCourse,
   ),
@@ -114,17 +117,17 @@ export const saloonDeck = stage(
     floorY: SALOON_DECK_Y,
     firstBayIndex: 0,
     bayTexts: [
-      'Start the right promenade at the stern.',
-      'Frame the first pair of saloon windows with the next bay.',
-      'Build the middle bay of the right promenade.',
-      'Frame the last pair of windows.',
+      'Now for the right edge of this deck. Start its railing and columns at the stern.',
+      'The next railing goes outside the first pair of side windows.',
+      'Line the third one up with the middle pair.',
+      'Put a fourth outside the last pair of windows.',
       'Finish the row at the front right corner.',
     ],
-    capitalText: 'Cap the ten new columns in brass.',
-    archText: 'Run five arches along the right promenade.',
+    capitalText: 'Top the ten new columns with yellow caps.',
+    archText: 'Link them with five arches, to match the left side.',
   }),
   step(
-    'Put the last bay across the front, above the entrance.',
+    'Put one more railing and its columns across the front, above the entrance.',
     createEndBay([bay.railing, bay.columns], SALOON_DECK_Y, 14),
   ),
   step(
@@ -133,7 +136,7 @@ export const saloonDeck = stage(
   ),
   splitSteps(
     [
-      'Roof the rear half of the saloon and its promenades.',
+      'Roof the back half of the dining room and its walkways.',
       'Roof the front half. This is the floor of the top deck.',
     ],
     createDeckPlates('tan', TOP_DECK_Y),

@@ -93,7 +93,7 @@ export const topDeck = stage(
     fillRing('brick', '4x14', 'white', [-2, TOP_DECK_Y, -8]),
   ),
   step(
-    'Add a row of portholes all the way around it.',
+    'Add a row of little round windows all the way around it.',
     repeatGroup(holedBrick('4x1', 'white', [-2, TOP_DECK_Y + 3, -8], 'z'), 2, [0, 0, 13]),
     addMirrorX(
       repeatGroup(holedBrick('1x6', 'white', [-2, TOP_DECK_Y + 3, -7], 'x'), 2, [0, 0, 6]),
@@ -102,7 +102,7 @@ export const topDeck = stage(
 );
 
 export const pilothouse = stage(
-  'Pilothouse',
+  "Pilot's room",
   step(
     "Roof the crew's cabin in red, with two skylights toward the back.",
     plate('4x8', 'red', [-2, CABIN_ROOF_Y, -8]),
@@ -110,7 +110,7 @@ export const pilothouse = stage(
     repeatGroup(tile('2x2', 'white', [-1, PILOTHOUSE_Y, -7]), 2, [0, 0, 4]),
   ),
   step(
-    "At the front of that roof, stand the pilothouse's rear and side windows.",
+    "The pilot steers from the front of that roof. Stand the back and side windows of the pilot's room.",
     addMirrorX([
       windowFrame('2x1', 'white', [-2, PILOTHOUSE_Y, 1], 'back'),
       windowFrame('1x2', 'white', [-2, PILOTHOUSE_Y, 2], 'left'),
@@ -126,7 +126,7 @@ export const pilothouse = stage(
     repeatAround(cornerSlope('red', [0, PILOTHOUSE_ROOF_Y + 1, 3], 'frontRight'), [0, 3]),
   ),
   step(
-    'Top it with the brass steam whistle.',
+    'Top it with the yellow steam whistle.',
     jumper('2x2', 'white', [-1, PILOTHOUSE_ROOF_Y + 4, 2]),
     cone('1x1', 'yellow', [-0.5, PILOTHOUSE_ROOF_Y + 5, 2.5]),
   ),
@@ -139,21 +139,24 @@ function createFunnelCourses(y: number, courseCount: number): Piece[] {
 }
 
 export const funnels = stage(
-  'Funnels',
+  'Smokestacks',
   step(
-    'Start two funnels ahead of the pilothouse, each on a red foot.',
+    "Start two smokestacks ahead of the pilot's room, each on a red foot.",
     addMirrorX(roundBrick('2x2', 'red', [-4, TOP_DECK_Y, FUNNEL_Z])),
     createFunnelCourses(TOP_DECK_Y + 3, 2),
   ),
   step('Stack each one three bricks higher.', createFunnelCourses(TOP_DECK_Y + 9, 3)),
   step(
-    'Steady them with a brass brace from one to the other.',
+    'Steady them with a yellow bar from one to the other.',
     plate('8x1', 'yellow', [-4, BRACE_Y, FUNNEL_Z]),
     addMirrorX(plate('2x1', 'yellow', [-4, BRACE_Y, FUNNEL_Z + 1])),
   ),
-  step('Carry both funnels on up above the brace.', createFunnelCourses(BRACE_Y + 1, 3)),
   step(
-    'Crown each funnel with a brass ring and four points.',
+    'Build both smokestacks three more bricks above the bar.',
+    createFunnelCourses(BRACE_Y + 1, 3),
+  ),
+  step(
+    'Crown each smokestack with a yellow ring and four points.',
     addMirrorX([
       roundPlate('2x2', 'yellow', [-4, CROWN_Y, FUNNEL_Z]),
       repeatAround(cone('1x1', 'yellow', [-4, CROWN_Y + 1, FUNNEL_Z]), [-3, FUNNEL_Z + 1]),

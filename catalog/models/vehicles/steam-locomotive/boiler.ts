@@ -47,7 +47,7 @@ const smokebox = createSection('black', 10, 2);
 export const boiler = stage(
   'Boiler',
   step(
-    'Lay the boiler saddle from the cab to the cowcatcher, with a walkway along each edge.',
+    'Lay a black strip from the cab to the cowcatcher, with a walkway along each edge of the deck.',
     plate('2x8', 'black', [-1, BODY_Y, 1]),
     plate('2x3', 'black', [-1, BODY_Y, 9]),
     addMirrorX([
@@ -56,7 +56,7 @@ export const boiler = stage(
     ]),
   ),
   step(
-    'Stand a marker lamp at the front of each walkway.',
+    'Stand a yellow lamp at the front of each walkway.',
     addMirrorX([
       roundBrick('1x1', 'transYellow', [-3, BODY_Y, 11]),
       roundTile('1x1', 'yellow', [-3, BODY_Y + 3, 11]),
@@ -64,9 +64,9 @@ export const boiler = stage(
   ),
   splitSteps(
     [
-      "Start the boiler's round underside against the cab: a green pair, then a brass pair.",
-      'Repeat the green and brass pairs.',
-      'Add a third set, which leaves three rows of the saddle free.',
+      'The boiler makes the steam. Start its round underside against the cab: a green pair, then a yellow pair.',
+      'Repeat the green and yellow pairs.',
+      'Add a third set, which leaves two rows of the black strip free.',
     ],
     selectLevels(barrel, UNDERSIDE_Y),
   ),
@@ -74,14 +74,17 @@ export const boiler = stage(
   splitSteps(
     [
       'Round the top of the boiler, starting at the cab.',
-      'Close the second brass band the same way.',
-      'Close the third, and the barrel is complete.',
+      'Carry the round top forward to the second yellow band.',
+      'Close the third band, and the green part of the boiler is done.',
     ],
     selectLevels(barrel, SHOULDER_Y),
   ),
-  step('Build the black smokebox ahead of it, in the same shape.', smokebox),
   step(
-    'Close the front with the gray smokebox door. It also locks the cowcatcher on.',
+    'Build a black section ahead of it in the same shape. The smoke collects in here.',
+    smokebox,
+  ),
+  step(
+    'Close the front with a round gray door. It also locks the cowcatcher on.',
     addMirrorX([
       invertedSlope('2x1', 'lightGray', [-2, UNDERSIDE_Y, 12], 'left'),
       brick('1x1', 'lightGray', [-2, MIDDLE_Y, 12]),
@@ -92,9 +95,9 @@ export const boiler = stage(
 );
 
 export const fittings = stage(
-  'Brass and smoke',
+  'Bell and smokestack',
   step(
-    'Smooth the top of each brass band, and set mounts for the bell and the headlamp.',
+    'Smooth the top of each yellow band, and set mounts for the bell and the headlight.',
     repeatGroup(tile('2x1', 'yellow', [-1, TOP_Y, 3]), 3, [0, 0, 3]),
     jumper('2x2', 'green', [-1, TOP_Y, 7]),
     jumper('2x1', 'lightGray', [-1, TOP_Y, 12]),
@@ -105,13 +108,13 @@ export const fittings = stage(
     cone('1x1', 'yellow', [-0.5, TOP_Y + 1, 7.5]),
   ),
   step(
-    'Stack the chimney on the smokebox, with a brass ring below its rim.',
+    'Build the smokestack on the black section, with a yellow ring below its rim.',
     repeatGroup(roundBrick('2x2', 'black', [-1, TOP_Y, 10]), 3, [0, 3, 0]),
     roundPlate('2x2', 'yellow', [-1, SMOKE_Y - 2, 10]),
     roundPlate('2x2', 'black', [-1, SMOKE_Y - 1, 10]),
   ),
   step(
-    'Point the headlamp down the track, under a red hood.',
+    'Point the headlight down the track, under a red hood.',
     headlightBrick('1x1', 'yellow', [-0.5, TOP_Y + 1, 12], 'front'),
     tile('1x1', 'red', [-0.5, TOP_Y + 4, 12]),
   ),

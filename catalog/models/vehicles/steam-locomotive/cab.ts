@@ -36,22 +36,22 @@ export const cab = stage(
     roundBrick('1x1', 'transYellow', [0, BODY_Y, -1]),
   ),
   step(
-    'Add the front and right walls, and a brass grab post behind each side.',
+    'Add the front and right walls, and a yellow post behind each side for the crew to hold.',
     brick('6x1', 'green', [-3, BODY_Y, 0]),
     brick('1x4', 'green', [2, BODY_Y, -4]),
     addMirrorX(roundBrick('1x1', 'yellow', [-3, BODY_Y, -5])),
   ),
   step(
-    'Tie the posts and walls together with the brass stripe.',
+    'Tie the posts and walls together with a yellow stripe.',
     addMirrorX(plate('1x6', 'yellow', [-3, STRIPE_Y, -5])),
     plate('4x2', 'yellow', [-2, STRIPE_Y, -1]),
   ),
   step(
-    'Set two round gauges above the fire, facing back toward the crew.',
+    'Set two round dials above the fire, facing back toward the crew.',
     addMirrorX(headlightBrick('1x1', 'white', [-1, STRIPE_Y + 1, -1], 'back')),
   ),
   step(
-    'Raise the walls another course, and slope them down over the posts.',
+    'Raise the walls another layer, and slope them down over the posts.',
     addMirrorX([
       brick('1x4', 'green', [-3, STRIPE_Y + 1, -4]),
       slope('1x1', 'green', [-3, STRIPE_Y + 1, -5], 'back'),
@@ -71,7 +71,7 @@ export const cab = stage(
     plate('4x1', 'green', [-2, LINTEL_Y, 0]),
   ),
   step(
-    'Put on the roof, sheltering the footplate behind, and raise its middle.',
+    'Put on the roof, sticking out at the back to keep the crew dry, and raise its middle.',
     plate('6x8', 'darkRed', [-3, ROOF_Y, -6]),
     plate('4x8', 'darkRed', [-2, ROOF_Y + 1, -6]),
   ),

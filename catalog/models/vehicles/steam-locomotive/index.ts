@@ -8,6 +8,6 @@ export const model: ModelSource = {
   title: 'Evergreen Steam Locomotive',
   description:
     'A frontier train engine with a red cowcatcher, a brass-banded boiler and a fire glowing in ' +
-    'the cab. Its tender follows behind, heaped with coal.',
+    'the cab. Its coal car follows behind, heaped high.',
   stages: [frames, cowcatcher, tender, cab, boiler, fittings],
 };

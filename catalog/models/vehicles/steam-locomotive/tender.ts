@@ -19,10 +19,10 @@ const stripe = fillRing('plate', '6x10', 'yellow', [-3, STRIPE_Y, -17], { on: lo
 const upperWalls = fillRing('brick', '6x10', 'green', [-3, STRIPE_Y + 1, -17], { on: stripe });
 
 export const tender = stage(
-  'Coal tender',
-  step("Wall in the edge of the tender's deck.", lowerWalls),
-  step('Run a brass stripe around the top.', stripe),
-  step('Add a second green course over the stripe.', upperWalls),
+  'Coal car',
+  step("Wall in the edge of the coal car's deck.", lowerWalls),
+  step('Run a yellow stripe around the top.', stripe),
+  step('Add a second green layer over the stripe.', upperWalls),
   step(
     'Close the top: green over the water tank at the back, black under the coal.',
     plate('6x2', 'green', [-3, LID_Y, -17]),
