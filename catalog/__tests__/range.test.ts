@@ -1,7 +1,9 @@
-import { bundledCatalog } from '@/repositories/bundledCatalog';
+import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
 import { getLibraryPart } from '@/services/partLibrary';
 import { CATEGORIES, DIFFICULTIES } from '@/types/records';
 import { sumBy } from '@/utils/collections';
+
+import { fitsInside, listCylinders, listHoles } from '../compiler/physics/connectors';
 
 const PLAIN_KINDS = ['brick', 'plate', 'slope45'];
 
@@ -16,6 +18,23 @@ const models = bundledCatalog.blueprints.map((blueprint) => {
 
 function listModels(category) {
   return models.filter((model) => model.category === category);
+}
+
+function listPieces(blueprintId) {
+  const { parts, placements } = loadGeometry(blueprintId);
+  return placements.map((placement) => ({ ...placement, code: parts[placement.partId].code }));
+}
+
+function countBricksOnCylinder(cylinder, pieces) {
+  return pieces.flatMap(listHoles).filter((hole) => fitsInside(cylinder, hole)).length;
+}
+
+/** Of all cylinders, only pins and axles fit inside a brick's hole. */
+function isConstructorStyle({ id }) {
+  const pieces = listPieces(id);
+  return pieces
+    .flatMap(listCylinders)
+    .some((cylinder) => countBricksOnCylinder(cylinder, pieces) >= 2);
 }
 
 describe('the compiled catalog', () => {
@@ -50,11 +69,7 @@ describe('the compiled catalog', () => {
     expect(plainModels.length).toBeGreaterThanOrEqual(8);
   });
 
-  it('has at least 3 constructor-style models', () => {
-    const constructorModels = models.filter(
-      ({ kinds }) =>
-        kinds.includes('hole_brick') && (kinds.includes('pin') || kinds.includes('axle')),
-    );
-    expect(constructorModels.length).toBeGreaterThanOrEqual(3);
+  it('has at least 3 models in which a pin or axle passes through two holed bricks', () => {
+    expect(models.filter(isConstructorStyle).length).toBeGreaterThanOrEqual(3);
   });
 });
