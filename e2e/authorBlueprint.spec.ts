@@ -82,6 +82,7 @@ test('keeps the focus in each next step while the list scrolls behind the sheet'
   await pressButton(page, 'New blueprint');
   await selectOption(page, /^Steps/);
   await pressButton(page, 'Add step');
+  await page.getByRole('textbox', { name: 'Instruction' }).click();
 
   for (let stepIndex = 1; stepIndex <= 12; stepIndex += 1) {
     await page.getByRole('heading', { name: `Step ${stepIndex}` }).waitFor();
