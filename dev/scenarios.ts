@@ -41,6 +41,16 @@ const SCENARIOS: Record<string, Scenario | undefined> = {
   'corrupt-data': () => ({
     repository: { ...createInstalledRepository(), open: async () => ({ hasCorruptData: true }) },
   }),
+  // The long-text blueprint's cover is a photo, so the Catalog throws while it renders.
+  'render-fails': () => ({
+    repository: createFakeRepository(createLongTextData(new Date())),
+    imageStore: {
+      ...createMemoryImageStore(),
+      resolveImageUri() {
+        throw new Error('Simulated render error');
+      },
+    },
+  }),
 };
 
 /** A scenario keeps its records and images in memory, so it never touches real data. */

@@ -1,7 +1,12 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, {
+  FadeOut,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useDependencies } from '@/hooks/useDependencies';
 import { useTheme } from '@/hooks/useTheme';
@@ -37,13 +42,16 @@ function OverlayLayer({ onDismiss, children }: OverlayProps): ReactElement {
   // Subscribes once, because the latest subscriber, the topmost overlay, handles Back.
   useEffect(() => interceptHardwareBack(() => handleBackPress()), [interceptHardwareBack]);
 
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity]);
+
   return (
     <Animated.View
-      entering={FadeIn.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       aria-hidden={isCovered}
       onAccessibilityEscape={onDismiss}
-      style={[StyleSheet.absoluteFill, styles.layer, { backgroundColor: colors.scrim }]}
+      style={[StyleSheet.absoluteFill, styles.layer, { backgroundColor: colors.scrim }, fadeStyle]}
     >
       <Pressable
         aria-hidden

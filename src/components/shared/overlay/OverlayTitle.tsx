@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, type Text } from 'react-native';
 
 import { useDependencies } from '@/hooks/useDependencies';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from '../AppText';
 
@@ -21,6 +22,7 @@ export function OverlayTitle({ title }: { title: string }): ReactElement {
       ref={titleRef}
       role="heading"
       variant="heading"
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       onLayout={focusTitle}
       style={styles.title}
     >
