@@ -1,4 +1,3 @@
-import { bundledCatalog } from '@/repositories/bundledCatalog';
 import type { AppDependencies } from '@/types/dependencies';
 import type { WorkshopChanges } from '@/types/workshop';
 
@@ -6,12 +5,15 @@ import { createMemoryImageStore } from '../dev/standIns/createMemoryImageStore';
 import { generateSequentialId, START_TIME } from './factories';
 import { createFakeRepository } from './fakes/createFakeRepository';
 
+// Rendering the whole catalog would take most of a test's time, so a test passes what it needs.
+const EMPTY_CATALOG = { contentVersion: 1, blueprints: [], parts: [], steps: [], stepParts: [] };
+
 /** In-memory stand-ins. The clock starts at `START_TIME` and moves only by `advanceClock`. */
 export function createTestDependencies(data: WorkshopChanges = {}) {
   let currentTimeMs = Date.parse(START_TIME);
   const dependencies = {
     repository: createFakeRepository(data),
-    bundledCatalog,
+    bundledCatalog: EMPTY_CATALOG,
     imageStore: createMemoryImageStore(),
     photoPicker: {
       pickPhoto: jest.fn().mockResolvedValue({ status: 'canceled' }),

@@ -14,17 +14,29 @@ afterEach(() => {
   });
 });
 
+// The preset's components are mocks, whose recorded calls would keep every rendered tree in memory.
+afterEach(() => jest.clearAllMocks());
+
+// React captures a stack trace for each element, and Jest raises its depth from 10 to 100 frames.
+Error.stackTraceLimit = 10;
+
 /** Lets queued writes finish and their results render. */
 export async function flushUpdates() {
   await act(async () => {});
 }
 
+/** The tab navigator sets its state once more, 32 ms after a tab is shown. */
+async function waitForTabTransition() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+}
+
 async function launchApp(dependencies: AppDependencies) {
   render(<App dependencies={dependencies} />);
   await flushUpdates();
+  await waitForTabTransition();
 }
 
-/** Launches the whole app, with its real navigator, on `data` and the bundled catalog. */
+/** Launches the whole app, with its real navigator, on `data`. */
 export async function renderApp(
   data: WorkshopChanges = {},
   overrides: Partial<AppDependencies> = {},
@@ -55,6 +67,7 @@ export async function pressButton(name: string | RegExp) {
 /** On iOS a tab is a button named "Vault, tab, 2 of 4". */
 export async function openTab(name: string) {
   await pressControl(/^(tab|button)$/, new RegExp(`^${name}(, tab|$)`));
+  await waitForTabTransition();
 }
 
 export async function typeText(label: string | RegExp, text: string) {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ModelDiagram } from '@/components/diagram/ModelDiagram';
 import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
+import { getBundledContent } from '@test/bundledContent';
 import { createBlueprintContent, createData, createSession } from '@test/factories';
 import { openBlueprint } from '@test/openBlueprint';
 import { pressButton, renderApp } from '@test/renderApp';
@@ -42,7 +43,7 @@ describe('a bundled model', () => {
     ['Turn left', 1],
     ['Turn right', 3],
   ])('shows the neighboring corner on "%s"', async (name, quarterTurnCount) => {
-    await launchDetail({}, BUNDLED_BLUEPRINT.title);
+    await launchDetail(getBundledContent(BUNDLED_BLUEPRINT.id), BUNDLED_BLUEPRINT.title);
     const layoutEvent = { nativeEvent: { layout: { width: 300, height: 200 } } };
     fireEvent(screen.getByLabelText('Finished model'), 'layout', layoutEvent);
 
@@ -54,13 +55,13 @@ describe('a bundled model', () => {
   });
 
   it('offers no Edit, Duplicate or Delete', async () => {
-    await launchDetail({}, BUNDLED_BLUEPRINT.title);
+    await launchDetail(getBundledContent(BUNDLED_BLUEPRINT.id), BUNDLED_BLUEPRINT.title);
 
     expect(screen.queryByRole('button', { name: /^(Edit|Duplicate|Delete)$/ })).toBeNull();
   });
 
   it('can be favorited', async () => {
-    await launchDetail({}, BUNDLED_BLUEPRINT.title);
+    await launchDetail(getBundledContent(BUNDLED_BLUEPRINT.id), BUNDLED_BLUEPRINT.title);
 
     await pressButton('Favorite');
 

@@ -4,14 +4,13 @@ import { bundledCatalog } from '@/repositories/bundledCatalog';
 import { createBlueprintContent, createData, createSession } from '@test/factories';
 import { pressButton, pressControl, renderApp, typeText } from '@test/renderApp';
 
-const EMPTY_CATALOG = { contentVersion: 1, blueprints: [], parts: [], steps: [], stepParts: [] };
 const CONTENT = createData(
   createBlueprintContent(),
   createBlueprintContent({ id: 'tower', title: 'Test Tower', difficulty: 'expert' }),
 );
 
 function launchCatalog(changes = {}) {
-  return renderApp(createData(CONTENT, changes), { bundledCatalog: EMPTY_CATALOG });
+  return renderApp(createData(CONTENT, changes));
 }
 
 function listCardTitles() {
@@ -30,7 +29,9 @@ async function selectFilter(group, label) {
 describe('category tiles', () => {
   it('open a collection with only the blueprints of their category', async () => {
     const robots = bundledCatalog.blueprints.filter(({ category }) => category === 'robots');
-    await renderApp(createBlueprintContent({ title: 'Test Robot', category: 'robots' }));
+    await renderApp(createBlueprintContent({ title: 'Test Robot', category: 'robots' }), {
+      bundledCatalog,
+    });
 
     await pressButton(/^Robots,/);
 

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PartPicture } from '@/components/diagram/PartPicture';
 import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
 import { sumBy } from '@/utils/collections';
+import { getBundledContent } from '@test/bundledContent';
 import {
   createBlueprintContent,
   createData,
@@ -206,7 +207,10 @@ describe('filters', () => {
     );
     const { stages, placements } = loadGeometry(id);
     const currentStep = stages.at(-1).firstStepIndex;
-    await renderApp({ sessions: [createSession({ blueprintId: id, currentStep })] });
+    await renderApp({
+      ...getBundledContent(id),
+      sessions: [createSession({ blueprintId: id, currentStep })],
+    });
     await openBlueprint(title);
     await pressButton('Parts Checklist');
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { loadGeometry } from '@/repositories/bundledCatalog';
 import { MAX_STEP_COUNT } from '@/types/records';
+import { getBundledContent } from '@test/bundledContent';
 import { createBlueprintContent } from '@test/factories';
 import { LARGEST_BLUEPRINT } from '@test/largestBlueprint';
 import { pressButton } from '@test/renderApp';
@@ -31,10 +32,13 @@ describe('the step list', () => {
 
   it('has a heading for a stage', async () => {
     const [, secondStage] = loadGeometry(LARGEST_BLUEPRINT.id).stages;
-    await resumeBuild({
-      blueprintId: LARGEST_BLUEPRINT.id,
-      currentStep: secondStage.firstStepIndex,
-    });
+    await resumeBuild(
+      {
+        blueprintId: LARGEST_BLUEPRINT.id,
+        currentStep: secondStage.firstStepIndex,
+      },
+      getBundledContent(LARGEST_BLUEPRINT.id),
+    );
 
     await pressButton('All steps');
 

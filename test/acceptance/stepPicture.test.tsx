@@ -5,6 +5,7 @@ import { StepDiagram } from '@/components/diagram/StepDiagram';
 import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
 import { getModelBounds } from '@/services/diagram/bounds';
 import { describeStep } from '@/services/stepWords/describeStep';
+import { getBundledContent } from '@test/bundledContent';
 import { createBlueprintContent, createStep } from '@test/factories';
 import { LARGEST_BLUEPRINT } from '@test/largestBlueprint';
 import { pressButton, pressControl, relaunchApp } from '@test/renderApp';
@@ -24,7 +25,10 @@ const GEOMETRY = loadGeometry(LARGEST_BLUEPRINT.id);
 const STEP_INDEX = GEOMETRY.stepViewIndexes.length - 2;
 
 async function openDiagram(blueprintId = LARGEST_BLUEPRINT.id, currentStep = STEP_INDEX) {
-  const dependencies = await resumeBuild({ blueprintId, currentStep });
+  const dependencies = await resumeBuild(
+    { blueprintId, currentStep },
+    getBundledContent(blueprintId),
+  );
   await layOutPicture();
   return dependencies;
 }
