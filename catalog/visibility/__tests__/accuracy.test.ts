@@ -1,4 +1,4 @@
-import { decodeView } from '@/services/diagram/viewEncoding';
+import { decodeStep } from '@/services/diagram/viewEncoding';
 import { getLastStepIndex } from '@/services/diagram/pieces';
 import { MAX_ELEMENT_COUNT } from '@/services/diagram/stepCost';
 import { buildModelPaths, buildStepPaths } from '@/services/diagram/stepPaths';
@@ -54,7 +54,7 @@ describe('interlocked pieces', () => {
 
 describe('a cycle in the draw order', () => {
   function listClippedRecords(pieces) {
-    return decodeView(compilePieces(pieces).views[0]).filter(({ clip }) => clip);
+    return decodeStep(compilePieces(pieces).views[0], pieces.length).filter(({ clip }) => clip);
   }
 
   it('is broken by drawing part of a face again', () => {

@@ -1,4 +1,4 @@
-function parseChannels(hex: string): number[] {
+export function parseChannels(hex: string): number[] {
   return [1, 3, 5].map((index) => parseInt(hex.slice(index, index + 2), 16));
 }
 

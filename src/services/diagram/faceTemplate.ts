@@ -72,10 +72,10 @@ function projectPolyline(polyline: readonly Vertex[], quarterTurnCount: number):
   const getEllipse = memoizeByReference((circle: Circle) =>
     projectCircle(circle, quarterTurnCount),
   );
-  return polyline.map((vertex) => ({
-    ...projectVector(rotateVector(vertex, quarterTurnCount)),
-    ellipse: vertex.circle && getEllipse(vertex.circle),
-  }));
+  return polyline.map((vertex) => {
+    const { x, y } = projectVector(rotateVector(vertex, quarterTurnCount));
+    return { x, y, ellipse: vertex.circle && getEllipse(vertex.circle) };
+  });
 }
 
 function cullBackFacets(surface: Surface, quarterTurnCount: number): Surface {
@@ -104,7 +104,9 @@ function createRegions(surface: Surface, quarterTurnCount: number): Region[] {
 }
 
 function createFaceTemplate(surfaces: readonly Surface[], quarterTurnCount: number): FaceTemplate {
-  const frontSurfaces = surfaces.map((surface) => cullBackFacets(surface, quarterTurnCount));
+  const frontSurfaces = surfaces
+    .map((surface) => cullBackFacets(surface, quarterTurnCount))
+    .filter(({ facets }) => facets.length > 0);
   const regions = frontSurfaces.flatMap((surface) => createRegions(surface, quarterTurnCount));
   return {
     regions,

@@ -40,6 +40,10 @@ export function traceOutline(
   facets: readonly Facet[],
   surfaceFacets: readonly Facet[],
 ): Vertex[][] {
+  // Most surfaces are one facet, whose loops are already its outline.
+  if (surfaceFacets.length === 1) {
+    return surfaceFacets[0].filter((loop) => loop.length > 0).map((loop) => loop.concat(loop[0]));
+  }
   const outline = findBoundaryEdges(surfaceFacets);
   const edges = facets.flat().flatMap(listEdges);
   return joinEdges(new Map(edges.filter(([start, end]) => outline.get(start) === end)));

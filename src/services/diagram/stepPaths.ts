@@ -8,32 +8,55 @@ import {
   type FacePath,
   type RegionPath,
 } from './paths';
-import { getLastStepIndex, getPieceFace, getPieces } from './pieces';
-import { decodeView, includesStep, MAX_LAYER_COUNT, type FaceRecord } from './viewEncoding';
+import { getLastStepIndex, getPieceFace, getPieces, type Piece } from './pieces';
+import { decodeStep, includesStep, MAX_LAYER_COUNT, type FaceRecord } from './viewEncoding';
 
 export interface StepFace extends FacePath {
   placementIndex: number;
 }
 
-/** A face's path data is formatted when a step first shows it, and kept for the following steps. */
-interface CachedRecord extends FaceRecord {
-  regions?: readonly RegionPath[];
-}
-
-interface ModelCache {
+interface ViewCache {
   geometry: ModelGeometry;
-  recordsByView: CachedRecord[][];
+  viewIndex: ViewIndex;
+  /** A face is formatted once, for all of the steps that show it. */
+  regionsByFace: Map<number, readonly RegionPath[]>;
+  /** One step is read three times: for its animation, after it, and under the next one. */
+  latestStep?: { stepIndex: number; records: readonly FaceRecord[] };
 }
 
-// Loaded geometry stays referenced, so caching every model would grow with each one opened.
-let latestModelCache: ModelCache | undefined;
+// Loaded geometry stays referenced, so caching every view would grow with each model opened.
+let viewCache: ViewCache | undefined;
 
-function getRecords(geometry: ModelGeometry, viewIndex: ViewIndex): CachedRecord[] {
-  if (latestModelCache?.geometry !== geometry) {
-    latestModelCache = { geometry, recordsByView: [] };
+function getViewCache(geometry: ModelGeometry, viewIndex: ViewIndex): ViewCache {
+  if (viewCache?.geometry !== geometry || viewCache.viewIndex !== viewIndex) {
+    viewCache = { geometry, viewIndex, regionsByFace: new Map() };
   }
-  latestModelCache.recordsByView[viewIndex] ??= decodeView(geometry.views[viewIndex]);
-  return latestModelCache.recordsByView[viewIndex];
+  return viewCache;
+}
+
+function getStepRecords(cache: ViewCache, stepIndex: number): readonly FaceRecord[] {
+  if (cache.latestStep?.stepIndex !== stepIndex) {
+    const records = decodeStep(cache.geometry.views[cache.viewIndex], stepIndex);
+    cache.latestStep = { stepIndex, records };
+  }
+  return cache.latestStep.records;
+}
+
+function getRegions(
+  cache: ViewCache,
+  piece: Piece,
+  { placementIndex, faceIndex, clip }: FaceRecord,
+): readonly RegionPath[] {
+  if (clip) {
+    return formatFace(getPieceFace(piece, faceIndex), clip);
+  }
+  const faceKey = faceIndex * cache.geometry.placements.length + placementIndex;
+  let regions = cache.regionsByFace.get(faceKey);
+  if (!regions) {
+    regions = formatFace(getPieceFace(piece, faceIndex));
+    cache.regionsByFace.set(faceKey, regions);
+  }
+  return regions;
 }
 
 /** For each placement, a number below the placement count that identifies its color. */
@@ -55,27 +78,20 @@ export function listStepFaces(
 ): StepFace[] {
   const pieces = getPieces(geometry, viewIndex);
   const colorIndexes = getColorIndexes(geometry);
-  return getRecords(geometry, viewIndex)
-    .filter((record) => includesStep(record, stepIndex))
-    .map((record) => {
-      const { placementIndex } = record;
-      const piece = pieces[placementIndex];
-      const isNew = marksNewPieces && piece.stepIndex === stepIndex;
-      const isForeground =
-        isNew ||
-        (marksNewPieces && record.foregroundRanges.some((range) => includesStep(range, stepIndex)));
-      const layerIndex = record.layerIndex + (isForeground ? MAX_LAYER_COUNT : 0);
-      const sublayerIndex = 2 * layerIndex + (isNew ? 1 : 0);
-      const batchIndex = sublayerIndex * pieces.length + colorIndexes[placementIndex];
-      record.regions ??= formatFace(getPieceFace(piece, record.faceIndex), record.clip);
-      return {
-        placementIndex,
-        batchIndex,
-        colorHex: piece.colorHex,
-        isNew,
-        regions: record.regions,
-      };
-    });
+  const cache = getViewCache(geometry, viewIndex);
+  return getStepRecords(cache, stepIndex).map((record) => {
+    const { placementIndex } = record;
+    const piece = pieces[placementIndex];
+    const isNew = marksNewPieces && piece.stepIndex === stepIndex;
+    const isForeground =
+      isNew ||
+      (marksNewPieces && record.foregroundRanges.some((range) => includesStep(range, stepIndex)));
+    const layerIndex = record.layerIndex + (isForeground ? MAX_LAYER_COUNT : 0);
+    const sublayerIndex = 2 * layerIndex + (isNew ? 1 : 0);
+    const batchIndex = sublayerIndex * pieces.length + colorIndexes[placementIndex];
+    const regions = getRegions(cache, piece, record);
+    return { placementIndex, batchIndex, colorHex: piece.colorHex, isNew, regions };
+  });
 }
 
 /** The model after `stepIndex`, with that step's pieces marked as new. */

@@ -130,6 +130,23 @@ function decodeFace(pieceWord: number, faceWord: number): FaceRecord {
   };
 }
 
+/** The face word at `faceWordIndex`, with the optional words that follow it. */
+function decodeRecord(view: CompiledView, pieceWord: number, faceWordIndex: number): FaceRecord {
+  const record = decodeFace(pieceWord, view[faceWordIndex]);
+  for (let index = faceWordIndex + 1; index < view.length; index += 1) {
+    const word = view[index];
+    const type = unpackField(WORD_TYPE, word);
+    if (type === WordType.Foreground) {
+      record.foregroundRanges.push(decodeForeground(word));
+    } else if (type === WordType.Clip) {
+      record.clip = decodeClip(word);
+    } else {
+      break;
+    }
+  }
+  return record;
+}
+
 /** Regroups the records by piece. Their order has no meaning, since layers give the draw order. */
 export function encodeView(records: readonly FaceRecord[]): CompiledView {
   return [...groupBy(records, encodePiece)].flatMap(([pieceWord, pieceRecords]) => [
@@ -138,24 +155,25 @@ export function encodeView(records: readonly FaceRecord[]): CompiledView {
   ]);
 }
 
-export function decodeView(view: CompiledView): FaceRecord[] {
+/** The records that include `stepIndex`. A large view has ten times as many, which stay packed. */
+export function decodeStep(view: CompiledView, stepIndex: number): FaceRecord[] {
+  // The loop runs for every word, so it compares packed fields instead of calling `unpackField`.
+  const typeMask = WORD_TYPE.mask;
+  const lastStepMask = LAST_STEP.mask << LAST_STEP.shift;
+  const minLastStep = stepIndex << LAST_STEP.shift;
+  const { Piece, Face } = WordType;
+
   const records: FaceRecord[] = [];
   let pieceWord = 0;
-  for (const word of view) {
-    const record = records[records.length - 1];
-    switch (unpackField(WORD_TYPE, word)) {
-      case WordType.Piece:
-        pieceWord = word;
-        break;
-      case WordType.Face:
-        records.push(decodeFace(pieceWord, word));
-        break;
-      case WordType.Foreground:
-        record.foregroundRanges.push(decodeForeground(word));
-        break;
-      case WordType.Clip:
-        record.clip = decodeClip(word);
-        break;
+  let isPlaced = false;
+  for (let index = 0; index < view.length; index += 1) {
+    const word = view[index];
+    const type = word & typeMask;
+    if (type === Piece) {
+      pieceWord = word;
+      isPlaced = unpackField(FIRST_STEP, word) <= stepIndex;
+    } else if (isPlaced && type === Face && (word & lastStepMask) >= minLastStep) {
+      records.push(decodeRecord(view, pieceWord, index));
     }
   }
   return records;

@@ -1,4 +1,4 @@
-import { decodeView, encodeView } from '../viewEncoding';
+import { decodeStep, encodeView } from '../viewEncoding';
 
 const largestRecord = {
   placementIndex: 4095,
@@ -22,7 +22,27 @@ describe('view encoding', () => {
     };
     const records = [clippedRecord, largestRecord];
 
-    expect(decodeView(encodeView(records))).toEqual(records);
+    expect(decodeStep(encodeView(records), 1023)).toEqual(records);
+  });
+
+  it('decodes a record from its first step to its last', () => {
+    const view = encodeView([{ ...largestRecord, firstStepIndex: 2, lastStepIndex: 3 }]);
+
+    const recordCounts = [1, 2, 3, 4].map((stepIndex) => decodeStep(view, stepIndex).length);
+
+    expect(recordCounts).toEqual([0, 1, 1, 0]);
+  });
+
+  it("doesn't apply the optional words of a skipped record to the record before it", () => {
+    const record = { ...largestRecord, firstStepIndex: 1 };
+    const skippedRecord = {
+      ...record,
+      lastStepIndex: 2,
+      foregroundRanges: [{ firstStepIndex: 2, lastStepIndex: 2 }],
+      clip: { normalIndex: 5, offset: -120 },
+    };
+
+    expect(decodeStep(encodeView([record, skippedRecord]), 3)).toEqual([record]);
   });
 
   it('stores one integer for a piece and one for each of its faces', () => {

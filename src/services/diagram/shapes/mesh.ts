@@ -71,11 +71,14 @@ export function listEdges<Corner>(loop: readonly Corner[]): [start: Corner, end:
 
 /** The outward unit normal, by Newell's method. */
 export function calculateNormal(facet: Facet): Vector {
-  const normal = { ...ORIGIN };
-  for (const [start, end] of facet.flatMap(listEdges)) {
-    normal.x += (start.y - end.y) * (start.z + end.z);
-    normal.y += (start.z - end.z) * (start.x + end.x);
-    normal.z += (start.x - end.x) * (start.y + end.y);
+  const normal = { x: 0, y: 0, z: 0 };
+  for (const loop of facet) {
+    loop.forEach((start, index) => {
+      const end = loop[(index + 1) % loop.length];
+      normal.x += (start.y - end.y) * (start.z + end.z);
+      normal.y += (start.z - end.z) * (start.x + end.x);
+      normal.z += (start.x - end.x) * (start.y + end.y);
+    });
   }
   return scaleVector(normal, 1 / Math.hypot(normal.x, normal.y, normal.z));
 }
