@@ -1,7 +1,8 @@
-import { RECORD_SCHEMAS, type CollectionName } from '@/types/workshop';
+import type { CollectionName } from '@/types/workshop';
 
 import type { Change } from './journal';
 import { getPageKey } from './keys';
+import { assertRecordValid } from './validation';
 
 /** Android writes a value of about 2 MB, and then rejects every read of it. */
 const MAX_VALUE_BYTES = 1_000_000;
@@ -53,14 +54,6 @@ function assertWithinValueLimit({ key, value = '' }: Change): void {
   const canExceedLimit = value.length * MAX_BYTES_PER_CODE_UNIT > MAX_VALUE_BYTES;
   if (canExceedLimit && new TextEncoder().encode(value).length > MAX_VALUE_BYTES) {
     throw new Error(`Page ${key} exceeds the limit of ${MAX_VALUE_BYTES} bytes`);
-  }
-}
-
-/** A record that the next launch would discard must fail now, while the user can still react. */
-function assertRecordValid(collection: CollectionName, record: object, index: number): void {
-  const { error } = RECORD_SCHEMAS[collection].safeParse(record);
-  if (error) {
-    throw new Error(`Record ${collection}[${index}] is invalid: ${error.message}`);
   }
 }
 

@@ -1,19 +1,16 @@
-import { z } from 'zod';
-
 import { NewerFormatError } from '@/types/repository';
 import {
   COLLECTION_NAMES,
   EMPTY_WORKSHOP_DATA,
-  RECORD_SCHEMAS,
   type CollectionName,
   type WorkshopData,
 } from '@/types/workshop';
-import { memoizeByReference } from '@/utils/collections';
 
 import type { StoredEntries } from './entryReader';
 import type { Change } from './journal';
 import { findPageIndexes, getPageKey, getUnusedBackupKey, VERSION_KEY } from './keys';
 import { countPages, RECORDS_PER_PAGE, serializePage } from './pages';
+import { isRecordValid } from './validation';
 
 const FORMAT_VERSION = 1;
 
@@ -34,10 +31,6 @@ interface ParsedCollection {
   repairChanges: Change[];
 }
 
-const getCompiledSchema = memoizeByReference((schema: z.ZodType<object, object>) =>
-  z.compile(schema),
-);
-
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -51,8 +44,7 @@ function parsePage(collection: CollectionName, value = ''): ParsedPage {
   if (!Array.isArray(candidates)) {
     return { records: [], isValid: false };
   }
-  const schema = getCompiledSchema(RECORD_SCHEMAS[collection]);
-  const records = candidates.filter((candidate) => z.validate(schema, candidate));
+  const records = candidates.filter((candidate) => isRecordValid(collection, candidate));
   return { records, isValid: records.length === candidates.length };
 }
 
