@@ -41,7 +41,12 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PartsChecklist" component={PartsChecklistScreen} />
           {/* These screens have swipes of their own, so only the screen's edge goes back. */}
           <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
-            <Stack.Screen name="BlueprintDetail" component={BlueprintDetailScreen} />
+            <Stack.Screen
+              name="BlueprintDetail"
+              component={BlueprintDetailScreen}
+              // Pause and Save replace their screen with Detail when it isn't on the stack.
+              options={{ animationTypeForReplace: 'pop' }}
+            />
             <Stack.Screen name="BuildSteps" component={BuildStepsScreen} />
             <Stack.Screen name="StepPreview" component={StepPreviewScreen} />
           </Stack.Group>

@@ -1,22 +1,40 @@
 import { memo, useId, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/useTheme';
 
+// Android keeps a bitmap of each Svg's size, so the gradient is a narrow strip that is stretched.
+const STRIP_WIDTH_POINTS = 16;
+
 export const Backdrop = memo(function Backdrop(): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
+  // Twice the window's width, so that rounding leaves no gap. `Screen` clips the excess.
+  const scaleX = (2 * useWindowDimensions().width) / STRIP_WIDTH_POINTS;
   return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.backdropTop} />
-          <Stop offset="0.5" stopColor={colors.backdropMiddle} />
-          <Stop offset="1" stopColor={colors.backdropBottom} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
+    <View aria-hidden style={[styles.strip, { transform: [{ scaleX }] }]}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.backdropTop} />
+            <Stop offset="0.5" stopColor={colors.backdropMiddle} />
+            <Stop offset="1" stopColor={colors.backdropBottom} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  strip: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '50%',
+    width: STRIP_WIDTH_POINTS,
+    pointerEvents: 'none',
+  },
 });

@@ -28,7 +28,7 @@ export function Screen({ isFullWidth = false, children }: ScreenProps): ReactEle
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    screen: { flex: 1, backgroundColor: colors.backdropMiddle },
+    screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdropMiddle },
     content: { flex: 1 },
     column: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH_POINTS },
   });

@@ -7,6 +7,8 @@ import { MIN_TARGET_POINTS, spacing, type Theme } from '@/theme/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+const PILL_INSET_POINTS = 3;
+
 export interface Segment<Value> {
   value: Value;
   label: string;
@@ -60,9 +62,9 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: MIN_TARGET_POINTS / 2,
       backgroundColor: colors.card,
     },
-    segment: { flexGrow: 1, padding: 3 },
+    segment: { flexGrow: 1, padding: PILL_INSET_POINTS },
     pill: {
-      flexGrow: 1,
+      minHeight: MIN_TARGET_POINTS - 2 * PILL_INSET_POINTS,
       justifyContent: 'center',
       paddingHorizontal: spacing.xs,
       borderRadius: MIN_TARGET_POINTS / 2,

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
@@ -17,10 +18,11 @@ export function ToastHost(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <Toaster
       position="bottom-center"
-      offset={bottom + BOTTOM_OFFSET_POINTS}
+      offset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET_POINTS}
       swipeToDismissDirection="left"
       visibleToasts={2}
       // The iOS window overlay is modal to VoiceOver, and sheets are in the tree anyway.

@@ -1,16 +1,9 @@
-import { AccessibilityInfo, Platform } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { announceOnIos } from './announceOnIos';
 import { TextButton } from './TextButton';
 
 const UNDO_DURATION_MS = 7000;
-
-// A toast is a live region, which only Android announces.
-function announceOnIos(message: string): void {
-  if (Platform.OS === 'ios') {
-    AccessibilityInfo.announceForAccessibility(message);
-  }
-}
 
 // The message is the toast's id, so a repeated message replaces its toast.
 export function showToast(message: string): void {

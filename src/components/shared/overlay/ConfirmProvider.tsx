@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ConfirmContext, type Confirm, type ConfirmOptions } from '@/hooks/useConfirm';
 
@@ -16,6 +16,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
     (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
     [],
   );
+
+  // Declines a request that another one replaces. It has no effect on one that was answered.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function resolveRequest(isConfirmed: boolean): void {
     request?.resolve(isConfirmed);

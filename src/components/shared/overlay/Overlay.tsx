@@ -51,19 +51,21 @@ function OverlayLayer({ onDismiss, children }: OverlayProps): ReactElement {
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       aria-hidden={isCovered}
       onAccessibilityEscape={onDismiss}
-      style={[StyleSheet.absoluteFill, styles.layer, { backgroundColor: colors.scrim }, fadeStyle]}
+      style={StyleSheet.absoluteFill}
     >
-      <Pressable
-        aria-hidden
-        focusable={false}
-        onPress={() => onDismiss()}
-        style={StyleSheet.absoluteFill}
-      />
-      {children}
+      <Animated.View style={[styles.scrim, { backgroundColor: colors.scrim }, fadeStyle]}>
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={() => onDismiss()}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </Animated.View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { overflow: 'hidden' },
+  scrim: { flex: 1, overflow: 'hidden' },
 });

@@ -33,10 +33,12 @@ export function useSheetMotion(onDismiss: () => void): SheetMotion {
     .onUpdate(({ translationY }) => {
       offsetY.set(Math.max(0, translationY));
     })
-    .onEnd(({ translationY, velocityY }) => {
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
       // Slides back in any case, because `onDismiss` may keep the sheet open.
       offsetY.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
-      if (translationY > DISMISS_DISTANCE_POINTS || velocityY > DISMISS_POINTS_PER_SECOND) {
+      const isPastThreshold =
+        translationY > DISMISS_DISTANCE_POINTS || velocityY > DISMISS_POINTS_PER_SECOND;
+      if (isCompleted && isPastThreshold) {
         scheduleOnRN(onDismiss);
       }
     });
