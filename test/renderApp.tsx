@@ -26,7 +26,7 @@ export async function flushUpdates() {
 }
 
 /** The tab navigator sets its state once more, 32 ms after a tab is shown. */
-async function waitForTabTransition() {
+export async function waitForTabTransition() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 }
 

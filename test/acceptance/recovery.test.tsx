@@ -4,7 +4,7 @@ import * as screenLayout from '@/hooks/useScreenLayout';
 import { NewerFormatError } from '@/types/repository';
 
 import { createFakeRepository } from '../fakes/createFakeRepository';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton, renderApp, waitForTabTransition } from '../renderApp';
 
 async function renderAppWithFailedRead(error?) {
   const repository = createFakeRepository();
@@ -34,6 +34,7 @@ describe('a rejected read', () => {
     await renderAppWithFailedRead();
 
     await pressButton('Retry');
+    await waitForTabTransition();
 
     expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
   });
@@ -68,6 +69,7 @@ describe('a render error', () => {
     await renderAppWithRenderError();
 
     await pressButton('Retry');
+    await waitForTabTransition();
 
     expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
   });

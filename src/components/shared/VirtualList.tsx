@@ -1,0 +1,61 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useRef,
+  type ComponentPropsWithRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
+
+const DISABLED_POSITION_TRACKING = { disabled: true };
+
+const ItemCountContext = createContext({ current: 0 });
+
+interface CellProps extends ComponentPropsWithRef<typeof View> {
+  index: number;
+}
+
+/**
+ * FlashList throws when a cell's layout event arrives after `data` has shrunk past its index, as
+ * during a quickly typed search: https://github.com/Shopify/flash-list/issues/2291
+ */
+function Cell({ index, onLayout, ...viewProps }: CellProps): ReactElement {
+  const itemCountRef = useContext(ItemCountContext);
+  return (
+    <View
+      {...viewProps}
+      onLayout={(event) => {
+        if (index < itemCountRef.current) {
+          onLayout?.(event);
+        }
+      }}
+    />
+  );
+}
+
+export interface VirtualListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
+  const itemCount = props.data?.length ?? 0;
+  const itemCountRef = useRef(itemCount);
+  useLayoutEffect(() => {
+    itemCountRef.current = itemCount;
+  }, [itemCount]);
+
+  return (
+    <ItemCountContext value={itemCountRef}>
+      <FlashList
+        CellRendererComponent={Cell}
+        keyboardShouldPersistTaps="handled"
+        // By default the list scrolls to follow its first visible row when the order changes.
+        maintainVisibleContentPosition={DISABLED_POSITION_TRACKING}
+        {...props}
+      />
+    </ItemCountContext>
+  );
+}
