@@ -33,7 +33,14 @@ export function listHistoryItems(history: readonly HistoryEntry[]): HistoryItem[
     .map(createEntryItem)
     .sort((first, second) => first.finishTimeMs - second.finishTimeMs)
     .reverse();
-  const itemsByMonth = groupBy(entryItems, (item) => startOfMonth(item.finishTimeMs).getTime());
+  // Local-time conversions are slow, so only the first entry of each month needs one.
+  let monthStartMs = Infinity;
+  const itemsByMonth = groupBy(entryItems, ({ finishTimeMs }) => {
+    if (finishTimeMs < monthStartMs) {
+      monthStartMs = startOfMonth(finishTimeMs).getTime();
+    }
+    return monthStartMs;
+  });
   return [...itemsByMonth].flatMap(([startTimeMs, items]): HistoryItem[] => [
     { type: 'month', id: `month-${startTimeMs}`, startTimeMs, buildCount: items.length },
     ...items,

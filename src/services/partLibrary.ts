@@ -2,6 +2,8 @@ import partLibraryJson from '@assets/catalog/part-library.json';
 
 import type { LibraryColor, LibraryPart, PartLibrary } from '@/types/partLibrary';
 
+import { parseChannels } from './diagram/colorMixing';
+
 type NamedColor = Pick<LibraryColor, 'name' | 'hex'>;
 
 // The catalog compiler writes the file from a typed value, and JSON widens its tuples and unions.
@@ -33,6 +35,7 @@ const REFERENCE_COLORS: readonly NamedColor[] = [
   { name: 'Magenta', hex: '#E818C8' },
   { name: 'Pink', hex: '#FF69B4' },
 ];
+const REFERENCE_CHANNELS = REFERENCE_COLORS.map((color) => parseChannels(color.hex));
 
 export function findLibraryPart(code: string | undefined): LibraryPart | undefined {
   return code === undefined ? undefined : PARTS_BY_CODE.get(code);
@@ -50,21 +53,17 @@ export function findLibraryColor(hex: string): LibraryColor | undefined {
   return COLORS_BY_HEX.get(hex.toUpperCase());
 }
 
-function parseChannels(hex: string): number[] {
-  return [1, 3, 5].map((offset) => Number.parseInt(hex.slice(offset, offset + 2), 16));
-}
-
 /** Squared RGB distance, with each channel weighted by the eye's sensitivity to it. */
-function measureColorDistance(firstHex: string, secondHex: string): number {
-  const secondChannels = parseChannels(secondHex);
-  const [red, green, blue] = parseChannels(firstHex).map(
-    (channel, index) => channel - secondChannels[index],
-  );
-  return 2 * red ** 2 + 4 * green ** 2 + 3 * blue ** 2;
+function measureColorDistance(first: readonly number[], second: readonly number[]): number {
+  const red = first[0] - second[0];
+  const green = first[1] - second[1];
+  const blue = first[2] - second[2];
+  return 2 * red * red + 4 * green * green + 3 * blue * blue;
 }
 
 function findNearestColor(hex: string): NamedColor {
-  const distances = REFERENCE_COLORS.map((color) => measureColorDistance(hex, color.hex));
+  const channels = parseChannels(hex);
+  const distances = REFERENCE_CHANNELS.map((other) => measureColorDistance(channels, other));
   const nearestIndex = distances.reduce(
     (bestIndex, distance, index) => (distance < distances[bestIndex] ? index : bestIndex),
     0,

@@ -31,8 +31,9 @@ export function upsertSession(
   sessions: readonly BuildSession[],
   next: BuildSession,
 ): BuildSession[] {
-  const result = next.state === 'in_progress' ? sessions.map(interruptSession) : [...sessions];
   const index = sessions.findLastIndex((session) => session.id === next.id);
+  const isStarting = next.state === 'in_progress' && sessions[index]?.state !== 'in_progress';
+  const result = isStarting ? sessions.map(interruptSession) : [...sessions];
   result[index === -1 ? sessions.length : index] = next;
   return result;
 }

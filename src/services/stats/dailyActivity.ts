@@ -6,7 +6,7 @@ import { parseEpochDay, type EpochDay } from './epochDays';
 
 const ISO_DATE_LENGTH = 'yyyy-MM-dd'.length;
 
-/** Step logs that share a day and a blueprint. */
+/** Consecutive step logs that share a day and a blueprint. */
 export interface LogSummary {
   day: EpochDay;
   blueprintId: string;
@@ -14,24 +14,33 @@ export interface LogSummary {
   lastLogTimeMs: number;
 }
 
-/** Has a key for each day with a step log. A blueprint can have two summaries on one day. */
+/** Has a key for each day with a step log. A blueprint can have several summaries on one day. */
 export type DailyActivity = ReadonlyMap<EpochDay, readonly LogSummary[]>;
 
 export type StepLogData = Pick<WorkshopData, 'stepLogs' | 'archivedStepLogs'>;
 
-function summarizeDay(day: EpochDay, dayLogs: readonly StepLog[]): LogSummary[] {
-  return [...groupBy(dayLogs, (log) => log.blueprintId)].map(([blueprintId, logs]) => ({
-    day,
-    blueprintId,
-    stepCount: logs.length,
-    lastLogTimeMs: Date.parse(logs[logs.length - 1].completedAt),
-  }));
-}
-
 /** A log counts for the date that it was written with, so a change of time zone never moves it. */
 const summarizeLogs = memoizeByReference((logs: readonly StepLog[]): LogSummary[] => {
-  const logsByDate = groupBy(logs, (log) => log.completedAt.slice(0, ISO_DATE_LENGTH));
-  return [...logsByDate].flatMap(([date, dayLogs]) => summarizeDay(parseEpochDay(date), dayLogs));
+  const summaries: LogSummary[] = [];
+  let endIndex = 0;
+  while (endIndex < logs.length) {
+    const startIndex = endIndex;
+    const { blueprintId, completedAt } = logs[startIndex];
+    const date = completedAt.slice(0, ISO_DATE_LENGTH);
+    while (
+      logs[endIndex]?.blueprintId === blueprintId &&
+      logs[endIndex].completedAt.startsWith(date)
+    ) {
+      endIndex += 1;
+    }
+    summaries.push({
+      day: parseEpochDay(date),
+      blueprintId,
+      stepCount: endIndex - startIndex,
+      lastLogTimeMs: Date.parse(logs[endIndex - 1].completedAt),
+    });
+  }
+  return summaries;
 });
 
 /** The archive changes only at launch, so summarizing it separately reads its logs only once. */
