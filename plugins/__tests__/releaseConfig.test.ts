@@ -6,6 +6,7 @@ import path from 'node:path';
 import { AndroidConfig, compileModsAsync } from 'expo/config-plugins';
 
 import packageJson from '../../package.json';
+import withDocumentBackupExclusion from '../withDocumentBackupExclusion';
 import withOfflineRelease from '../withOfflineRelease';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
@@ -52,6 +53,19 @@ async function generateReleaseManifest() {
   } finally {
     rmSync(projectRoot, { recursive: true });
   }
+}
+
+/** Introspection skips source files too, so this applies the plugin to Expo's project template. */
+async function generateAppDelegate() {
+  const templatePath = path.join(MODULES_DIRECTORY, 'expo/template.tgz');
+  const contents = execFileSync(
+    'tar',
+    ['-xzOf', templatePath, 'package/ios/HelloWorld/AppDelegate.swift'],
+    { encoding: 'utf8' },
+  );
+  const { mods } = withDocumentBackupExclusion({ name: config.name, slug: config.slug });
+  const result = await mods.ios.appDelegate({ modRequest: {}, modResults: { contents } });
+  return result.modResults.contents;
 }
 
 test('sets the bundle identifiers and the version', () => {
@@ -108,6 +122,13 @@ describe('iOS', () => {
 
   test('excludes the records from iCloud backup', () => {
     expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+  });
+
+  test('excludes the step photos from iCloud backup at launch', async () => {
+    expect(config.plugins).toContain('./plugins/withDocumentBackupExclusion');
+    expect(await generateAppDelegate()).toMatch(
+      /didFinishLaunchingWithOptions[^}]*isExcludedFromBackup = true[^}]*return super/,
+    );
   });
 
   test('declares no tracking and no collected data', () => {
