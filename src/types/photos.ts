@@ -1,4 +1,5 @@
 export interface PickedPhoto {
+  /** A temporary copy in the app's cache directory, never the library's own file. */
   uri: string;
 }
 

@@ -77,6 +77,12 @@ it('moves the encoded photo into the document directory and returns its relative
   expect(listJpegUris()).toEqual([`file:///documents/${imageUri}`]);
 });
 
+it("deletes the picker's full-size copy", async () => {
+  mockExistingUris.add(photo.uri);
+  await imageStore.saveImage(photo);
+  expect(mockExistingUris).not.toContain(photo.uri);
+});
+
 it('stores each photo in a file of its own', async () => {
   await imageStore.saveImage(photo);
   await imageStore.saveImage(photo);
