@@ -1,10 +1,14 @@
-import { findLibraryPart, LIBRARY_COLORS, LIBRARY_PARTS } from '@/services/partLibrary';
+import { findLibraryPart, LIBRARY_PARTS } from '@/services/partLibrary';
 import type { PartInput } from '@/types/draft';
 import type { LibraryPart } from '@/types/partLibrary';
 import type { Part } from '@/types/records';
 import { createSearchMatcher, normalizeSearchText } from '@/utils/text';
 
 import { formatPartName } from './partEdits';
+import { extractQueryColor } from './queryColor';
+
+/** The stem needn't be a word: "plat", of "plates", is a substring of "Plate". */
+const PLURAL_PATTERN = /([a-z]{3})e?s\b/gi;
 
 export type PartIdentity = Pick<PartInput, 'name' | 'code'>;
 
@@ -15,15 +19,13 @@ interface PartSuggestion {
   colorHex?: string;
 }
 
-/** Longest first, so that "dark red" matches before "red". */
-const COLOR_TERMS = LIBRARY_COLORS.map(({ name, hex }) => ({
-  term: ` ${normalizeSearchText(name)} `,
-  hex,
-})).sort((first, second) => second.term.length - first.term.length);
+function createPartMatcher(query: string): (text: string) => boolean {
+  return createSearchMatcher(query.replace(PLURAL_PATTERN, '$1'));
+}
 
 /** Finds parts by name, size or code. A part with exactly that name or code comes first. */
 function searchLibraryParts(query: string): LibraryPart[] {
-  const matchesQuery = createSearchMatcher(query);
+  const matchesQuery = createPartMatcher(query);
   const normalizedQuery = normalizeSearchText(query);
   const matches = LIBRARY_PARTS.filter(({ name, code }) => matchesQuery(`${name} ${code}`));
   const exactMatches = matches.filter(
@@ -32,19 +34,10 @@ function searchLibraryParts(query: string): LibraryPart[] {
   return [...new Set([...exactMatches, ...matches])];
 }
 
-/** Separates a library color's name from the other words of `query`, as in "dark red 2x4". */
-function extractColor(query: string): { partQuery: string; colorHex?: string } {
-  const paddedQuery = ` ${normalizeSearchText(query)} `;
-  const color = COLOR_TERMS.find(({ term }) => paddedQuery.includes(term));
-  return color
-    ? { partQuery: paddedQuery.replace(color.term, ' '), colorHex: color.hex }
-    : { partQuery: query };
-}
-
 export function suggestParts(query: string): PartSuggestion {
-  const { partQuery, colorHex } = extractColor(query);
+  const { partQuery, colorHex } = extractQueryColor(query);
   const parts = searchLibraryParts(partQuery);
-  return parts.length > 0 ? { parts, colorHex } : { parts: [{ name: query.trim(), code: '' }] };
+  return { parts: parts.length > 0 ? parts : [{ name: partQuery, code: '' }], colorHex };
 }
 
 /** False for a library part under its library name, and for an empty name and code. */
@@ -54,6 +47,6 @@ export function hasCustomIdentity({ name, code }: PartIdentity): boolean {
 
 /** Finds a blueprint's own parts by color, name, size or code. */
 export function searchParts(parts: readonly Part[], query: string): Part[] {
-  const matchesQuery = createSearchMatcher(query);
+  const matchesQuery = createPartMatcher(query);
   return parts.filter((part) => matchesQuery(`${formatPartName(part)} ${part.code ?? ''}`));
 }

@@ -1,6 +1,7 @@
 import type { BlueprintDraft, DraftStep } from '@/types/draft';
-import type { StepPart } from '@/types/records';
+import { MAX_PART_QUANTITY, type StepPart } from '@/types/records';
 
+import { getAssignedQuantity } from './assignments';
 import { pruneStepParts } from './drafts';
 import { replaceMatchingRecords } from './recordChanges';
 
@@ -52,12 +53,15 @@ export function removeStep(draft: BlueprintDraft, stepId: string): BlueprintDraf
   return pruneStepParts({ ...markImageRemoved(draft, stepId), steps });
 }
 
-/** Undoes `removeStep(earlierDraft, stepId)`, and keeps every edit that followed it. */
+/** Undoes `removeStep(earlierDraft, stepId)` and keeps every later edit. It is idempotent. */
 export function restoreStep(
   draft: BlueprintDraft,
   earlierDraft: BlueprintDraft,
   stepId: string,
 ): BlueprintDraft {
+  if (findDraftStep(draft, stepId)) {
+    return draft;
+  }
   const rowIndex = findStepRowIndex(earlierDraft, stepId);
   const step = earlierDraft.steps[rowIndex];
   const stepParts = earlierDraft.stepParts.filter((stepPart) => stepPart.stepId === stepId);
@@ -90,6 +94,12 @@ export function setStepPart(draft: BlueprintDraft, stepPart: StepPart): Blueprin
     stepPart.quantity > 0 ? [stepPart] : [],
   );
   return { ...draft, stepParts };
+}
+
+/** Adds `stepPart.quantity` to the quantity that the step already has. */
+export function addStepPart(draft: BlueprintDraft, stepPart: StepPart): BlueprintDraft {
+  const total = getAssignedQuantity(draft, stepPart.stepId, stepPart.partId) + stepPart.quantity;
+  return setStepPart(draft, { ...stepPart, quantity: Math.min(total, MAX_PART_QUANTITY) });
 }
 
 export function isEmptyNewStep(

@@ -1,6 +1,6 @@
 import { createPart } from '@test/factories';
 
-import { LIBRARY_PARTS } from '@/services/partLibrary';
+import { getColorName, LIBRARY_COLORS, LIBRARY_PARTS } from '@/services/partLibrary';
 
 import { searchParts, suggestParts } from '../partSearch';
 
@@ -27,14 +27,44 @@ describe('suggestParts', () => {
   });
 
   it('suggests a custom part named after a query that matches nothing', () => {
-    expect(suggestParts(' Red Gear ')).toEqual({ parts: [{ name: 'Red Gear', code: '' }] });
+    expect(suggestParts(' Worm Gears ')).toEqual({ parts: [{ name: 'Worm Gears', code: '' }] });
+  });
+
+  it("leaves the color out of a custom part's name, since both are displayed together", () => {
+    expect(suggestParts('blue Rubber Band')).toEqual({
+      parts: [{ name: 'Rubber Band', code: '' }],
+      colorHex: '#0055BF',
+    });
+  });
+
+  it.each([
+    ['wheels', 'Wheel Holder 2 × 2'],
+    ['2x4 Plates', 'Plate 2 × 4'],
+    ['arches', 'Arch 1 × 3'],
+  ])('finds a part by the plural "%s"', (query, expectedName) => {
+    expect(suggestParts(query).parts[0].name).toBe(expectedName);
+  });
+
+  it.each([
+    ['gray', 'Light Bluish Gray'],
+    ['Dark  Grey', 'Dark Bluish Gray'],
+    ['brown', 'Reddish Brown'],
+    ['light blue', 'Medium Blue'],
+    ['trans light blue', 'Trans-Light Blue'],
+  ])('takes "%s" for the color %s', (colorText, expectedName) => {
+    expect(getColorName(suggestParts(`${colorText} 2x4`).colorHex)).toBe(expectedName);
+  });
+
+  it('takes the name of every library color for that color', () => {
+    const hexes = LIBRARY_COLORS.map(({ name }) => suggestParts(`2x4 ${name}`).colorHex);
+    expect(hexes).toEqual(LIBRARY_COLORS.map(({ hex }) => hex));
   });
 });
 
 describe('searchParts', () => {
   const beam = createPart({ name: 'Beam', code: 'B-15', colorHex: '#0055BF' });
 
-  it.each(['beam', 'blue', 'b-15'])('finds a part by "%s"', (query) => {
+  it.each(['beam', 'beams', 'blue', 'b-15'])('finds a part by "%s"', (query) => {
     expect(searchParts([createPart(), beam], query)).toEqual([beam]);
   });
 });

@@ -5,6 +5,7 @@ import { getStepParts } from '@/services/lookups';
 import { isDraftChanged } from '../drafts';
 import { removePart } from '../partEdits';
 import {
+  addStepPart,
   insertStep,
   isEmptyNewStep,
   moveStep,
@@ -42,6 +43,14 @@ it('removes a part from a step at quantity 0', () => {
   expect(getStepParts(result, stepId)).toEqual([]);
 });
 
+it.each([
+  [3, 5],
+  [999, 999],
+])('adds %i pieces to the 2 of a step part for a total of %i', (quantity, expectedQuantity) => {
+  const result = addStepPart(draft, { stepId, partId: getPartId(2), quantity });
+  expect(getStepParts(result, stepId)).toMatchObject([{ quantity: expectedQuantity }]);
+});
+
 it('records a replaced image as removed', () => {
   expect(setStepImage(draftWithImage, stepId, 'second.jpg').removedImageUris).toEqual([
     'first.jpg',
@@ -64,6 +73,11 @@ describe('restoreStep', () => {
   it('restores the position, parts and image', () => {
     const result = restoreStep(draftWithoutStep, draftWithImage, stepId);
     expect(isDraftChanged(result, draftWithImage)).toBe(false);
+  });
+
+  it('restores the step once on a double tap', () => {
+    const restoredDraft = restoreStep(draftWithoutStep, draftWithImage, stepId);
+    expect(restoreStep(restoredDraft, draftWithImage, stepId)).toBe(restoredDraft);
   });
 
   it('keeps an edit that followed the removal', () => {

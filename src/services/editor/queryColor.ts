@@ -1,0 +1,43 @@
+import { LIBRARY_COLORS } from '@/services/partLibrary';
+
+interface QueryColor {
+  /** The other words of the query, as they were typed. */
+  partQuery: string;
+  colorHex?: string;
+}
+
+/** The common names of library colors, by library name. */
+const COLOR_ALIASES: Record<string, string[] | undefined> = {
+  'Light Bluish Gray': ['Gray', 'Light Gray'],
+  'Dark Bluish Gray': ['Dark Gray'],
+  'Bright Light Orange': ['Light Orange'],
+  Tan: ['Beige'],
+  'Reddish Brown': ['Brown', 'Dark Brown'],
+  'Medium Nougat': ['Nougat', 'Light Brown'],
+  Lime: ['Lime Green', 'Light Green'],
+  'Medium Blue': ['Light Blue'],
+  'Medium Azure': ['Azure'],
+  'Dark Purple': ['Purple'],
+  'Bright Pink': ['Pink'],
+  'Trans-Clear': ['Clear'],
+};
+
+/** Matches `name` as whole words in any case, with a space for a hyphen, and "grey" for "gray". */
+function createNamePattern(name: string): RegExp {
+  const source = name.replace(/[ -]/g, '[\\s-]+').replace('Gray', 'Gr[ae]y');
+  return new RegExp(`(^|\\s)${source}(\\s+|$)`, 'i');
+}
+
+/** Longest name first, so that "dark red" matches before "red". */
+const COLOR_PATTERNS = LIBRARY_COLORS.flatMap((color) =>
+  [color.name, ...(COLOR_ALIASES[color.name] ?? [])].map((name) => ({ name, hex: color.hex })),
+)
+  .sort((first, second) => second.name.length - first.name.length)
+  .map(({ name, hex }) => ({ pattern: createNamePattern(name), hex }));
+
+/** Separates a color's name from the other words of `query`, as in "dark red 2x4". */
+export function extractQueryColor(query: string): QueryColor {
+  const color = COLOR_PATTERNS.find(({ pattern }) => pattern.test(query));
+  const partQuery = color ? query.replace(color.pattern, ' ') : query;
+  return { partQuery: partQuery.trim(), colorHex: color?.hex };
+}
