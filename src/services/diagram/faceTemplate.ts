@@ -45,6 +45,8 @@ const MIN_LIGHT_NORMAL_RATIO = 1.2;
 /** Confines the dark band of a cylinder to the right third of its width. */
 const MIN_DARK_NORMAL_RATIO = 2;
 
+const getNormal = memoizeByReference(calculateNormal);
+
 function getShade({ x, y, z }: Vector): ShadeIndex {
   if (y > MIN_LIGHT_NORMAL_RATIO * Math.hypot(x, z)) {
     return Shade.Light;
@@ -81,7 +83,7 @@ function projectPolyline(polyline: readonly Vertex[], quarterTurnCount: number):
 function cullBackFacets(surface: Surface, quarterTurnCount: number): Surface {
   const towardViewer = rotateVector(TOWARD_VIEWER, -quarterTurnCount);
   const facets = surface.facets.filter(
-    (facet) => getDotProduct(calculateNormal(facet), towardViewer) > 0,
+    (facet) => getDotProduct(getNormal(facet), towardViewer) > 0,
   );
   return { ...surface, facets };
 }
@@ -90,7 +92,7 @@ function cullBackFacets(surface: Surface, quarterTurnCount: number): Surface {
 function createRegions(surface: Surface, quarterTurnCount: number): Region[] {
   const facetsByShade = groupBy(
     surface.facets,
-    (facet) => surface.shade ?? getShade(rotateVector(calculateNormal(facet), quarterTurnCount)),
+    (facet) => surface.shade ?? getShade(rotateVector(getNormal(facet), quarterTurnCount)),
   );
   const lightestShade = Math.min(...facetsByShade.keys());
   return [...facetsByShade].map(([shade, facets]) => {
