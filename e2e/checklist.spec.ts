@@ -1,5 +1,7 @@
-import { pressButton } from './support/app';
+import { openScenario, pressButton } from './support/app';
+import { openBlueprint } from './support/openBlueprint';
 import { openChecklist } from './support/openChecklist';
+import { MODELS } from './support/steps';
 import { expect, test } from './support/test';
 
 async function expectRowToStayWhenChecked(page) {
@@ -41,4 +43,20 @@ test('a row stays in position when checking it adds the recap', async ({ page })
   await expectRowToStayWhenChecked(page);
 
   await expect(page.getByText('Tap each part as you find it.')).toBeHidden();
+});
+
+test('a search that is typed quickly narrows a long, scrolled list', async ({ page }) => {
+  await openScenario(page, 'empty');
+  await openBlueprint(page, MODELS.at(-1).title);
+  await pressButton(page, 'Parts Checklist');
+  await page.getByRole('checkbox').first().hover();
+  await page.mouse.wheel(0, 900);
+  await pressButton(page, 'Search parts');
+
+  for (const query of ['plate 2x4', 'black brick', 'tile 1x2']) {
+    await page.getByRole('searchbox').clear();
+    await page.getByRole('searchbox').pressSequentially(query);
+  }
+
+  await expect(page.getByRole('checkbox').first()).toHaveAccessibleName(/Tile 1 × 2/);
 });

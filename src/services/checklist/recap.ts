@@ -19,17 +19,25 @@ function getReadiedParts(
     .map(({ part }) => part);
 }
 
-/** Names the ready parts that were checked in session `sessionNumber`, if there are any. */
+/**
+ * Names the ready parts that were checked in session `sessionNumber`, if there are any. A part
+ * unchecked since `initialChecks` is not replaced by an unlisted one, whose name could be longer.
+ */
 export function describeRecap(
   parts: readonly Part[],
   readyChecks: ReadyChecks,
   sessionNumber: number,
+  initialChecks: ReadyChecks = readyChecks,
 ): string | undefined {
   const readiedParts = getReadiedParts(parts, readyChecks, sessionNumber);
   if (readiedParts.length === 0) {
     return undefined;
   }
-  const listedParts = readiedParts.slice(0, MAX_LISTED_PART_COUNT);
+  const remainingParts = getReadiedParts(parts, initialChecks, sessionNumber)
+    .slice(0, MAX_LISTED_PART_COUNT)
+    .filter((part) => readiedParts.includes(part));
+  const listedParts =
+    remainingParts.length > 0 ? remainingParts : readiedParts.slice(0, MAX_LISTED_PART_COUNT);
   const names = listedParts.map((part) => {
     const isRepeated = listedParts.some((other) => other !== part && other.name === part.name);
     return isRepeated ? `${getColorName(part.colorHex)} ${part.name}` : part.name;

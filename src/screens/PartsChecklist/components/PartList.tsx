@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { VirtualList } from '@/components/shared/VirtualList';
 import type { ChecklistItem } from '@/services/checklist/checklistItems';
 import { spacing } from '@/theme/theme';
 
@@ -29,7 +30,7 @@ export function PartList({ items, query, emptyState, children }: PartListProps):
   }, [query]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       renderItem={renderItem}
@@ -37,9 +38,7 @@ export function PartList({ items, query, emptyState, children }: PartListProps):
       getItemType={(item) => item.type}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={styles.content}
     />
   );

@@ -14,6 +14,7 @@ import { findPart } from '@/services/lookups';
 import { lightColors } from '@/theme/colors';
 import { radii, spacing, type Theme } from '@/theme/theme';
 import { formatCount } from '@/utils/format';
+import { preventDimensionBreaks } from '@/utils/text';
 
 const PICTURE_SIZE_POINTS = 48;
 const NARROW_PICTURE_SIZE_POINTS = 38;
@@ -58,7 +59,7 @@ export function PartRow({ item }: { item: PartItem }): ReactElement {
         </View>
         <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
           <View style={styles.shrinking}>
-            <AppText variant="bodyStrong">{part.name}</AppText>
+            <AppText variant="bodyStrong">{preventDimensionBreaks(part.name)}</AppText>
             <View style={styles.details}>
               <View style={[styles.swatch, { backgroundColor: part.colorHex }]} />
               <AppText variant="caption" color="textSecondary" style={styles.shrinking}>

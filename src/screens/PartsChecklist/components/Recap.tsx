@@ -22,7 +22,12 @@ export function Recap({ blueprintId, fallbackText }: RecapProps): ReactElement {
   const parts = useWorkshop((data) => getParts(data, blueprintId));
   const readyChecks = useWorkshop((data) => getReadyChecks(data, blueprintId));
   const session = useWorkshop((data) => findUnfinishedSession(data, blueprintId));
-  const recap = session && describeRecap(parts, readyChecks, session.sessionCount - 1);
+  const [initialChecks] = useState(readyChecks);
+  const sessionCount = session?.sessionCount ?? 1;
+
+  function describeSession(sessionNumber: number): string {
+    return describeRecap(parts, readyChecks, sessionNumber, initialChecks) ?? fallbackText;
+  }
 
   return (
     <View
@@ -30,11 +35,11 @@ export function Recap({ blueprintId, fallbackText }: RecapProps): ReactElement {
       onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
     >
       <AppText variant="caption" color="textSecondary" style={styles.text}>
-        {recap ?? fallbackText}
+        {describeSession(sessionCount - 1)}
       </AppText>
       {session?.state === 'paused' ? (
         <AppText aria-hidden variant="caption" style={[styles.text, styles.spacer]}>
-          {describeRecap(parts, readyChecks, session.sessionCount) ?? fallbackText}
+          {describeSession(sessionCount)}
         </AppText>
       ) : null}
     </View>

@@ -52,6 +52,22 @@ it('lists five names and counts the rest', () => {
   );
 });
 
+it('does not replace a name that was unchecked since initialChecks', () => {
+  const { parts } = createBlueprintContent({ partCount: 7 });
+
+  expect(describeRecap(parts, checkParts(parts.slice(1)), 1, checkParts(parts))).toBe(
+    'Last session you readied: Part 2, Part 3, Part 4, Part 5 +2 more',
+  );
+});
+
+it('lists the following names once all five are unchecked', () => {
+  const { parts } = createBlueprintContent({ partCount: 7 });
+
+  expect(describeRecap(parts, checkParts(parts.slice(5)), 1, checkParts(parts))).toBe(
+    'Last session you readied: Part 6, Part 7',
+  );
+});
+
 it('adds the color to names that would repeat', () => {
   const parts = [
     createPart({ id: 'red', name: 'Brick', colorHex: '#C91A09' }),
