@@ -4,14 +4,15 @@ import { expectStep, followSteps, MODELS, openLaterStep } from './support/steps'
 import { swipeLeft } from './support/swipeLeft';
 import { expect, test } from './support/test';
 
-const { title, stages, stepViewIndexes } = MODELS.at(-1);
+const { title, steps, stages, stepViewIndexes } = MODELS.at(-1);
 
 function getDiagram(page) {
   return page.getByRole('img', { name: /^Diagram/ });
 }
 
+/** While zoomed, the first SVG is the overview below the diagram. */
 function getDiagramSvg(page) {
-  return getDiagram(page).locator('svg').first();
+  return getDiagram(page).locator('svg').last();
 }
 
 async function getViewBoxWidth(page) {
@@ -50,6 +51,16 @@ test('completes a stage without moving the diagram or Next', async ({ page }) =>
 
   await expect(page.getByText(`Stage 2 of ${stages.length}`)).toBeVisible();
   await expect.poll(measureBoxes).toEqual(firstBoxes);
+});
+
+test("shows each step's text in full on the smallest phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  for (const { index, text } of steps.slice(0, stages[1].lastStepIndex)) {
+    await expectStep(page, index);
+    await expect(page.getByText(text)).toBeInViewport({ ratio: 1 });
+    await pressButton(page, 'Next');
+  }
 });
 
 test('continues from the last step, picked in the step list', async ({ page }) => {

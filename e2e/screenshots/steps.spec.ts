@@ -2,7 +2,7 @@ import { openScenario, pressButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { openBlueprint } from '../support/openBlueprint';
 import { MODELS, openLaterStep } from '../support/steps';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 const LARGEST_MODEL = MODELS.at(-1);
 
@@ -19,19 +19,25 @@ async function skipToFinish(page) {
 
 test('steps of a bundled model', async ({ page }) => {
   await resumeBuild(page, 'sample');
+  await expect(page.getByRole('img', { name: /^Diagram/ })).toBeVisible();
   await captureScreen(page, 'steps');
   await pressButton(page, 'Zoom in');
+  await expect(page.getByRole('button', { name: 'Zoom out' })).toBeVisible();
   await captureScreen(page, 'steps-zoomed');
   await pressButton(page, 'Turn left');
   await page.getByRole('switch', { name: 'Fade earlier pieces' }).click();
+  await expect(page.getByText(/^From the (front|back)/)).toBeVisible();
   await captureScreen(page, 'steps-turned-unfaded');
   await pressButton(page, 'In words');
+  await expect(page.getByText(/^Piece 1 of/)).toBeVisible();
   await captureScreen(page, 'steps-in-words');
   await pressButton(page, 'Back');
   await pressButton(page, 'All steps');
+  await expect(page.getByRole('button', { name: /^Step \d+, current/ })).toBeVisible();
   await captureScreen(page, 'steps-list');
   await pressButton(page, 'Close');
   await pressButton(page, 'Notes');
+  await expect(page.getByRole('button', { name: 'Save note' })).toBeVisible();
   await captureScreen(page, 'steps-note');
 });
 
@@ -39,15 +45,20 @@ test('steps and Finish of the largest model', async ({ page }) => {
   await openScenario(page, 'write-fails');
   await openBlueprint(page, LARGEST_MODEL.title);
   await pressButton(page, 'Start Build');
+  await expect(page.getByText("Couldn't save, try again")).toBeVisible();
   await captureScreen(page, 'steps-save-failed');
   await openLaterStep(page, LARGEST_MODEL.stepViewIndexes.length);
+  await expect(page.getByRole('button', { name: 'Continue from here' })).toBeVisible();
   await captureScreen(page, 'steps-ahead');
   await pressButton(page, 'Show whole model');
+  await expect(page.getByText('Whole model so far')).toBeVisible();
   await captureScreen(page, 'steps-whole-model');
   await pressButton(page, 'Continue from here');
+  await expect(page.getByText(/^Continue from step/)).toBeVisible();
   await captureScreen(page, 'steps-continue');
   await pressButton(page, 'Cancel');
   await skipToFinish(page);
+  await expect(page.getByText('You built it!')).toBeVisible();
   await captureScreen(page, 'finish');
 });
 
@@ -62,6 +73,7 @@ test('preview of a step that turns the model', async ({ page }) => {
     page,
     stepViewIndexes.findIndex((viewIndex) => viewIndex !== stepViewIndexes[0]) + 1,
   );
+  await expect(page.getByText(/^Model turned/)).toBeVisible();
   await captureScreen(page, 'steps-preview');
 });
 
@@ -78,17 +90,22 @@ test('steps of a user blueprint, without and with a photo', async ({ page }) => 
   await pressButton(page, 'Done');
   await pressButton(page, 'Save');
   await pressButton(page, 'Start Build');
+  await expect(page.getByRole('heading', { name: 'Step 1 of' })).toBeVisible();
   await captureScreen(page, 'steps-text');
   await pressButton(page, 'Next');
+  await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
   await captureScreen(page, 'steps-photo');
 });
 
 test('steps and Finish with the longest text', async ({ page }) => {
   await resumeBuild(page, 'long-text');
+  await expect(page.getByRole('button', { name: 'Next' })).toBeVisible();
   await captureScreen(page, 'steps-long-text');
   await pressButton(page, 'Next');
+  await expect(page.getByText('Photo not found')).toBeVisible();
   await captureScreen(page, 'steps-missing-photo');
   await openLaterStep(page, 200);
   await skipToFinish(page);
+  await expect(page.getByText('You built it!')).toBeVisible();
   await captureScreen(page, 'finish-long-text');
 });

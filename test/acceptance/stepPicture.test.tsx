@@ -18,29 +18,34 @@ import {
 } from '@test/stepViewer';
 
 jest.mock('@/components/diagram/StepDiagram', () => ({ StepDiagram: jest.fn(() => null) }));
-// A zoom animates, and must not end in the middle of another action.
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
 const GEOMETRY = loadGeometry(LARGEST_BLUEPRINT.id);
 const STEP_INDEX = GEOMETRY.stepViewIndexes.length - 2;
 
-async function openDiagram(blueprintId = LARGEST_BLUEPRINT.id, currentStep = STEP_INDEX) {
-  const dependencies = await resumeBuild(
-    { blueprintId, currentStep },
-    getBundledContent(blueprintId),
-  );
+beforeEach(() => jest.useRealTimers());
+
+async function openPicture(sessionOverrides, content) {
+  const dependencies = await resumeBuild(sessionOverrides, content);
+  // A zoom animates, and must not end in the middle of another action.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await layOutPicture();
   return dependencies;
 }
 
-async function openPhoto() {
-  const steps = [createStep({ imageUri: 'photo.jpg' }), createStep({ id: 'last', index: 2 })];
-  await resumeBuild({}, { ...createBlueprintContent(), steps });
-  await layOutPicture();
+function openDiagram(blueprintId = LARGEST_BLUEPRINT.id, currentStep = STEP_INDEX) {
+  return openPicture({ blueprintId, currentStep }, getBundledContent(blueprintId));
 }
 
-function getDiagramProps() {
-  return jest.mocked(StepDiagram).mock.lastCall[0];
+function openPhoto() {
+  const steps = [createStep({ imageUri: 'photo.jpg' }), createStep({ id: 'last', index: 2 })];
+  return openPicture({}, { ...createBlueprintContent(), steps });
+}
+
+/** Of the two diagrams in a zoomed picture, the overview is the one that is not animated. */
+function getDiagramProps({ isOverview = false } = {}) {
+  return screen
+    .UNSAFE_queryAllByType(StepDiagram)
+    .find(({ props }) => props.animatesNewPieces !== isOverview)?.props;
 }
 
 async function pinchPicture(scale) {
@@ -91,7 +96,7 @@ describe('turning', () => {
     expect(viewIndexes.sort()).toEqual([0, 1, 2, 3]);
   });
 
-  it("gives way to the next step's own view", async () => {
+  it("is reset to the next step's own view", async () => {
     await openDiagram();
     await pressButton('Turn right');
 
@@ -125,13 +130,13 @@ describe('turning', () => {
 describe.each([
   ['a diagram', () => openDiagram()],
   ['a photo', openPhoto],
-])('zooming %s', (_name, openPicture) => {
+])('zooming %s', (_name, openStep) => {
   it.each([
     ['a pinch', () => pinchPicture(2)],
     ['a double tap', () => performGesture('zoom-double-tap', {})],
     ['the button', () => pressButton('Zoom in')],
   ])('works by %s', async (_method, zoomIn) => {
-    await openPicture();
+    await openStep();
 
     await zoomIn();
 
@@ -139,7 +144,7 @@ describe.each([
   });
 
   it('keeps a swipe from changing the step', async () => {
-    await openPicture();
+    await openStep();
     const stepIndex = getDisplayedStep();
     await pinchPicture(2);
 
@@ -200,9 +205,27 @@ describe('the zoomed diagram', () => {
   });
 });
 
+describe('the overview below the diagram', () => {
+  it('is not drawn without a zoom', async () => {
+    await openDiagram();
+
+    expect(getDiagramProps({ isOverview: true })).toBeUndefined();
+  });
+
+  it('has the whole model, so that a pan exposes no blank area', async () => {
+    await openDiagram();
+
+    await pinchPicture(2);
+
+    const { viewBox, viewIndex } = getDiagramProps({ isOverview: true });
+    expect(viewBox.width).toBeGreaterThan(getModelBounds(GEOMETRY, viewIndex, STEP_INDEX).width);
+  });
+});
+
 it('keeps fading switched off after a relaunch', async () => {
   const dependencies = await openDiagram();
   await pressControl('switch', 'Fade earlier pieces');
+  jest.useRealTimers();
 
   await relaunchApp(dependencies);
   await pressButton(/^Resume /);

@@ -11,6 +11,8 @@ interface PartPictureProps {
   /** `#RRGGBB`. */
   colorHex: string;
   size: number;
+  /** Lets the picture of a long part be wider than `size`. */
+  maxWidth?: number;
 }
 
 /** A library part in its true shape; any other part as a swatch of its color. */
@@ -18,16 +20,19 @@ export const PartPicture = memo(function PartPicture({
   code,
   colorHex,
   size,
+  maxWidth = size,
 }: PartPictureProps): ReactElement {
   const part = findLibraryPart(code);
   if (!part) {
-    return <ColorSwatch colorHex={colorHex} size={size} />;
+    return <ColorSwatch colorHex={colorHex} size={Math.min(size, maxWidth)} />;
   }
+  const viewBox = getPartViewBox(part);
+  const aspectRatio = Math.max(1, viewBox.width / viewBox.height);
   return (
     <DiagramSvg
       paths={buildPartPaths(part, colorHex)}
-      viewBox={getPartViewBox(part)}
-      width={size}
+      viewBox={viewBox}
+      width={Math.min(size * aspectRatio, maxWidth)}
       height={size}
     />
   );

@@ -33,7 +33,7 @@ export const StepDiagram = memo(function StepDiagram({
   fadesEarlierPieces,
   animatesNewPieces,
 }: StepDiagramProps): ReactElement {
-  const theme = useTheme();
+  const backgroundColor = useTheme().colors.diagramSurface;
   const isMotionReduced = useReducedMotion();
   const [animatedStepIndex, setAnimatedStepIndex] = useState<number>();
   const isAnimating = animatesNewPieces && !isMotionReduced && animatedStepIndex !== stepIndex;
@@ -44,11 +44,11 @@ export const StepDiagram = memo(function StepDiagram({
         : buildStepPaths(geometry, viewIndex, stepIndex),
     [geometry, viewIndex, stepIndex, isAnimating],
   );
-  const fadeColor = fadesEarlierPieces ? theme.colors.diagramSurface : undefined;
+  const fadeColor = fadesEarlierPieces ? backgroundColor : undefined;
   const viewport = { viewBox, width, height, fadeColor };
 
   return (
-    <View style={[styles.viewport, { width, height }]}>
+    <View style={[styles.viewport, { width, height, backgroundColor }]}>
       <DiagramSvg paths={paths} {...viewport} />
       {isAnimating ? (
         <MovingPieces

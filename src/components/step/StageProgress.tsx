@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
@@ -15,8 +15,9 @@ import {
   describeStageProgress,
 } from '@/services/stepViewer/stageProgress';
 import { spacing } from '@/theme/theme';
+import type { Stage } from '@/types/geometry';
 
-/** Two lines of text at this scale fit the height of a button, so the row never grows. */
+/** Both links fit the narrowest screen at this scale, so the row never wraps. */
 const MAX_ROW_FONT_SCALE = 1.2;
 
 interface StageProgressProps {
@@ -25,6 +26,11 @@ interface StageProgressProps {
   currentStep?: number;
   onShowStep: (stepIndex: number) => void;
   onOpenList: () => void;
+}
+
+interface StageBarProps {
+  stage: Stage;
+  completedCount: number;
 }
 
 interface ProgressLinkProps {
@@ -46,11 +52,10 @@ export function StageProgress({
       {/* The text below and the step list say the same in far fewer screen reader stops. */}
       <View aria-hidden style={styles.bars}>
         {instructions.stages.map((stage) => (
-          <ProgressBar
+          <StageBar
             key={stage.firstStepIndex}
-            label={stage.name}
-            percent={(100 * countCompletedSteps(stage, currentStep)) / countStageSteps(stage)}
-            style={{ flex: countStageSteps(stage) }}
+            stage={stage}
+            completedCount={countCompletedSteps(stage, currentStep)}
           />
         ))}
       </View>
@@ -59,7 +64,8 @@ export function StageProgress({
           <AppText
             variant="caption"
             color="textSecondary"
-            numberOfLines={2}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
             style={styles.caption}
           >
@@ -78,6 +84,17 @@ export function StageProgress({
   );
 }
 
+const StageBar = memo(function StageBar({ stage, completedCount }: StageBarProps): ReactElement {
+  const stepCount = countStageSteps(stage);
+  return (
+    <ProgressBar
+      label={stage.name}
+      percent={(100 * completedCount) / stepCount}
+      style={{ flex: stepCount }}
+    />
+  );
+});
+
 function ProgressLink({ label, icon: Icon, onPress }: ProgressLinkProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -91,14 +108,15 @@ function ProgressLink({ label, icon: Icon, onPress }: ProgressLinkProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
-  bars: { flexDirection: 'row', gap: 3, marginBottom: -spacing.xs },
+  container: { marginHorizontal: spacing.lg },
+  // The bars lie behind the top of the links' touch targets, and take no height of their own.
+  bars: { position: 'absolute', top: spacing.sm, width: '100%', flexDirection: 'row', gap: 3 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  caption: { flexShrink: 1 },
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  caption: { flexShrink: 1, paddingTop: spacing.md },
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.md },
 });

@@ -42,9 +42,10 @@ export function StepHeader({
           variant="caption"
           color="textSecondary"
           numberOfLines={1}
+          adjustsFontSizeToFit={stage !== undefined}
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         >
-          {stage ? `${stage.name} · ${blueprint.title}` : blueprint.title}
+          {stage?.name ?? blueprint.title}
         </AppText>
       </View>
       {trailing}
@@ -58,7 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.xs,
   },
   titles: { flex: 1 },
   indentedTitles: { marginLeft: spacing.xs },

@@ -41,10 +41,18 @@ export function getModelBounds(
   return mergeBounds(pieces.map(getPieceBounds));
 }
 
-/** The bounds of the pieces that the step adds. */
-export function getStepBounds(assembly: Assembly, viewIndex: ViewIndex, stepIndex: number): Bounds {
+/** The bounds of each piece that the step adds. */
+export function listNewPieceBounds(
+  assembly: Assembly,
+  viewIndex: ViewIndex,
+  stepIndex: number,
+): Bounds[] {
   const pieces = getPieces(assembly, viewIndex).filter((piece) => piece.stepIndex === stepIndex);
-  return mergeBounds(pieces.map(getPieceBounds));
+  return pieces.map(getPieceBounds);
+}
+
+export function getStepBounds(assembly: Assembly, viewIndex: ViewIndex, stepIndex: number): Bounds {
+  return mergeBounds(listNewPieceBounds(assembly, viewIndex, stepIndex));
 }
 
 export function getModelViewBox(

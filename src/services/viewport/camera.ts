@@ -1,10 +1,10 @@
-import { getModelBounds, getStepBounds } from '@/services/diagram/bounds';
-import type { Bounds, Size } from '@/services/diagram/rectangle';
+import { getModelBounds, listNewPieceBounds } from '@/services/diagram/bounds';
+import { mergeBounds, type Bounds, type Size } from '@/services/diagram/rectangle';
 import { normalizeTurnCount, type Point } from '@/services/diagram/space';
 import { VIEW_INDEXES, type ModelGeometry, type ViewIndex } from '@/types/geometry';
 
-import { getStepFrame, type FrameRequest } from './framing';
-import { fitViewBox, mapToViewport } from './viewBox';
+import { getStepFrame, type StepView } from './framing';
+import { fitViewBox, getFrameArea, mapToViewport } from './viewBox';
 import { getZoomLimits, NO_ZOOM, type Zoom, type ZoomLimits } from './zoom';
 
 /** The user's adjustments to the picture of one step. */
@@ -20,18 +20,16 @@ export const DEFAULT_CAMERA: Camera = {
   zoom: NO_ZOOM,
 };
 
-interface LayoutRequest extends FrameRequest {
+interface LayoutRequest extends StepView {
   showsWholeModel: boolean;
   viewport: Size;
-  /** The region of `viewport` that no control covers. */
-  area: Bounds;
 }
 
 export interface DiagramLayout {
   viewBox: Bounds;
   zoomLimits: ZoomLimits;
-  /** In points. */
-  newPiecesCenter: Point;
+  /** What the zoom button centers on, in points. */
+  zoomTarget: Point;
 }
 
 /** A positive `quarterTurnCount` turns the model clockwise, as seen from above. */
@@ -43,16 +41,30 @@ export function hasStepTurnedModel({ stepViewIndexes }: ModelGeometry, stepIndex
   return stepIndex > 1 && stepViewIndexes[stepIndex - 1] !== stepViewIndexes[stepIndex - 2];
 }
 
+function getBoundsCenter({ x, y, width, height }: Bounds): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** The most central piece: the midpoint of pieces that lie far apart would show none of them. */
+function findZoomTarget(pieces: readonly Bounds[]): Point {
+  const midpoint = getBoundsCenter(mergeBounds(pieces));
+  const centers = pieces.map(getBoundsCenter);
+  const distances = centers.map(({ x, y }) => Math.hypot(x - midpoint.x, y - midpoint.y));
+  return centers[distances.indexOf(Math.min(...distances))];
+}
+
 export function getDiagramLayout(request: LayoutRequest): DiagramLayout {
-  const { geometry, stepIndex, viewIndex, showsWholeModel, viewport, area } = request;
-  const modelViewBox = fitViewBox(getModelBounds(geometry, viewIndex, stepIndex), area, viewport);
+  const { geometry, stepIndex, viewIndex, showsWholeModel, viewport } = request;
+  const modelViewBox = fitViewBox(getModelBounds(geometry, viewIndex, stepIndex), viewport);
   const viewBox = showsWholeModel
     ? modelViewBox
-    : fitViewBox(getStepFrame(request), area, viewport);
-  const pieces = mapToViewport(getStepBounds(geometry, viewIndex, stepIndex), viewBox, viewport);
+    : fitViewBox(getStepFrame({ ...request, area: getFrameArea(viewport) }), viewport);
+  const newPieces = listNewPieceBounds(geometry, viewIndex, stepIndex).map((bounds) =>
+    mapToViewport(bounds, viewBox, viewport),
+  );
   return {
     viewBox,
     zoomLimits: getZoomLimits(viewport, mapToViewport(modelViewBox, viewBox, viewport)),
-    newPiecesCenter: { x: pieces.x + pieces.width / 2, y: pieces.y + pieces.height / 2 },
+    zoomTarget: findZoomTarget(newPieces),
   };
 }

@@ -4,10 +4,14 @@ import type { ModelGeometry, ViewIndex } from '@/types/geometry';
 import { memoizeByReference } from '@/utils/collections';
 import { clamp } from '@/utils/math';
 
-/** A stud is then 14 points wide, which can be counted at arm's length. */
-const PREFERRED_POINTS_PER_LDU = 1.2;
-/** A step gives up this much scale to share a frame with its neighbors or show the whole model. */
-const MIN_SCALE_RATIO = 0.72;
+/** A stud is 12 LDU wide: 20 points on a typical phone, and from 14 to 26 on other screens. */
+const PREFERRED_FRAME_LENGTH_LDU = 210;
+const MIN_PREFERRED_POINTS_PER_LDU = 1.2;
+const MAX_PREFERRED_POINTS_PER_LDU = 2.2;
+/** A step accepts this fraction of its preferred scale to share a frame with its neighbors. */
+const MIN_SCALE_RATIO = 0.7;
+/** A model that fits at this scale is never cropped, because its studs can still be counted. */
+const WHOLE_MODEL_POINTS_PER_LDU = 0.8;
 
 export interface StepView {
   geometry: ModelGeometry;
@@ -43,7 +47,12 @@ function createStepGroup(
 }
 
 function getPreferredScale(bounds: Bounds, area: Size): number {
-  return Math.min(PREFERRED_POINTS_PER_LDU, getViewBoxScale(bounds, area));
+  const scale = clamp(
+    Math.min(area.width, area.height) / PREFERRED_FRAME_LENGTH_LDU,
+    MIN_PREFERRED_POINTS_PER_LDU,
+    MAX_PREFERRED_POINTS_PER_LDU,
+  );
+  return Math.min(scale, getViewBoxScale(bounds, area));
 }
 
 /** Also true for step 1 and for the index after the last step. */
@@ -98,7 +107,7 @@ export function getStepFrame(request: FrameRequest): Bounds {
   const { geometry, viewIndex, area } = request;
   const { lastStepIndex, bounds, minScale } = findStepGroup(request);
   const modelBounds = getModelBounds(geometry, viewIndex, lastStepIndex);
-  if (getViewBoxScale(modelBounds, area) >= minScale) {
+  if (getViewBoxScale(modelBounds, area) >= Math.min(minScale, WHOLE_MODEL_POINTS_PER_LDU)) {
     return modelBounds;
   }
   const scale = getPreferredScale(bounds, area);

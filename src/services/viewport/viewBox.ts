@@ -2,14 +2,21 @@ import { getViewBoxScale, type Bounds, type Size } from '@/services/diagram/rect
 
 /** Keeps the first few pieces of a model from filling the screen. */
 const MIN_FRAME_LENGTH_LDU = 110;
+const FRAME_MARGIN_POINTS = 10;
 
-/** The `viewBox` of `viewport` that fits and centers `frame` in `area`, a region of the viewport. */
-export function fitViewBox(frame: Bounds, area: Bounds, viewport: Size): Bounds {
+/** The size that a frame may take at the center of `viewport`. */
+export function getFrameArea({ width, height }: Size): Size {
+  return { width: width - 2 * FRAME_MARGIN_POINTS, height: height - 2 * FRAME_MARGIN_POINTS };
+}
+
+/** The `viewBox` that fits and centers `frame` in `viewport`. */
+export function fitViewBox(frame: Bounds, viewport: Size): Bounds {
+  const area = getFrameArea(viewport);
   const maxScale = Math.min(area.width, area.height) / MIN_FRAME_LENGTH_LDU;
   const scale = Math.min(getViewBoxScale(frame, area), maxScale);
   return {
-    x: frame.x + frame.width / 2 - (area.x + area.width / 2) / scale,
-    y: frame.y + frame.height / 2 - (area.y + area.height / 2) / scale,
+    x: frame.x + (frame.width - viewport.width / scale) / 2,
+    y: frame.y + (frame.height - viewport.height / scale) / 2,
     width: viewport.width / scale,
     height: viewport.height / scale,
   };

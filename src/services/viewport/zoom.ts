@@ -79,6 +79,11 @@ export function toggleZoom(zoom: Zoom, point: Point, limits: ZoomLimits): Zoom {
   return panZoom({ ...NO_ZOOM, scale: TOGGLE_ZOOM_SCALE }, offset, limits);
 }
 
+/** The zoom at which all of `limits.extent` is in the viewport. */
+export function getOverviewZoom(limits: ZoomLimits): Zoom {
+  return panZoom({ ...NO_ZOOM, scale: limits.minScale }, { x: 0, y: 0 }, limits);
+}
+
 export function invertZoom({ scale, x, y }: Zoom): Zoom {
   return { scale: 1 / scale, x: -x / scale, y: -y / scale };
 }

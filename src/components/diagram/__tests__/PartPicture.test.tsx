@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Path, Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { PartPicture } from '../PartPicture';
 
@@ -8,6 +8,15 @@ describe('PartPicture', () => {
     render(<PartPicture code="3069" colorHex="#123abc" size={48} />);
 
     expect(screen.UNSAFE_getAllByType(Path)).toHaveLength(3);
+  });
+
+  it.each([
+    [undefined, 48],
+    [60, 60],
+  ])('draws a long plate with maxWidth %s at width %i', (maxWidth, expectedWidth) => {
+    render(<PartPicture code="41539" colorHex="#123ABC" size={48} maxWidth={maxWidth} />);
+
+    expect(screen.UNSAFE_getByType(Svg).props.width).toBe(expectedWidth);
   });
 
   it.each([undefined, 'no-such-part'])('draws a swatch of the color for code %s', (code) => {

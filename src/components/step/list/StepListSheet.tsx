@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { SheetFooter } from '@/components/shared/overlay/SheetFooter';
+import { VirtualList } from '@/components/shared/VirtualList';
 import type { Instructions } from '@/services/stepViewer/instructions';
 import { listStepItems, type StepListItem } from '@/services/stepViewer/stepList';
 
@@ -86,7 +86,7 @@ function StepList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PartPicture } from '@/components/diagram/PartPicture';
 import { AppText } from '@/components/shared/AppText';
@@ -11,45 +11,48 @@ import { radii, spacing, type Theme } from '@/theme/theme';
 import type { Part } from '@/types/records';
 import { preventDimensionBreaks } from '@/utils/text';
 
-const PICTURE_SIZES_POINTS = { regular: 72, compact: 46 };
-const SHORT_SCREEN_PICTURE_SIZES_POINTS = { regular: 52, compact: 34 };
+const INLINE_PICTURE = { heightPoints: 72, shortScreenHeightPoints: 54, widthFraction: 0.31 };
+const STACKED_PICTURE = { heightPoints: 42, shortScreenHeightPoints: 32, widthFraction: 0.5 };
 
-interface PartTileProps {
-  /** With the quantity that the step uses. */
-  part: Part;
-  /** Half as high, so that two rows of tiles take the room of one. */
-  isCompact: boolean;
-  style: ViewStyle;
+export interface TileLayout {
+  columnCount: number;
+  /** Puts the name below the picture, which halves the width that a tile needs. */
+  isStacked: boolean;
 }
 
-export function PartTile({ part, isCompact, style }: PartTileProps): ReactElement {
+interface PartTileProps extends TileLayout {
+  /** With the quantity that the step uses. */
+  part: Part;
+}
+
+export function PartTile({ part, columnCount, isStacked }: PartTileProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { isShort } = useScreenLayout();
+  const { width, isShort } = useScreenLayout();
   const { name, code, colorHex, quantity } = part;
   const colorName = getColorName(colorHex);
-  const sizes = isShort ? SHORT_SCREEN_PICTURE_SIZES_POINTS : PICTURE_SIZES_POINTS;
-  const textStyle = [isCompact && styles.compactText, isShort && styles.shortScreenText];
+  const picture = isStacked ? STACKED_PICTURE : INLINE_PICTURE;
+  // Just too wide for one more column to fit. The tile then grows to fill its row.
+  const flexBasis = `${100 / (columnCount + 1) + 1}%` as const;
+  const textStyle = [isStacked && styles.stackedText, isShort && styles.shortScreenText];
+  const count = <AppText variant={isShort ? 'subheading' : 'figure'}>{quantity}×</AppText>;
   return (
     <Card
       accessible
       role="img"
       aria-label={`${quantity} ${colorName} ${name}`}
-      style={[styles.tile, isCompact && styles.compactTile, style]}
+      style={[styles.tile, isStacked ? styles.stackedTile : styles.row, { flexBasis }]}
     >
-      {isCompact ? (
-        <AppText variant="subheading" isCentered style={styles.compactCount}>
-          {quantity}×
-        </AppText>
-      ) : null}
-      <PartPicture
-        code={code}
-        colorHex={colorHex}
-        size={isCompact ? sizes.compact : sizes.regular}
-      />
+      <View style={[styles.row, isStacked && styles.wrapping]}>
+        <PartPicture
+          code={code}
+          colorHex={colorHex}
+          size={isShort ? picture.shortScreenHeightPoints : picture.heightPoints}
+          maxWidth={(picture.widthFraction * width) / columnCount}
+        />
+        {isStacked ? count : null}
+      </View>
       <View style={styles.labels}>
-        {isCompact ? null : (
-          <AppText variant={isShort ? 'subheading' : 'figure'}>{quantity}×</AppText>
-        )}
+        {isStacked ? null : count}
         <AppText variant="captionStrong" style={textStyle}>
           {preventDimensionBreaks(name)}
         </AppText>
@@ -64,16 +67,16 @@ export function PartTile({ part, isCompact, style }: PartTileProps): ReactElemen
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     tile: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.xs,
-      padding: 6,
+      flexGrow: 1,
+      justifyContent: 'center',
+      padding: spacing.xs,
       borderRadius: radii.inset,
       backgroundColor: colors.diagramSurface,
     },
-    compactTile: { gap: 2, padding: 3 },
-    compactCount: { minWidth: 26 },
-    labels: { flex: 1 },
-    compactText: { fontSize: 12, lineHeight: 15 },
+    stackedTile: { paddingHorizontal: 3, paddingVertical: 2 },
+    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+    wrapping: { flexWrap: 'wrap' },
+    labels: { flexShrink: 1 },
+    stackedText: { fontSize: 12, lineHeight: 15, textAlign: 'center' },
     shortScreenText: { fontSize: 11, lineHeight: 13 },
   });

@@ -1,48 +1,70 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 import type { Part } from '@/types/records';
 
-import { PartTiles } from './PartTiles';
+import { MAX_TILE_COLUMN_COUNT, PartTiles } from './PartTiles';
 import { StepScrollView } from './StepScrollView';
 
-const MAX_LEADING_PART_COUNT = 4;
+const MAX_HEIGHT_TO_WINDOW_RATIO = 0.32;
+
+interface DetailsMetrics {
+  /** Fits a row of tiles and nearly every bundled text, so that the picture rarely changes its size. */
+  minHeight: number;
+  fontSize: number;
+  lineHeight: number;
+}
 
 interface StepDetailsProps {
   text: string;
   parts: readonly Part[];
 }
 
-/** The parts and text below a picture. The text comes first if the parts could fill the view. */
+function getDetailsMetrics({ isShort, isTablet }: ScreenLayout): DetailsMetrics {
+  if (isShort) {
+    return { minHeight: 138, fontSize: 15, lineHeight: 20 };
+  }
+  if (isTablet) {
+    return { minHeight: 172, fontSize: 21, lineHeight: 30 };
+  }
+  return { minHeight: 168, fontSize: 17, lineHeight: 24 };
+}
+
+/** The parts and text below a picture. The text comes first if the parts take several rows. */
 export const StepDetails = memo(function StepDetails({
   text,
   parts,
 }: StepDetailsProps): ReactElement {
-  const { isShort, isTablet, hasLargeText } = useScreenLayout();
-  const isTextFirst = hasLargeText || parts.length > MAX_LEADING_PART_COUNT;
+  const screenLayout = useScreenLayout();
+  const { height, hasLargeText } = screenLayout;
+  const { minHeight, fontSize, lineHeight } = getDetailsMetrics(screenLayout);
+  const maxHeight = height * MAX_HEIGHT_TO_WINDOW_RATIO;
+  const isTextFirst = hasLargeText || parts.length > MAX_TILE_COLUMN_COUNT;
   const instruction = (
-    <AppText
-      variant={isShort ? 'body' : 'step'}
-      style={[styles.text, isTablet && styles.tabletText]}
-    >
-      {text}
-    </AppText>
+    <View style={[styles.instruction, { minHeight: 2 * lineHeight }]}>
+      <AppText variant="step" style={{ fontSize, lineHeight }}>
+        {text}
+      </AppText>
+    </View>
   );
   return (
-    <StepScrollView contentStyle={isShort ? styles.compactContent : styles.content}>
+    <StepScrollView
+      style={[styles.details, { maxHeight }]}
+      contentStyle={[styles.content, { minHeight: hasLargeText ? maxHeight : minHeight }]}
+    >
       {isTextFirst ? instruction : null}
-      <PartTiles parts={parts} />
+      <PartTiles parts={parts} style={styles.tiles} />
       {isTextFirst ? null : instruction}
     </StepScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingTop: spacing.md },
-  compactContent: { gap: spacing.xs, paddingTop: spacing.sm },
-  text: { paddingHorizontal: spacing.xs },
-  tabletText: { fontSize: 21, lineHeight: 30 },
+  details: { flexGrow: 0 },
+  content: { flexGrow: 0, gap: spacing.sm, paddingTop: spacing.sm },
+  tiles: { flexGrow: 1 },
+  instruction: { justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
 import { listUsedParts, type Instructions } from '@/services/stepViewer/instructions';
 import type { Camera } from '@/services/viewport/camera';
 import { isZoomed } from '@/services/viewport/zoom';
@@ -20,17 +19,6 @@ interface StepPageProps extends SwipeHandlers {
   onViewChange?: () => void;
 }
 
-/** Depends on the window and never on the step, so the picture keeps its size. */
-function getDetailsHeight({ height, isTablet, isShort, hasLargeText }: ScreenLayout): number {
-  if (hasLargeText) {
-    return height * 0.3;
-  }
-  if (isShort) {
-    return height * 0.26;
-  }
-  return isTablet ? 196 : 208;
-}
-
 export function StepPage({
   instructions,
   stepIndex,
@@ -41,7 +29,6 @@ export function StepPage({
   const { id: stepId, text, imageUri } = steps[stepIndex - 1];
   const parts = useMemo(() => listUsedParts(instructions, stepId), [instructions, stepId]);
   const [camera, setCamera] = useCamera(stepIndex);
-  const screenLayout = useScreenLayout();
 
   function changeCamera(nextCamera: Camera): void {
     setCamera(nextCamera);
@@ -54,11 +41,11 @@ export function StepPage({
     <SwipeArea isEnabled={!isZoomed(camera.zoom)} style={styles.page} {...swipeHandlers}>
       {geometry ? (
         <PictureCard>
-          {(viewport) => (
+          {(size) => (
             <DiagramPicture
               geometry={geometry}
               stepIndex={stepIndex}
-              viewport={viewport}
+              size={size}
               {...cameraProps}
             />
           )}
@@ -66,13 +53,11 @@ export function StepPage({
       ) : null}
       {imageUri ? (
         <PictureCard>
-          {(viewport) => <PhotoPicture imageUri={imageUri} viewport={viewport} {...cameraProps} />}
+          {(size) => <PhotoPicture imageUri={imageUri} size={size} {...cameraProps} />}
         </PictureCard>
       ) : null}
       {geometry || imageUri ? (
-        <View style={{ height: getDetailsHeight(screenLayout) }}>
-          <StepDetails key={stepId} text={text} parts={parts} />
-        </View>
+        <StepDetails key={stepId} text={text} parts={parts} />
       ) : (
         <TextStep key={stepId} stepIndex={stepIndex} text={text} parts={parts} />
       )}

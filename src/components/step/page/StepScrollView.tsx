@@ -4,12 +4,17 @@ import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-na
 import { spacing } from '@/theme/theme';
 
 interface StepScrollViewProps {
+  style?: StyleProp<ViewStyle>;
   contentStyle: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Shows its scroll bar when the content overflows, so that nobody misses the rest of a step. */
-export function StepScrollView({ contentStyle, children }: StepScrollViewProps): ReactElement {
+export function StepScrollView({
+  style,
+  contentStyle,
+  children,
+}: StepScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   return (
     <ScrollView
@@ -17,6 +22,7 @@ export function StepScrollView({ contentStyle, children }: StepScrollViewProps):
       persistentScrollbar
       alwaysBounceVertical={false}
       onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+      style={style}
       contentContainerStyle={[styles.content, contentStyle]}
     >
       {children}
@@ -25,5 +31,5 @@ export function StepScrollView({ contentStyle, children }: StepScrollViewProps):
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -30,7 +30,7 @@ interface TextStepProps extends StepFigureProps {
   text: string;
 }
 
-/** A user's step without a photo: its text takes the picture's place. */
+/** A user's step without a photo: its text replaces the picture. */
 export function TextStep({ stepIndex, text, parts }: TextStepProps): ReactElement {
   const styles = useStyles(createStyles);
   const { isShort } = useScreenLayout();
@@ -89,7 +89,7 @@ function StepFigure({ stepIndex, parts }: StepFigureProps): ReactElement {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    content: { gap: spacing.md, paddingBottom: spacing.sm },
+    content: { gap: spacing.sm, paddingBottom: spacing.xs },
     card: {
       flexGrow: 1,
       alignItems: 'center',

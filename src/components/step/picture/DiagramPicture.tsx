@@ -1,16 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import type { Bounds, Size } from '@/services/diagram/rectangle';
 import { DEFAULT_CAMERA, getDiagramLayout, turnView } from '@/services/viewport/camera';
 import { toggleZoom, type Zoom } from '@/services/viewport/zoom';
-import { spacing } from '@/theme/theme';
 import type { ModelGeometry } from '@/types/geometry';
 
-import { DiagramButtons, WordsButton } from './DiagramButtons';
+import { DiagramToolbar, TOOLBAR_HEIGHT_POINTS } from './DiagramToolbar';
 import type { PictureProps } from './PictureCard';
-import { PictureToolbar, TOOLBAR_INSET_POINTS } from './PictureToolbar';
 import { StepWords } from './StepWords';
-import { BADGE_INSET_POINTS, ViewBadge } from './ViewBadge';
+import { ViewBadge } from './ViewBadge';
 import { ZoomableDiagram } from './ZoomableDiagram';
 
 interface DiagramPictureProps extends PictureProps {
@@ -18,20 +15,11 @@ interface DiagramPictureProps extends PictureProps {
   stepIndex: number;
 }
 
-function getUncoveredArea({ width, height }: Size): Bounds {
-  return {
-    x: spacing.lg,
-    y: BADGE_INSET_POINTS,
-    width: width - 2 * spacing.lg,
-    height: height - BADGE_INSET_POINTS - TOOLBAR_INSET_POINTS - spacing.xs,
-  };
-}
-
 /** A bundled step as a diagram or, until that is switched off again, in words. */
 export function DiagramPicture({
   geometry,
   stepIndex,
-  viewport,
+  size,
   camera,
   onCameraChange,
 }: DiagramPictureProps): ReactElement {
@@ -39,9 +27,9 @@ export function DiagramPicture({
   const { quarterTurnCount, showsWholeModel, zoom } = camera;
   const viewIndex = turnView(geometry.stepViewIndexes[stepIndex - 1], quarterTurnCount);
   const layout = useMemo(() => {
-    const area = getUncoveredArea(viewport);
-    return getDiagramLayout({ geometry, stepIndex, viewIndex, showsWholeModel, viewport, area });
-  }, [geometry, stepIndex, viewIndex, showsWholeModel, viewport]);
+    const viewport = { width: size.width, height: size.height - TOOLBAR_HEIGHT_POINTS };
+    return getDiagramLayout({ geometry, stepIndex, viewIndex, showsWholeModel, viewport });
+  }, [geometry, stepIndex, viewIndex, showsWholeModel, size]);
   const view = { geometry, stepIndex, viewIndex };
 
   function changeZoom(nextZoom: Zoom): void {
@@ -63,17 +51,13 @@ export function DiagramPicture({
           <ViewBadge {...view} showsWholeModel={showsWholeModel} />
         </>
       )}
-      <PictureToolbar leading={<WordsButton isExpanded={showsWords} onPress={toggleWords} />}>
-        {showsWords ? null : (
-          <DiagramButtons
-            camera={camera}
-            onCameraChange={onCameraChange}
-            onToggleZoom={() =>
-              changeZoom(toggleZoom(zoom, layout.newPiecesCenter, layout.zoomLimits))
-            }
-          />
-        )}
-      </PictureToolbar>
+      <DiagramToolbar
+        camera={camera}
+        showsWords={showsWords}
+        onCameraChange={onCameraChange}
+        onToggleZoom={() => changeZoom(toggleZoom(zoom, layout.zoomTarget, layout.zoomLimits))}
+        onToggleWords={toggleWords}
+      />
     </>
   );
 }

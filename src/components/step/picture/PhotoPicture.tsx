@@ -1,11 +1,14 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { StepPhoto } from '@/components/blueprint/StepPhoto';
+import { IconButton } from '@/components/shared/IconButton';
 import { getZoomLimits, toggleZoom, type Zoom } from '@/services/viewport/zoom';
+import { spacing } from '@/theme/theme';
 
 import type { PictureProps } from './PictureCard';
-import { PictureToolbar, ZoomButton } from './PictureToolbar';
 import { ZoomView } from './ZoomView';
 
 interface PhotoPictureProps extends PictureProps {
@@ -14,12 +17,13 @@ interface PhotoPictureProps extends PictureProps {
 
 export function PhotoPicture({
   imageUri,
-  viewport,
+  size,
   camera,
   onCameraChange,
 }: PhotoPictureProps): ReactElement {
-  const limits = getZoomLimits(viewport);
-  const center = { x: viewport.width / 2, y: viewport.height / 2 };
+  const limits = getZoomLimits(size);
+  const center = { x: size.width / 2, y: size.height / 2 };
+  const isZoomedIn = camera.zoom.scale > 1;
 
   function changeZoom(zoom: Zoom): void {
     onCameraChange({ ...camera, zoom });
@@ -35,12 +39,16 @@ export function PhotoPicture({
           style={StyleSheet.absoluteFill}
         />
       </ZoomView>
-      <PictureToolbar>
-        <ZoomButton
-          isZoomedIn={camera.zoom.scale > 1}
-          onPress={() => changeZoom(toggleZoom(camera.zoom, center, limits))}
-        />
-      </PictureToolbar>
+      <IconButton
+        label={isZoomedIn ? 'Zoom out' : 'Zoom in'}
+        icon={isZoomedIn ? ZoomOut : ZoomIn}
+        onPress={() => changeZoom(toggleZoom(camera.zoom, center, limits))}
+        style={styles.zoomButton}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  zoomButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+});

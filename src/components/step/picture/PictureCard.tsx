@@ -7,15 +7,19 @@ import type { Size } from '@/services/diagram/rectangle';
 import type { Camera } from '@/services/viewport/camera';
 import { radii, spacing, type Theme } from '@/theme/theme';
 
-/** The props that the diagram and the photo share. */
-export interface PictureProps {
-  viewport: Size;
+export interface CameraProps {
   camera: Camera;
   onCameraChange: (camera: Camera) => void;
 }
 
+/** The props that the diagram and the photo share. */
+export interface PictureProps extends CameraProps {
+  /** Of the card. */
+  size: Size;
+}
+
 interface PictureCardProps {
-  children: (viewport: Size) => ReactNode;
+  children: (size: Size) => ReactNode;
 }
 
 /** Takes the page's free space, and renders `children` once its size is known. */
@@ -34,7 +38,7 @@ const createStyles = ({ colors, shadow }: Theme) =>
     card: {
       flex: 1,
       minHeight: 120,
-      marginHorizontal: spacing.lg,
+      marginHorizontal: spacing.sm,
       overflow: 'hidden',
       borderRadius: radii.card,
       backgroundColor: colors.diagramSurface,

@@ -10,7 +10,6 @@ import type { ModelGeometry } from '@/types/geometry';
 import { preventDimensionBreaks } from '@/utils/text';
 
 import { StepScrollView } from '../page/StepScrollView';
-import { TOOLBAR_INSET_POINTS } from './PictureToolbar';
 
 interface StepWordsProps {
   geometry: ModelGeometry;
@@ -22,29 +21,27 @@ export function StepWords({ geometry, stepIndex }: StepWordsProps): ReactElement
   const descriptions = describeStep(geometry, stepIndex);
   const placements = geometry.placements.filter((placement) => placement.stepIndex === stepIndex);
   return (
-    <View style={styles.frame}>
-      <StepScrollView contentStyle={styles.content}>
-        {descriptions.map((description, index) => (
-          <View key={index} accessible style={styles.row}>
-            <PartPicture {...geometry.parts[placements[index].partId]} size={44} />
-            <View style={styles.text}>
-              <AppText variant="captionStrong" color="textSecondary">
-                Piece {index + 1} of {descriptions.length}
-              </AppText>
-              <AppText variant={isTablet ? 'step' : 'body'}>
-                {preventDimensionBreaks(description)}
-              </AppText>
-            </View>
+    <StepScrollView style={styles.list} contentStyle={styles.content}>
+      {descriptions.map((description, index) => (
+        <View key={index} accessible style={styles.row}>
+          <PartPicture {...geometry.parts[placements[index].partId]} size={44} />
+          <View style={styles.text}>
+            <AppText variant="captionStrong" color="textSecondary">
+              Piece {index + 1} of {descriptions.length}
+            </AppText>
+            <AppText variant={isTablet ? 'step' : 'body'}>
+              {preventDimensionBreaks(description)}
+            </AppText>
           </View>
-        ))}
-      </StepScrollView>
-    </View>
+        </View>
+      ))}
+    </StepScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, marginBottom: TOOLBAR_INSET_POINTS + spacing.xs },
-  content: { gap: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  list: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -10,9 +10,6 @@ import { spacing } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { ViewIndex } from '@/types/geometry';
 
-/** From the top of the picture to the bottom of the badge. */
-export const BADGE_INSET_POINTS = 32;
-
 const CORNER_NAMES: Record<ViewIndex, string> = {
   0: 'front right',
   1: 'back right',

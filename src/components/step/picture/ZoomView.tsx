@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
+  getOverviewZoom,
   invertZoom,
   isZoomed,
   toggleZoom,
@@ -22,6 +23,8 @@ interface ZoomViewProps {
   children?: ReactNode;
   /** Content that has to be redrawn: it fills the viewport with what `drawnZoom` shows. */
   renderRegion?: (drawnZoom: Zoom) => ReactNode;
+  /** All of that content, drawn below the region to fill the area that a gesture exposes. */
+  renderOverview?: (overviewZoom: Zoom) => ReactNode;
 }
 
 function getZoomStyle({ scale, x, y }: Zoom): Pick<ViewStyle, 'transform'> {
@@ -40,10 +43,13 @@ export function ZoomView({
   onZoomChange,
   children,
   renderRegion,
+  renderOverview,
 }: ZoomViewProps): ReactElement {
   const liveZoom = useSharedValue({ ...zoom });
   const liveStyle = useAnimatedStyle(() => getZoomStyle(liveZoom.get()));
   const [settledZoom, setSettledZoom] = useState(zoom);
+  const [isPinching, setIsPinching] = useState(false);
+  const overviewZoom = useMemo(() => getOverviewZoom(limits), [limits]);
   // Of an animation's two ends, the wider region is the one that covers the viewport throughout.
   const drawnZoom = zoom.scale > settledZoom.scale ? settledZoom : zoom;
 
@@ -53,6 +59,7 @@ export function ZoomView({
   }, [liveZoom, zoom]);
 
   function commitZoom(releasedZoom: Zoom): void {
+    setIsPinching(false);
     setSettledZoom(releasedZoom);
     onZoomChange(releasedZoom);
   }
@@ -61,6 +68,7 @@ export function ZoomView({
     liveZoom,
     limits,
     pansWithOneFinger: isZoomed(zoom),
+    onPinchStart: () => setIsPinching(true),
     onRelease: commitZoom,
     onDoubleTap: (point) => onZoomChange(toggleZoom(zoom, point, limits)),
   });
@@ -70,6 +78,9 @@ export function ZoomView({
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[styles.layer, liveStyle]}>
           {children}
+          <View style={[styles.layer, getZoomStyle(invertZoom(overviewZoom))]}>
+            {isPinching || isZoomed(zoom) ? renderOverview?.(overviewZoom) : null}
+          </View>
           <View style={[styles.layer, getZoomStyle(invertZoom(drawnZoom))]}>
             {renderRegion?.(drawnZoom)}
           </View>

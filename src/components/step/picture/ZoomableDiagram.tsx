@@ -11,13 +11,14 @@ import { zoomViewBox, type Zoom } from '@/services/viewport/zoom';
 
 import { ZoomView } from './ZoomView';
 
-interface DiagramRegionProps extends StepView {
+interface ZoomableDiagramProps extends StepView {
   layout: DiagramLayout;
   zoom: Zoom;
+  onZoomChange: (zoom: Zoom) => void;
 }
 
-interface ZoomableDiagramProps extends DiagramRegionProps {
-  onZoomChange: (zoom: Zoom) => void;
+interface DiagramRegionProps extends Omit<ZoomableDiagramProps, 'onZoomChange'> {
+  animatesNewPieces?: boolean;
 }
 
 /** Its accessible name is the step in words, so a screen reader needs no switch to get them. */
@@ -29,12 +30,15 @@ export function ZoomableDiagram({
   const { geometry, stepIndex, layout } = regionProps;
   const words = useMemo(() => describeStep(geometry, stepIndex).join(' '), [geometry, stepIndex]);
   return (
-    <View accessible role="img" aria-label={`Diagram. ${words}`} style={StyleSheet.absoluteFill}>
+    <View accessible role="img" aria-label={`Diagram. ${words}`} style={styles.viewport}>
       <ZoomView
         zoom={zoom}
         limits={layout.zoomLimits}
         onZoomChange={onZoomChange}
-        renderRegion={(drawnZoom) => <DiagramRegion {...regionProps} zoom={drawnZoom} />}
+        renderRegion={(drawnZoom) => (
+          <DiagramRegion {...regionProps} zoom={drawnZoom} animatesNewPieces />
+        )}
+        renderOverview={(overviewZoom) => <DiagramRegion {...regionProps} zoom={overviewZoom} />}
       />
     </View>
   );
@@ -43,6 +47,7 @@ export function ZoomableDiagram({
 const DiagramRegion = memo(function DiagramRegion({
   layout: { viewBox, zoomLimits },
   zoom,
+  animatesNewPieces = false,
   ...view
 }: DiagramRegionProps): ReactElement {
   const fadesEarlierPieces = useWorkshop((data) => getSettings(data).fadesEarlierPieces);
@@ -53,7 +58,11 @@ const DiagramRegion = memo(function DiagramRegion({
       {...viewport}
       viewBox={zoomViewBox(viewBox, zoom, viewport)}
       fadesEarlierPieces={fadesEarlierPieces}
-      animatesNewPieces
+      animatesNewPieces={animatesNewPieces}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
 });

@@ -13,15 +13,17 @@ interface ZoomGestureOptions {
   limits: ZoomLimits;
   /** Otherwise one finger swipes between steps, and panning takes two. */
   pansWithOneFinger: boolean;
+  onPinchStart: () => void;
   onRelease: (zoom: Zoom) => void;
   onDoubleTap: (point: Point) => void;
 }
 
-/** Pinch and pan update `liveZoom` on the UI thread, and reach JavaScript only on release. */
+/** Pinch and pan update `liveZoom` on the UI thread, and report it only on release. */
 export function createZoomGesture({
   liveZoom,
   limits,
   pansWithOneFinger,
+  onPinchStart,
   onRelease,
   onDoubleTap,
 }: ZoomGestureOptions): ComposedGesture {
@@ -34,6 +36,9 @@ export function createZoomGesture({
 
   const pinch = Gesture.Pinch()
     .withTestId('zoom-pinch')
+    .onStart(() => {
+      scheduleOnRN(onPinchStart);
+    })
     .onChange(({ scaleChange, focalX, focalY }) => {
       liveZoom.set(scaleZoom(liveZoom.get(), scaleChange, { x: focalX, y: focalY }, limits));
     })

@@ -67,6 +67,24 @@ describe('a model of 1,200 pieces', () => {
   });
 });
 
+it('does not crop a model whose studs are countable when it is shown whole', () => {
+  const stages = [
+    { name: 'Base', firstStepIndex: 1, lastStepIndex: 2 },
+    { name: 'Top', firstStepIndex: 3, lastStepIndex: 3 },
+  ];
+  const positions = [
+    [0, 0, 0],
+    [20, 0, 0],
+    [0, 3, 0],
+  ];
+  const geometry = createGeometry(
+    positions.map((position) => createPiece('3001', position)),
+    stages,
+  );
+
+  expect(getFrame(geometry, 3)).toEqual(getModelBounds(geometry, 0));
+});
+
 it('does not let a widely spread step shrink the step after it', () => {
   const geometry = createGeometry([
     createPiece('3001', [0, 0, 0], { stepIndex: 1 }),

@@ -1,5 +1,6 @@
 import { mapToViewport } from '../viewBox';
 import {
+  getOverviewZoom,
   getZoomLimits,
   invertZoom,
   MAX_ZOOM_SCALE,
@@ -20,6 +21,12 @@ const ZOOM = { scale: 2, x: -120, y: -80 };
 function applyZoom({ scale, x, y }, point) {
   return { x: point.x * scale + x, y: point.y * scale + y };
 }
+
+it('fits the whole extent in the viewport at the overview zoom', () => {
+  const zoom = getOverviewZoom(WIDE_LIMITS);
+
+  expect([-400, 400].map((x) => applyZoom(zoom, { x, y: 0 }).x)).toEqual([0, VIEWPORT.width]);
+});
 
 describe('scaleZoom', () => {
   it('keeps the content under the focal point in position', () => {

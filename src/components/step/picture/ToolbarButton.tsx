@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Touchable, type TouchableProps } from '@/components/shared/Touchable';
+import { useTheme } from '@/hooks/useTheme';
+import { radii } from '@/theme/theme';
+import { fontFamilies } from '@/theme/typography';
+
+/** Six captions at this scale fit the narrowest screen. */
+const MAX_CAPTION_FONT_SCALE = 1.2;
+
+interface ToolbarButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  icon: LucideIcon;
+  /** One word of `label`. */
+  caption: string;
+  isActive?: boolean;
+}
+
+export function ToolbarButton({
+  icon: Icon,
+  caption,
+  isActive = false,
+  ...touchableProps
+}: ToolbarButtonProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const color = isActive ? tones.blue.foreground : colors.text;
+  const backgroundColor = isActive ? tones.blue.background : colors.card;
+  return (
+    <Touchable style={styles.button} {...touchableProps}>
+      <View style={[styles.icon, { backgroundColor }]}>
+        <Icon size={19} color={color} />
+      </View>
+      <AppText
+        variant="badge"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+        style={[styles.caption, { color }]}
+      >
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, maxWidth: 88, alignItems: 'center', justifyContent: 'center' },
+  icon: { paddingHorizontal: 11, paddingVertical: 3, borderRadius: radii.pill },
+  caption: { fontFamily: fontFamilies.semiBold },
+});
