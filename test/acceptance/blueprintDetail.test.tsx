@@ -5,7 +5,7 @@ import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
 import { getBundledContent } from '@test/bundledContent';
 import { createBlueprintContent, createData, createSession } from '@test/factories';
 import { openBlueprint } from '@test/openBlueprint';
-import { pressButton, renderApp } from '@test/renderApp';
+import { flushUpdates, pressButton, renderApp } from '@test/renderApp';
 
 jest.mock('@/components/diagram/ModelDiagram', () => ({ ModelDiagram: jest.fn(() => null) }));
 
@@ -18,6 +18,35 @@ async function launchDetail(data, title = 'Test Crane') {
   await openBlueprint(title);
   return dependencies;
 }
+
+/** Holds the next write until the returned function is called. */
+function deferNextWrite(repository) {
+  let resolveWrite;
+  const write = new Promise((resolve) => (resolveWrite = resolve));
+  jest.spyOn(repository, 'saveAll').mockReturnValueOnce(write);
+  return resolveWrite;
+}
+
+async function selectBuildOption(name) {
+  await pressButton('Build options');
+  await pressButton(name);
+}
+
+describe('description', () => {
+  const content = createBlueprintContent({ description: 'Lifts a crate.' });
+
+  it('is shown before a build', async () => {
+    await launchDetail(content);
+
+    expect(screen.getByText('Lifts a crate.')).toBeOnTheScreen();
+  });
+
+  it('is hidden during an open session', async () => {
+    await launchDetail(createData(content, { sessions: [createSession()] }));
+
+    expect(screen.queryByText('Lifts a crate.')).toBeNull();
+  });
+});
 
 describe('facts', () => {
   it.each(['8 pieces', '20 minutes', '4 steps'])('include "%s"', async (label) => {
@@ -78,6 +107,18 @@ describe('a user blueprint', () => {
     expect(screen.getByRole('heading', { name: 'Test Crane (copy)' })).toBeOnTheScreen();
   });
 
+  it('keeps the Catalog open when a Duplicate completes after Go back', async () => {
+    const { repository } = await launchDetail(CONTENT);
+    const resolveWrite = deferNextWrite(repository);
+    await pressButton('Duplicate');
+    await pressButton('Go back');
+
+    resolveWrite();
+    await flushUpdates();
+
+    expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
+  });
+
   it('returns to the Catalog after Delete', async () => {
     await launchDetail(CONTENT);
 
@@ -85,6 +126,15 @@ describe('a user blueprint', () => {
     await pressButton('Delete blueprint');
 
     expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
+  });
+
+  it('is kept when Delete is canceled', async () => {
+    const { repository } = await launchDetail(CONTENT);
+
+    await pressButton('Delete');
+    await pressButton('Cancel');
+
+    expect(await repository.load('blueprints')).toEqual(CONTENT.blueprints);
   });
 
   it('stays open when Delete fails', async () => {
@@ -115,10 +165,16 @@ describe('build actions', () => {
     expect(await repository.load('sessions')).toEqual([]);
   });
 
+  it('offers no build options without an open session', async () => {
+    await launchDetail(CONTENT);
+
+    expect(screen.queryByRole('button', { name: 'Build options' })).toBeNull();
+  });
+
   it('opens step 1 after Start over', async () => {
     await launchDetail(PAUSED_BUILD);
 
-    await pressButton('Start over');
+    await selectBuildOption('Start over');
     await pressButton('Start over');
 
     expect(screen.getByText('Instruction 1')).toBeOnTheScreen();
@@ -127,18 +183,18 @@ describe('build actions', () => {
   it('offers Start Build after Discard build', async () => {
     await launchDetail(PAUSED_BUILD);
 
-    await pressButton('Discard build');
+    await selectBuildOption('Discard build');
     await pressButton('Discard build');
 
     expect(screen.getByRole('button', { name: 'Start Build' })).toBeOnTheScreen();
   });
 
-  it.each(['Start over', 'Discard build', 'Delete'])(
+  it.each(['Start over', 'Discard build'])(
     'keeps the session when "%s" is canceled',
     async (name) => {
       const { repository } = await launchDetail(PAUSED_BUILD);
 
-      await pressButton(name);
+      await selectBuildOption(name);
       await pressButton('Cancel');
 
       expect(await repository.load('sessions')).toEqual(PAUSED_BUILD.sessions);

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FavoriteButton } from '@/components/blueprint/FavoriteButton';
-import { AppText } from '@/components/shared/AppText';
 import { BottomBar } from '@/components/shared/BottomBar';
 import { FieldError } from '@/components/shared/FieldError';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { isBuildable } from '@/services/buildability';
 import { findBlueprint } from '@/services/lookups';
@@ -27,8 +25,6 @@ export function BlueprintDetailScreen({ route }: RootScreenProps<'BlueprintDetai
   const { blueprintId } = route.params;
   const blueprint = useWorkshop((data) => findBlueprint(data, blueprintId));
   const canBuild = useWorkshop((data) => isBuildable(data, blueprintId));
-  // With large text, a fixed note would leave the scroll view almost no height.
-  const isNoteFixed = !useScreenLayout().hasLargeText;
   if (!blueprint) {
     return <MissingBlueprint />;
   }
@@ -47,14 +43,10 @@ export function BlueprintDetailScreen({ route }: RootScreenProps<'BlueprintDetai
         <ModelPicture blueprint={blueprint} />
         <BlueprintHeading blueprint={blueprint} />
         <FactsCard blueprint={blueprint} />
-        {blueprint.description ? (
-          <AppText color="textSecondary">{blueprint.description}</AppText>
-        ) : null}
         {blueprint.source === 'user' ? <AuthorActions blueprintId={blueprintId} /> : null}
-        {isNoteFixed ? null : <BenchNote blueprintId={blueprintId} />}
+        <BenchNote blueprintId={blueprintId} />
       </ScrollView>
       <BottomBar>
-        {isNoteFixed ? <BenchNote blueprintId={blueprintId} /> : null}
         {canBuild ? (
           <BuildButtons blueprintId={blueprintId} />
         ) : (

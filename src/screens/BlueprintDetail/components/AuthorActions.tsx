@@ -11,6 +11,7 @@ import { useBlueprintActions } from '@/hooks/useBlueprintActions';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
+/** The screen can close during a write. Navigating then would act on the screen below it. */
 export function AuthorActions({ blueprintId }: { blueprintId: string }): ReactElement {
   const navigation = useRootNavigation();
   const confirm = useConfirm();
@@ -21,7 +22,7 @@ export function AuthorActions({ blueprintId }: { blueprintId: string }): ReactEl
     setIsDuplicating(true);
     const copyId = await duplicateBlueprint(blueprintId);
     setIsDuplicating(false);
-    if (copyId !== undefined) {
+    if (copyId !== undefined && navigation.isFocused()) {
       navigation.replace('BlueprintDetail', { blueprintId: copyId });
       showToast('Blueprint duplicated');
     }
@@ -35,7 +36,7 @@ export function AuthorActions({ blueprintId }: { blueprintId: string }): ReactEl
       confirmLabel: 'Delete blueprint',
       isDestructive: true,
     });
-    if (isConfirmed && (await deleteBlueprint(blueprintId))) {
+    if (isConfirmed && (await deleteBlueprint(blueprintId)) && navigation.isFocused()) {
       navigation.goBack();
       showToast('Blueprint deleted');
     }

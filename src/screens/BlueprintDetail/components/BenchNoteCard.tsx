@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { TextButton } from '@/components/shared/TextButton';
-import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme/theme';
+
+const MAX_NOTE_LINE_COUNT = 4;
 
 interface BenchNoteCardProps {
   noteText: string | undefined;
@@ -16,18 +18,10 @@ interface BenchNoteCardProps {
   onEdit: () => void;
 }
 
-/** With large text the card scrolls with the screen; otherwise it takes height from the model. */
-function getMaxLineCount({ hasLargeText, isTablet, isShort }: ScreenLayout): number {
-  if (hasLargeText || isTablet) {
-    return 4;
-  }
-  return isShort ? 1 : 2;
-}
-
 export function BenchNoteCard({ noteText, currentStep, onEdit }: BenchNoteCardProps): ReactElement {
   const { colors, tones } = useTheme();
-  const layout = useScreenLayout();
-  const hasIcon = !layout.isNarrow && !layout.hasLargeText;
+  const { isNarrow, hasLargeText } = useScreenLayout();
+  const hasIcon = !isNarrow && !hasLargeText;
   return (
     <Card style={[styles.card, { backgroundColor: colors.note }]}>
       <View style={styles.titleRow}>
@@ -37,7 +31,7 @@ export function BenchNoteCard({ noteText, currentStep, onEdit }: BenchNoteCardPr
         </AppText>
         <TextButton label="Edit note" onPress={onEdit} style={styles.editButton} />
       </View>
-      <AppText color={noteText ? 'text' : 'textSecondary'} numberOfLines={getMaxLineCount(layout)}>
+      <AppText color={noteText ? 'text' : 'textSecondary'} numberOfLines={MAX_NOTE_LINE_COUNT}>
         {noteText ?? 'Leave a note for next time.'}
       </AppText>
     </Card>

@@ -17,31 +17,32 @@ const MAIN_BUTTON_LABELS: Record<BuildSession['state'], string> = {
   completed: 'Build again',
 };
 
-/** Side by side where both fit; otherwise the main button is on top. */
+/** Stacked, with the main button on top. A short screen has them side by side while both fit. */
 export function BuildButtons({ blueprintId }: { blueprintId: string }): ReactElement {
   const navigation = useRootNavigation();
   const { state } = useBuildProgress(blueprintId);
-  const { isNarrow } = useScreenLayout();
+  const { isNarrow, isShort } = useScreenLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.container, isShort && styles.row]}>
       <Button
         label={MAIN_BUTTON_LABELS[state]}
         icon={isNarrow ? undefined : Play}
         onPress={() => navigation.navigate('BuildSteps', { blueprintId })}
-        style={styles.button}
+        style={isShort && styles.rowButton}
       />
       <Button
         label="Parts Checklist"
         variant="secondary"
         icon={isNarrow ? undefined : ListChecks}
         onPress={() => navigation.navigate('PartsChecklist', { blueprintId })}
-        style={styles.button}
+        style={isShort && styles.rowButton}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  container: { gap: spacing.sm },
+  row: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  rowButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

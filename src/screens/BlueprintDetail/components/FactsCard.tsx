@@ -9,11 +9,11 @@ import { useBuildProgress } from '@/hooks/useBuildProgress';
 import { useTheme } from '@/hooks/useTheme';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { countPieces, findOpenSession } from '@/services/lookups';
-import { spacing } from '@/theme/theme';
+import { MIN_TARGET_POINTS, spacing } from '@/theme/theme';
 import type { Blueprint, BuildSession } from '@/types/records';
 import { formatNumber, pluralizeNoun } from '@/utils/format';
 
-import { SessionActions } from './SessionActions';
+import { BuildOptions } from './BuildOptions';
 
 const STATE_LABELS: Record<BuildSession['state'], string> = {
   not_started: 'Not started',
@@ -41,7 +41,7 @@ export function FactsCard({ blueprint }: { blueprint: Blueprint }): ReactElement
         ]}
       />
       <View style={styles.progress}>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.state}>
           {STATE_LABELS[state]}
         </AppText>
         <ProgressBar
@@ -51,14 +51,23 @@ export function FactsCard({ blueprint }: { blueprint: Blueprint }): ReactElement
           style={styles.progressBar}
         />
         <AppText variant="captionStrong">{percent}%</AppText>
+        {hasOpenSession ? (
+          <BuildOptions blueprintId={blueprint.id} buttonStyle={styles.optionsButton} />
+        ) : null}
       </View>
-      {hasOpenSession ? <SessionActions blueprintId={blueprint.id} /> : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  card: { paddingTop: spacing.md, paddingBottom: 0 },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TARGET_POINTS,
+  },
+  state: { flexShrink: 1 },
   progressBar: { flex: 1 },
+  optionsButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });

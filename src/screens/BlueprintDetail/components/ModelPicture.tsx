@@ -1,22 +1,20 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BlueprintCover } from '@/components/blueprint/BlueprintCover';
+import { useDeferredGeometry } from '@/hooks/useDeferredGeometry';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { loadGeometry } from '@/repositories/bundledCatalog';
 import { radii } from '@/theme/theme';
 import type { Blueprint } from '@/types/records';
 
 import { TurnableModel } from './TurnableModel';
 
-const MIN_PICTURE_TO_WINDOW_HEIGHT_RATIO = 0.28;
+const MIN_PICTURE_TO_WINDOW_HEIGHT_RATIO = 0.22;
 
 /** Takes the height that the screen's other content leaves free. */
 export function ModelPicture({ blueprint }: { blueprint: Blueprint }): ReactElement {
   const minHeight = useScreenLayout().height * MIN_PICTURE_TO_WINDOW_HEIGHT_RATIO;
-  // A second render loads the geometry, so that a large model doesn't delay the screen transition.
-  const isMounted = useDeferredValue(true, false);
-  const geometry = isMounted ? loadGeometry(blueprint.id) : undefined;
+  const geometry = useDeferredGeometry(blueprint.id);
 
   return (
     <View style={[styles.container, { minHeight }]}>

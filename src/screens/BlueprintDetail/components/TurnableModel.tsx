@@ -25,7 +25,11 @@ export function TurnableModel({ geometry }: { geometry: ModelGeometry }): ReactE
     .runOnJS(true)
     .activeOffsetX([-SWIPE_THRESHOLD_POINTS, SWIPE_THRESHOLD_POINTS])
     .failOffsetY([-SWIPE_THRESHOLD_POINTS, SWIPE_THRESHOLD_POINTS])
-    .onEnd(({ translationX }) => turnModel(translationX < 0 ? 1 : -1));
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted) {
+        turnModel(translationX < 0 ? 1 : -1);
+      }
+    });
 
   return (
     <>

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { BlueprintCover } from '@/components/blueprint/BlueprintCover';
 import { ModelDiagram } from '@/components/diagram/ModelDiagram';
+import { useDeferredGeometry } from '@/hooks/useDeferredGeometry';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { loadGeometry } from '@/repositories/bundledCatalog';
 import { CATEGORY_TONES, radii, spacing } from '@/theme/theme';
 import type { HistoryEntry } from '@/types/records';
 
@@ -18,7 +18,7 @@ export function BuildPicture({ entry }: { entry: HistoryEntry }): ReactElement {
   const { background } = useTheme().tones[CATEGORY_TONES[category]];
   const minHeight = useScreenLayout().height * MIN_WINDOW_HEIGHT_FRACTION;
   const { size, onLayout } = useLayoutSize();
-  const geometry = loadGeometry(blueprintId);
+  const geometry = useDeferredGeometry(blueprintId);
 
   return (
     <View aria-hidden style={[styles.frame, { minHeight, backgroundColor: background }]}>
