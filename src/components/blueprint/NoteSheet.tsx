@@ -1,19 +1,25 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
+import { FieldError } from '@/components/shared/FieldError';
+import { FieldLabel } from '@/components/shared/FieldLabel';
+import { InputFrame } from '@/components/shared/InputFrame';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { SheetFooter } from '@/components/shared/overlay/SheetFooter';
 import { SheetScrollView } from '@/components/shared/overlay/SheetScrollView';
-import { TextField } from '@/components/shared/TextField';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { spacing } from '@/theme/theme';
 import { MAX_NOTE_LENGTH } from '@/types/records';
 import { formatNumber } from '@/utils/format';
+import { clamp } from '@/utils/math';
 
 import { useNoteForm } from './useNoteForm';
 
-/** Keeps the field and its error above the keyboard. Longer text scrolls inside the field. */
-const FIELD_TO_WINDOW_HEIGHT_RATIO = 0.18;
+/** For the keyboard and the rest of the sheet. Longer text scrolls inside the field. */
+const RESERVED_HEIGHT_POINTS = 540;
+const MIN_FIELD_HEIGHT_POINTS = 68;
+const MAX_FIELD_HEIGHT_POINTS = 180;
 
 interface NoteSheetProps {
   blueprintId: string;
@@ -41,22 +47,42 @@ export function NoteSheet({ blueprintId, isOpen, onClose }: NoteSheetProps): Rea
 
 function NoteForm({ ref, blueprintId, onClose }: NoteFormProps): ReactElement {
   const { height } = useScreenLayout();
-  const { text, length, error, changeText, submitNote } = useNoteForm(blueprintId, onClose);
+  const { text, length, error, changeText, submitNote, discardChanges } = useNoteForm(
+    blueprintId,
+    onClose,
+  );
   useImperativeHandle(ref, () => ({ submitNote }));
+  const fieldHeight = clamp(
+    height - RESERVED_HEIGHT_POINTS,
+    MIN_FIELD_HEIGHT_POINTS,
+    MAX_FIELD_HEIGHT_POINTS,
+  );
 
   return (
     <>
+      {/* Above the scroll view, so that neither the keyboard nor a toast hides it. */}
+      {error ? (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      ) : null}
       <SheetScrollView>
-        <TextField
+        <FieldLabel
           label="Note"
           hint={`${formatNumber(length)} / ${formatNumber(MAX_NOTE_LENGTH)}`}
+        />
+        <InputFrame
+          aria-label="Note"
+          accessibilityHint={error}
           placeholder="Where the pieces are, what's missing, what to try next"
           value={text}
           onChangeText={changeText}
-          error={error}
           multiline
           autoFocus
-          style={{ height: height * FIELD_TO_WINDOW_HEIGHT_RATIO }}
+          surface="card"
+          borderColor={error ? 'danger' : 'outline'}
+          focusedBorderColor={error ? 'danger' : 'accent'}
+          style={{ height: fieldHeight, minHeight: fieldHeight }}
         />
       </SheetScrollView>
       <SheetFooter>
@@ -64,7 +90,7 @@ function NoteForm({ ref, blueprintId, onClose }: NoteFormProps): ReactElement {
           <Button
             label="Don't save"
             variant="tonal"
-            onPress={() => onClose()}
+            onPress={discardChanges}
             style={styles.button}
           />
         ) : null}
@@ -75,5 +101,6 @@ function NoteForm({ ref, blueprintId, onClose }: NoteFormProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   button: { flexGrow: 1 },
 });

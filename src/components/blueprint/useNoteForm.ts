@@ -14,6 +14,8 @@ interface NoteForm {
   error: string | undefined;
   changeText: (text: string) => void;
   submitNote: () => Promise<void>;
+  /** Restores the note that the form opened with, and closes even if that write fails. */
+  discardChanges: () => void;
 }
 
 function measureNote(text: string): number {
@@ -28,10 +30,11 @@ function describeError(length: number, hasSaveFailed: boolean): string | undefin
 }
 
 /** Saves on every change, because a write that starts on backgrounding may not finish. */
-export function useNoteForm(blueprintId: string, onSubmitted: () => void): NoteForm {
+export function useNoteForm(blueprintId: string, onClose: () => void): NoteForm {
   const store = useWorkshopStore();
   const dispatch = useDispatch();
-  const [text, setText] = useState(() => findNote(store.getState().data, blueprintId)?.text ?? '');
+  const [initialText] = useState(() => findNote(store.getState().data, blueprintId)?.text ?? '');
+  const [text, setText] = useState(initialText);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   async function saveText(nextText: string): Promise<boolean> {
@@ -50,10 +53,16 @@ export function useNoteForm(blueprintId: string, onSubmitted: () => void): NoteF
 
   async function submitNote(): Promise<void> {
     if (await saveText(text)) {
-      onSubmitted();
+      onClose();
     }
   }
 
+  function discardChanges(): void {
+    void dispatch(saveNote, { blueprintId, text: initialText });
+    onClose();
+  }
+
   const length = measureNote(text);
-  return { text, length, error: describeError(length, hasSaveFailed), changeText, submitNote };
+  const error = describeError(length, hasSaveFailed);
+  return { text, length, error, changeText, submitNote, discardChanges };
 }
