@@ -115,10 +115,28 @@ describe('filters', () => {
   it('show their result count in the sheet', async () => {
     await launchCatalog();
 
-    await pressButton('Filters');
+    await pressButton('Difficulty');
     await pressControl('checkbox', 'Expert');
 
     expect(screen.getByRole('button', { name: 'Show 1 model' })).toBeOnTheScreen();
+  });
+
+  it('accept a second option of an active group', async () => {
+    await launchCatalog();
+    await selectFilter('Difficulty', 'Expert');
+
+    await selectFilter('Difficulty', 'Beginner');
+
+    expect(listCardTitles()).toEqual(['Test Crane', 'Test Tower']);
+  });
+
+  it('can be cleared while they have results', async () => {
+    await launchCatalog();
+    await selectFilter('Difficulty', 'Expert');
+
+    await pressButton('Clear filters');
+
+    expect(listCardTitles()).toEqual(['Test Crane', 'Test Tower']);
   });
 
   it('are removed by their chip', async () => {

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +15,7 @@ export function CatalogScreen(): ReactElement {
   const search = useCatalogSearch();
   const { gridRef, minContentHeight, measureViewport, measureOverview, scrollToSearch } =
     useSearchScroll();
+  useScrollToTop(gridRef);
 
   return (
     <Screen isFullWidth>

@@ -1,66 +1,38 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/shared/Chip';
-import {
-  FILTER_GROUPS,
-  type CatalogFilter,
-  type FilterGroup,
-} from '@/services/catalogSearch/filters';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { FILTER_GROUPS, type FilterGroup } from '@/services/catalogSearch/filters';
 import { spacing } from '@/theme/theme';
 
+/** In a narrower window, the chips fit on one line only without their chevrons. */
+const MIN_CHEVRON_WINDOW_WIDTH_POINTS = 375;
+
 interface FilterChipsProps {
-  activeFilters: readonly CatalogFilter[];
-  onRemoveFilter: (filter: CatalogFilter) => void;
   onOpenGroup: (group: FilterGroup) => void;
 }
 
-/** The active filters come first, and a change scrolls to them, so that none applies unseen. */
-export function FilterChips({
-  activeFilters,
-  onRemoveFilter,
-  onOpenGroup,
-}: FilterChipsProps): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const inactiveGroups = FILTER_GROUPS.filter((group) =>
-    activeFilters.every((filter) => filter.group !== group),
-  );
+export function FilterChips({ onOpenGroup }: FilterChipsProps): ReactElement {
+  const { width, isTablet } = useScreenLayout();
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: 0, animated: false })}
-      style={styles.scrollView}
-      contentContainerStyle={styles.row}
-    >
-      {activeFilters.map((filter) => (
-        <Chip
-          key={filter.label}
-          label={`Remove filter ${filter.label}`}
-          text={filter.label}
-          isActive
-          trailingIcon={X}
-          onPress={() => onRemoveFilter(filter)}
-        />
-      ))}
-      {inactiveGroups.map((group) => (
+    <View style={styles.row}>
+      {FILTER_GROUPS.map((group) => (
         <Chip
           key={group}
           label={group}
           accessibilityHint="Opens this filter"
-          trailingIcon={ChevronDown}
+          trailingIcon={width >= MIN_CHEVRON_WINDOW_WIDTH_POINTS ? ChevronDown : undefined}
           onPress={() => onOpenGroup(group)}
+          style={!isTablet && styles.flexibleChip}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.lg },
-  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  flexibleChip: { flexGrow: 1, gap: 2, paddingHorizontal: spacing.xs },
 });

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Chip } from '@/components/shared/Chip';
 import { Sheet } from '@/components/shared/overlay/Sheet';
@@ -20,33 +19,38 @@ import { formatCount } from '@/utils/format';
 import type { CatalogSearch } from '../hooks/useCatalogSearch';
 
 interface FilterSheetProps {
-  /** The sheet is closed while this is empty. */
-  groups: readonly FilterGroup[];
+  group: FilterGroup;
   search: CatalogSearch;
   onClose: () => void;
 }
 
-interface FilterOptionsProps {
-  group: FilterGroup;
-  search: CatalogSearch;
-}
-
 /** A choice applies at once, so the main button shows the result count and only closes the sheet. */
-export function FilterSheet({ groups, search, onClose }: FilterSheetProps): ReactElement {
+export function FilterSheet({ group, search, onClose }: FilterSheetProps): ReactElement {
+  const { hasLargeText } = useScreenLayout();
+  const groupFilters = CATALOG_FILTERS.filter((filter) => filter.group === group);
   return (
-    <Sheet title="Filters" isOpen={groups.length > 0} onClose={onClose}>
+    <Sheet title={group} isOpen onClose={onClose}>
       <SheetScrollView>
-        {groups.map((group) => (
-          <FilterOptions key={group} group={group} search={search} />
-        ))}
+        <View style={styles.options}>
+          {groupFilters.map((filter) => {
+            const isActive = search.filters.includes(filter);
+            return (
+              <Chip
+                key={filter.label}
+                role={isSingleChoice(group) ? 'radio' : 'checkbox'}
+                label={filter.label}
+                aria-checked={isActive}
+                isActive={isActive}
+                icon={isActive ? Check : undefined}
+                surface="inset"
+                onPress={() => search.toggleFilter(filter)}
+                style={hasLargeText ? styles.wideOption : styles.option}
+              />
+            );
+          })}
+        </View>
       </SheetScrollView>
       <SheetFooter>
-        <Button
-          label="Clear filters"
-          variant="tonal"
-          onPress={search.clearFilters}
-          style={styles.clearButton}
-        />
         <Button
           label={`Show ${formatCount(search.results.length, 'model')}`}
           onPress={onClose}
@@ -57,38 +61,7 @@ export function FilterSheet({ groups, search, onClose }: FilterSheetProps): Reac
   );
 }
 
-function FilterOptions({ group, search }: FilterOptionsProps): ReactElement {
-  const { hasLargeText } = useScreenLayout();
-  const options = CATALOG_FILTERS.filter((filter) => filter.group === group);
-  return (
-    <View style={styles.group}>
-      <AppText role="heading" variant="bodyStrong">
-        {group}
-      </AppText>
-      <View style={styles.options}>
-        {options.map((filter) => {
-          const isActive = search.filters.includes(filter);
-          return (
-            <Chip
-              key={filter.label}
-              role={isSingleChoice(group) ? 'radio' : 'checkbox'}
-              label={filter.label}
-              aria-checked={isActive}
-              isActive={isActive}
-              icon={isActive ? Check : undefined}
-              surface="inset"
-              onPress={() => search.toggleFilter(filter)}
-              style={hasLargeText ? styles.wideOption : styles.option}
-            />
-          );
-        })}
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm, paddingBottom: spacing.xs },
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -98,6 +71,5 @@ const styles = StyleSheet.create({
   // Fixed widths, so that a check mark moves no other option.
   option: { width: '48.8%' },
   wideOption: { width: '100%' },
-  clearButton: { flexGrow: 1 },
-  showButton: { flexGrow: 3 },
+  showButton: { flexGrow: 1 },
 });

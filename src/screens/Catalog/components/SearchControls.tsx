@@ -1,13 +1,13 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/shared/IconButton';
 import { SearchField } from '@/components/shared/SearchField';
-import { FILTER_GROUPS, type FilterGroup } from '@/services/catalogSearch/filters';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import type { FilterGroup } from '@/services/catalogSearch/filters';
 import { spacing } from '@/theme/theme';
 
 import type { CatalogSearch } from '../hooks/useCatalogSearch';
+import { ActiveFilters } from './ActiveFilters';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 
@@ -17,7 +17,10 @@ interface SearchControlsProps {
 }
 
 export function SearchControls({ search, onShowResults }: SearchControlsProps): ReactElement {
-  const [sheetGroups, setSheetGroups] = useState<readonly FilterGroup[]>([]);
+  const { isTablet, hasLargeText } = useScreenLayout();
+  const [openGroup, setOpenGroup] = useState<FilterGroup>();
+  const isSingleRow = isTablet && !hasLargeText;
+  const hasFilters = search.filters.length > 0;
 
   function changeText(text: string): void {
     search.setText(text);
@@ -25,36 +28,29 @@ export function SearchControls({ search, onShowResults }: SearchControlsProps): 
   }
 
   function closeSheet(): void {
-    setSheetGroups([]);
-    if (search.filters.length > 0) {
+    setOpenGroup(undefined);
+    if (hasFilters) {
       onShowResults();
     }
   }
 
   return (
     <View style={styles.container}>
-      <View style={styles.searchRow}>
-        <View style={styles.searchField}>
+      <View style={[styles.inputs, isSingleRow && styles.inputRow]}>
+        <View style={isSingleRow && styles.flexibleField}>
           <SearchField label="Search models" value={search.text} onChangeText={changeText} />
         </View>
-        <IconButton
-          label="Filters"
-          icon={SlidersHorizontal}
-          onPress={() => setSheetGroups(FILTER_GROUPS)}
-        />
+        <FilterChips onOpenGroup={setOpenGroup} />
       </View>
-      <FilterChips
-        activeFilters={search.filters}
-        onRemoveFilter={search.toggleFilter}
-        onOpenGroup={(group) => setSheetGroups([group])}
-      />
-      <FilterSheet groups={sheetGroups} search={search} onClose={closeSheet} />
+      {hasFilters ? <ActiveFilters search={search} /> : null}
+      {openGroup ? <FilterSheet group={openGroup} search={search} onClose={closeSheet} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingVertical: 6 },
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  searchField: { flex: 1 },
+  inputs: { gap: spacing.sm },
+  inputRow: { flexDirection: 'row', alignItems: 'center' },
+  flexibleField: { flex: 1 },
 });
