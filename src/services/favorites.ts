@@ -11,13 +11,24 @@ export function restoreFavorite(data: WorkshopData, favorite: Favorite): Worksho
   return { favorites: data.favorites.concat(favorite) };
 }
 
+/** Unlike `toggleFavorite`, this is idempotent, so a double tap can't add the favorite back. */
+export function removeFavorite(
+  data: WorkshopData,
+  { blueprintId }: Pick<Favorite, 'blueprintId'>,
+): WorkshopChanges {
+  if (!findFavorite(data, blueprintId)) {
+    return {};
+  }
+  return { favorites: data.favorites.filter((favorite) => favorite.blueprintId !== blueprintId) };
+}
+
 export function toggleFavorite(
   data: WorkshopData,
   { blueprintId }: Pick<Favorite, 'blueprintId'>,
   { now }: RuleContext,
 ): WorkshopChanges {
   if (findFavorite(data, blueprintId)) {
-    return { favorites: data.favorites.filter((favorite) => favorite.blueprintId !== blueprintId) };
+    return removeFavorite(data, { blueprintId });
   }
   return restoreFavorite(data, { blueprintId, addedAt: now.toISOString() });
 }

@@ -1,8 +1,7 @@
 import type { Blueprint, Favorite } from '@/types/records';
-import type { RuleContext, WorkshopChanges, WorkshopData } from '@/types/workshop';
+import type { WorkshopData } from '@/types/workshop';
 
-import { toggleFavorite } from './favorites';
-import { findBlueprint, findFavorite } from './lookups';
+import { findBlueprint } from './lookups';
 import { getBuildProgress, type BuildProgress } from './progress';
 
 export type VaultSortOrder = 'progress_descending' | 'progress_ascending' | 'recently_favorited';
@@ -13,7 +12,7 @@ export interface VaultItem {
   progress: BuildProgress;
 }
 
-export type VaultData = Pick<WorkshopData, 'favorites' | 'blueprints' | 'sessions' | 'steps'>;
+type VaultData = Pick<WorkshopData, 'favorites' | 'blueprints' | 'sessions' | 'steps'>;
 
 type Comparator = (first: VaultItem, second: VaultItem) => number;
 
@@ -37,13 +36,4 @@ export function listVaultItems(data: VaultData, sortOrder: VaultSortOrder): Vaul
     return blueprint ? { favorite, blueprint, progress: getBuildProgress(data, blueprint.id) } : [];
   });
   return items.sort(COMPARATORS[sortOrder]);
-}
-
-/** Unlike `toggleFavorite`, this is idempotent, so a double tap can't add the favorite back. */
-export function removeFavorite(
-  data: WorkshopData,
-  { blueprintId }: Pick<Favorite, 'blueprintId'>,
-  context: RuleContext,
-): WorkshopChanges {
-  return findFavorite(data, blueprintId) ? toggleFavorite(data, { blueprintId }, context) : {};
 }

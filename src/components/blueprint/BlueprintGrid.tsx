@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { VirtualList } from '@/components/shared/VirtualList';
 import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 import type { Blueprint } from '@/types/records';
@@ -41,17 +42,14 @@ export function BlueprintGrid({
   contentStyle,
 }: BlueprintGridProps): ReactElement {
   return (
-    <FlashList
+    <VirtualList
       ref={ref}
       data={blueprints}
       numColumns={countColumns(useScreenLayout())}
       renderItem={renderCell}
-      keyExtractor={(blueprint) => blueprint.id}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={[styles.content, contentStyle]}
     />

@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 
+import { CoverCardList } from '@/components/blueprint/CoverCardList';
 import { EmptyScreenContent } from '@/components/illustration/EmptyScreenContent';
 import { Screen } from '@/components/shared/Screen';
 import { TabHeader } from '@/components/shared/TabHeader';
@@ -11,7 +12,7 @@ import { listHistoryItems, type HistoryItem } from '@/services/history';
 import { HistoryRow } from './components/HistoryRow';
 import { MonthHeading } from './components/MonthHeading';
 
-function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
+function renderItem(item: HistoryItem): ReactElement {
   return item.type === 'month' ? <MonthHeading month={item} /> : <HistoryRow entry={item.entry} />;
 }
 
@@ -28,7 +29,7 @@ export function HistoryScreen(): ReactElement {
   }, [newestEntryId]);
 
   return (
-    <Screen>
+    <Screen isFullWidth>
       <TabHeader title="History" />
       {items.length === 0 ? (
         <EmptyScreenContent
@@ -37,13 +38,14 @@ export function HistoryScreen(): ReactElement {
           message="Finished builds will appear here."
         />
       ) : (
-        <FlashList
+        <CoverCardList
           ref={listRef}
           data={items}
           renderItem={renderItem}
-          keyExtractor={(item) => item.id}
           getItemType={(item) => item.type}
-          maintainVisibleContentPosition={{ disabled: true }}
+          overrideItemLayout={(layout, item, _index, columnCount) => {
+            layout.span = item.type === 'month' ? columnCount : 1;
+          }}
         />
       )}
     </Screen>

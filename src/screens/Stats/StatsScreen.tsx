@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/shared/Screen';
 import { TabHeader } from '@/components/shared/TabHeader';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 
 import { CategoryChart } from './components/CategoryChart';
@@ -15,19 +16,27 @@ import { useStats } from './hooks/useStats';
 
 export function StatsScreen(): ReactElement {
   const stats = useStats();
+  const { isTablet, hasLargeText } = useScreenLayout();
+  const hasColumns = isTablet && !hasLargeText;
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 
   return (
-    <Screen>
+    <Screen isFullWidth>
       <TabHeader title="Stats" />
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        {stats.currentStreak ? (
-          <StreakTile streak={stats.currentStreak} />
-        ) : (
-          <NoStreakTile hasLapsed={stats.stepCount > 0} />
-        )}
-        <StatGrid stats={stats} />
+        <View style={[styles.summary, hasColumns && styles.columns]}>
+          <View style={hasColumns && styles.column}>
+            {stats.currentStreak ? (
+              <StreakTile streak={stats.currentStreak} />
+            ) : (
+              <NoStreakTile hasLapsed={stats.stepCount > 0} />
+            )}
+          </View>
+          <View style={hasColumns && styles.column}>
+            <StatGrid stats={stats} />
+          </View>
+        </View>
         <StepsChart days={stats.chartDays} />
         <CategoryChart totals={stats.categoryTotals} />
       </ScrollView>
@@ -37,4 +46,7 @@ export function StatsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  summary: { gap: spacing.md },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { CoverCardList } from '@/components/blueprint/CoverCardList';
 import { EmptyScreenContent } from '@/components/illustration/EmptyScreenContent';
 import { Screen } from '@/components/shared/Screen';
 import { SegmentedControl, type Segment } from '@/components/shared/SegmentedControl';
@@ -20,7 +20,7 @@ const SORT_SEGMENTS: readonly Segment<VaultSortOrder>[] = [
   { value: 'recently_favorited', label: 'Recent' },
 ];
 
-function renderItem({ item }: ListRenderItemInfo<VaultItem>): ReactElement {
+function renderItem(item: VaultItem): ReactElement {
   return <VaultRow item={item} />;
 }
 
@@ -43,7 +43,7 @@ export function VaultScreen(): ReactElement {
   useScrollToTop(listRef);
 
   return (
-    <Screen>
+    <Screen isFullWidth>
       <TabHeader title="Vault" />
       {items.length === 0 ? (
         <EmptyScreenContent
@@ -52,12 +52,10 @@ export function VaultScreen(): ReactElement {
           message="Tap the heart on any blueprint to keep it here."
         />
       ) : (
-        <FlashList
+        <CoverCardList
           ref={listRef}
           data={items}
           renderItem={renderItem}
-          keyExtractor={(item) => item.blueprint.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <SegmentedControl
               label="Sort by"
@@ -66,13 +64,8 @@ export function VaultScreen(): ReactElement {
               onSelect={setSortOrder}
             />
           }
-          ListHeaderComponentStyle={styles.sortControl}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sortControl: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});

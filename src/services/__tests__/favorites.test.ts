@@ -6,7 +6,7 @@ import {
   createRuleContext,
 } from '@test/factories';
 
-import { restoreFavorite, toggleFavorite } from '../favorites';
+import { removeFavorite, restoreFavorite, toggleFavorite } from '../favorites';
 
 const INPUT = { blueprintId: BLUEPRINT_ID };
 const WITHOUT_FAVORITE = createData(createBlueprintContent());
@@ -20,6 +20,17 @@ it('adds a favorite with the current time', () => {
 
 it('removes an existing favorite', () => {
   expect(toggleFavorite(WITH_FAVORITE, INPUT, createRuleContext())).toEqual({ favorites: [] });
+});
+
+it('keeps the favorites of other blueprints on a removal', () => {
+  const otherFavorite = createFavorite({ blueprintId: 'tower' });
+  const data = createData(WITH_FAVORITE, { favorites: [otherFavorite] });
+
+  expect(removeFavorite(data, INPUT)).toEqual({ favorites: [otherFavorite] });
+});
+
+it('changes nothing on a repeated removal', () => {
+  expect(removeFavorite(WITHOUT_FAVORITE, INPUT)).toEqual({});
 });
 
 it('restores a favorite with its original time', () => {

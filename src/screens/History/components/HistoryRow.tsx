@@ -1,9 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useDeleteHistoryEntry } from '@/hooks/useDeleteHistoryEntry';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { spacing } from '@/theme/theme';
 import type { HistoryEntry } from '@/types/records';
 
 import { HistoryCard } from './HistoryCard';
@@ -22,20 +20,14 @@ export const HistoryRow = memo(function HistoryRow({ entry }: HistoryRowProps): 
   }
 
   return (
-    <View style={styles.row}>
-      <SwipeToDelete itemId={entry.id} onDelete={() => deleteEntry(entry)}>
-        {(isSwiping) => (
-          <HistoryCard
-            entry={entry}
-            onPress={isSwiping ? undefined : openDetail}
-            onDelete={() => deleteEntry(entry)}
-          />
-        )}
-      </SwipeToDelete>
-    </View>
+    <SwipeToDelete itemId={entry.id} onDelete={() => deleteEntry(entry)}>
+      {(isSwiping) => (
+        <HistoryCard
+          entry={entry}
+          onPress={isSwiping ? undefined : openDetail}
+          onDelete={() => deleteEntry(entry)}
+        />
+      )}
+    </SwipeToDelete>
   );
-});
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

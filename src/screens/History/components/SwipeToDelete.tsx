@@ -55,23 +55,28 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
       onSwipeableWillOpen={deleteAndClose}
       onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
+      childrenContainerStyle={styles.content}
     >
       {children(isSwiping)}
     </ReanimatedSwipeable>
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
+const createStyles = ({ colors, shadow }: Theme) =>
   StyleSheet.create({
-    // The default, `hidden`, would clip the card's shadow.
-    container: { overflow: 'visible' },
+    // It clips the sliding card and that card's shadow, so it has the card's appearance itself.
+    container: {
+      flexGrow: 1,
+      borderRadius: radii.card,
+      backgroundColor: colors.card,
+      boxShadow: shadow,
+    },
+    content: { flexGrow: 1, backgroundColor: colors.card },
     panel: {
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xs,
-      marginLeft: spacing.sm,
       paddingHorizontal: spacing.xl,
-      borderRadius: radii.card,
       backgroundColor: colors.danger,
     },
   });

@@ -12,7 +12,7 @@ import { fontFamilies } from '@/theme/typography';
 import { formatCount } from '@/utils/format';
 
 const EMPTY_BAR_HEIGHT_POINTS = 4;
-const MAX_BAR_WIDTH_POINTS = 28;
+const MAX_BAR_WIDTH_POINTS = 44;
 const BAR_WIDTH_FRACTION = 0.74;
 const BAR_RADIUS_POINTS = 6;
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/shared/Button';
 import { useOpenCatalog } from '@/hooks/useOpenCatalog';
 import { useTheme } from '@/hooks/useTheme';
 
-import { PICTURE_SIZE_POINTS, StreakHero } from './StreakHero';
+import { StreakHero } from './StreakHero';
 
 export function NoStreakTile({ hasLapsed }: { hasLapsed: boolean }): ReactElement {
   const { isDark } = useTheme();
@@ -16,7 +16,7 @@ export function NoStreakTile({ hasLapsed }: { hasLapsed: boolean }): ReactElemen
       message={
         hasLapsed ? 'Complete a step to start a new streak.' : 'Start a build to begin your streak.'
       }
-      picture={<BrickIllustration name="chart" size={PICTURE_SIZE_POINTS} />}
+      renderPicture={(size) => <BrickIllustration name="chart" size={size} />}
       footer={
         <Button
           label="Browse the catalog"

@@ -4,14 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import type { ChartDay } from '@/services/stats/chartDays';
-import { MAX_CONTENT_WIDTH_POINTS, spacing } from '@/theme/theme';
+import { spacing } from '@/theme/theme';
 import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { DayColumn } from './DayColumn';
 
 /** The screen's and the card's padding, on both sides. */
 const HORIZONTAL_INSET_POINTS = 4 * spacing.lg;
-const PLOT_HEIGHT_POINTS = 88;
+const PLOT_ASPECT_RATIO = 3.7;
+const MAX_PLOT_HEIGHT_POINTS = 220;
 const WRAPPED_PLOT_HEIGHT_POINTS = 56;
 const DIGIT_WIDTH_POINTS = 8;
 const DAY_OF_MONTH_DIGIT_COUNT = 2;
@@ -24,13 +25,14 @@ function countColumns(dayCount: number, chartWidth: number, labelWidth: number):
 
 export function StepsChart({ days }: { days: readonly ChartDay[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const chartWidth = Math.min(width, MAX_CONTENT_WIDTH_POINTS) - HORIZONTAL_INSET_POINTS;
+  const chartWidth = width - HORIZONTAL_INSET_POINTS;
   const maxStepCount = Math.max(1, ...days.map((day) => day.stepCount));
   const digitCount = Math.max(String(maxStepCount).length, DAY_OF_MONTH_DIGIT_COUNT);
   const labelWidth = digitCount * DIGIT_WIDTH_POINTS * Math.min(fontScale, MAX_FONT_SCALE);
   const columnCount = countColumns(days.length, chartWidth, labelWidth);
   const columnWidth = Math.floor(chartWidth / columnCount);
-  const plotHeight = columnCount === days.length ? PLOT_HEIGHT_POINTS : WRAPPED_PLOT_HEIGHT_POINTS;
+  const singleRowPlotHeight = Math.min(chartWidth / PLOT_ASPECT_RATIO, MAX_PLOT_HEIGHT_POINTS);
+  const plotHeight = columnCount === days.length ? singleRowPlotHeight : WRAPPED_PLOT_HEIGHT_POINTS;
 
   return (
     <Card style={styles.card}>

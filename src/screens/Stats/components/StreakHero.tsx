@@ -9,22 +9,28 @@ import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme/theme';
 import { formatCount } from '@/utils/format';
 
-export const PICTURE_SIZE_POINTS = 96;
+const PHONE_PICTURE_SIZE_POINTS = 96;
+const TABLET_PICTURE_SIZE_POINTS = 148;
 
 interface StreakHeroProps {
   dayCount: number;
   message: string;
-  picture: ReactNode;
+  renderPicture: (size: number) => ReactNode;
   footer: ReactNode;
 }
 
 /** The layout of the streak tile, with or without a current streak. */
-export function StreakHero({ dayCount, message, picture, footer }: StreakHeroProps): ReactElement {
+export function StreakHero({
+  dayCount,
+  message,
+  renderPicture,
+  footer,
+}: StreakHeroProps): ReactElement {
   const { colors, tones } = useTheme();
-  const { hasLargeText } = useScreenLayout();
+  const { isTablet, hasLargeText } = useScreenLayout();
   return (
     <Card style={[styles.card, { backgroundColor: colors.hero }]}>
-      <View style={[styles.summary, hasLargeText && styles.stackedSummary]}>
+      <View style={[styles.summary, hasLargeText && !isTablet && styles.stackedSummary]}>
         <View style={styles.text}>
           <View style={styles.dayCount}>
             {dayCount > 0 ? (
@@ -38,7 +44,7 @@ export function StreakHero({ dayCount, message, picture, footer }: StreakHeroPro
           </View>
           <AppText color="onHero">{message}</AppText>
         </View>
-        {picture}
+        {renderPicture(isTablet ? TABLET_PICTURE_SIZE_POINTS : PHONE_PICTURE_SIZE_POINTS)}
       </View>
       {footer}
     </Card>
@@ -46,8 +52,8 @@ export function StreakHero({ dayCount, message, picture, footer }: StreakHeroPro
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { flexGrow: 1, gap: spacing.md },
+  summary: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: spacing.md },
   stackedSummary: { flexDirection: 'column-reverse', alignItems: 'stretch' },
   text: { flexGrow: 1, flexShrink: 1 },
   dayCount: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 2 },

@@ -17,7 +17,7 @@ import { findLastKnownTitle, type CurrentStreak } from '@/services/stats/streaks
 import { spacing, type Theme } from '@/theme/theme';
 import { formatCount } from '@/utils/format';
 
-import { PICTURE_SIZE_POINTS, StreakHero } from './StreakHero';
+import { StreakHero } from './StreakHero';
 
 const NONBREAKING_SUFFIX = 'keeps\u00A0it\u00A0going';
 const STEP_NEEDED_STATUS = { Icon: Hourglass, text: 'Today still needs a step' };
@@ -35,11 +35,18 @@ export function StreakTile({ streak }: { streak: CurrentStreak }): ReactElement 
   const status = needsStepToday ? STEP_NEEDED_STATUS : STEP_COMPLETED_STATUS;
   const label = `Streak: ${formatCount(dayCount, 'day')}. ${message}. ${status.text}.`;
 
-  const picture = blueprint ? (
-    <BlueprintCover blueprintId={blueprintId} category={blueprint.category} style={styles.cover} />
-  ) : (
-    <BrickIllustration name="pile" size={PICTURE_SIZE_POINTS} />
-  );
+  function renderPicture(size: number): ReactElement {
+    return blueprint ? (
+      <BlueprintCover
+        blueprintId={blueprintId}
+        category={blueprint.category}
+        style={{ width: size, height: size }}
+      />
+    ) : (
+      <BrickIllustration name="pile" size={size} />
+    );
+  }
+
   const footer = (
     <View style={styles.status}>
       <status.Icon size={18} color={colors.heroAccent} />
@@ -50,18 +57,24 @@ export function StreakTile({ streak }: { streak: CurrentStreak }): ReactElement 
     </View>
   );
   const hero = (
-    <StreakHero dayCount={dayCount} message={message} picture={picture} footer={footer} />
+    <StreakHero
+      dayCount={dayCount}
+      message={message}
+      renderPicture={renderPicture}
+      footer={footer}
+    />
   );
 
   return blueprint ? (
     <Touchable
       label={label}
       onPress={() => navigation.navigate('BlueprintDetail', { blueprintId })}
+      style={styles.tile}
     >
       {hero}
     </Touchable>
   ) : (
-    <View accessible aria-label={label}>
+    <View accessible aria-label={label} style={styles.tile}>
       {hero}
     </View>
   );
@@ -69,7 +82,7 @@ export function StreakTile({ streak }: { streak: CurrentStreak }): ReactElement 
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    cover: { width: PICTURE_SIZE_POINTS, height: PICTURE_SIZE_POINTS },
+    tile: { flexGrow: 1 },
     status: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -2,13 +2,11 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BlueprintCover } from '@/components/blueprint/BlueprintCover';
+import { CoverCard } from '@/components/blueprint/CoverCard';
 import { AppText } from '@/components/shared/AppText';
-import { TouchableCard } from '@/components/shared/Card';
 import { IconButton } from '@/components/shared/IconButton';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { describeProgress } from '@/services/progress';
 import type { VaultItem } from '@/services/vault';
@@ -27,41 +25,34 @@ function describeStatus({ blueprint, progress }: VaultItem): string {
 export function VaultRow({ item }: { item: VaultItem }): ReactElement {
   const { blueprint, progress } = item;
   const { colors } = useTheme();
-  const { isNarrow, hasLargeText } = useScreenLayout();
   const navigation = useRootNavigation();
   const removeFavorite = useRemoveFavorite();
   const status = describeStatus(item);
 
   return (
-    <View style={styles.row}>
-      <TouchableCard
+    <View style={styles.container}>
+      <CoverCard
+        blueprintId={blueprint.id}
+        category={blueprint.category}
         label={`${blueprint.title}, ${status}, ${progress.percent}%`}
         onPress={() => navigation.navigate('BlueprintDetail', { blueprintId: blueprint.id })}
-        style={[styles.card, !hasLargeText && styles.horizontalCard]}
       >
-        <BlueprintCover
-          blueprintId={blueprint.id}
-          category={blueprint.category}
-          style={[styles.cover, isNarrow && styles.smallCover, hasLargeText && styles.wideCover]}
-        />
-        <View style={styles.details}>
-          <AppText variant="subheading" numberOfLines={2} style={styles.title}>
-            {blueprint.title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {status}
-          </AppText>
-          <View aria-hidden style={styles.progress}>
-            <ProgressBar
-              label="Progress"
-              percent={progress.percent}
-              fillColor={progress.state === 'completed' ? colors.success : colors.accent}
-              style={styles.progressBar}
-            />
-            <AppText variant="captionStrong">{progress.percent}%</AppText>
-          </View>
+        <AppText variant="subheading" numberOfLines={2} style={styles.title}>
+          {blueprint.title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {status}
+        </AppText>
+        <View aria-hidden style={styles.progress}>
+          <ProgressBar
+            label="Progress"
+            percent={progress.percent}
+            fillColor={progress.state === 'completed' ? colors.success : colors.accent}
+            style={styles.progressBar}
+          />
+          <AppText variant="captionStrong">{progress.percent}%</AppText>
         </View>
-      </TouchableCard>
+      </CoverCard>
       {/* A sibling of the card, because a screen reader can't reach a control inside another. */}
       <IconButton
         label={`Remove ${blueprint.title} from Vault`}
@@ -70,22 +61,16 @@ export function VaultRow({ item }: { item: VaultItem }): ReactElement {
         color="favorite"
         isIconFilled
         onPress={() => removeFavorite(item.favorite)}
-        style={styles.removeButton}
+        style={[styles.removeButton, { backgroundColor: colors.card }]}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-  card: { gap: spacing.md, padding: 10 },
-  horizontalCard: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
-  cover: { width: 96, height: 96 },
-  smallCover: { width: 80, height: 80 },
-  wideCover: { width: '100%', height: 128 },
-  details: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  title: { marginRight: MIN_TARGET_POINTS - spacing.md },
+  container: { flexGrow: 1 },
+  title: { marginRight: MIN_TARGET_POINTS - spacing.sm },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 6 },
   progressBar: { flex: 1 },
-  removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  removeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

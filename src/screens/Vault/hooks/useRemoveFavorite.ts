@@ -1,7 +1,6 @@
 import { showUndoToast } from '@/components/shared/toasts';
 import { useDispatch } from '@/hooks/useWorkshop';
-import { restoreFavorite } from '@/services/favorites';
-import { removeFavorite } from '@/services/vault';
+import { removeFavorite, restoreFavorite } from '@/services/favorites';
 import type { Favorite } from '@/types/records';
 
 export function useRemoveFavorite(): (favorite: Favorite) => Promise<void> {

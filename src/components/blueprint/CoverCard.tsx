@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TouchableCard } from '@/components/shared/Card';
+import type { TouchableProps } from '@/components/shared/Touchable';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { spacing } from '@/theme/theme';
+import type { Category } from '@/types/records';
+
+import { BlueprintCover } from './BlueprintCover';
+
+interface CoverCardProps extends TouchableProps {
+  blueprintId: string;
+  category: Category;
+  children: ReactNode;
+}
+
+/** The cover is beside `children` on a phone, and above them on a tablet or with large text. */
+export function CoverCard({
+  blueprintId,
+  category,
+  children,
+  ...touchableProps
+}: CoverCardProps): ReactElement {
+  const { isTablet, isNarrow, hasLargeText } = useScreenLayout();
+  const isRow = !isTablet && !hasLargeText;
+  const rowCoverStyle = isNarrow ? styles.smallCover : styles.cover;
+  const stackedCoverStyle = hasLargeText ? styles.wideCover : styles.largeCover;
+  return (
+    <TouchableCard style={[styles.card, isRow && styles.row]} {...touchableProps}>
+      <BlueprintCover
+        blueprintId={blueprintId}
+        category={category}
+        style={isRow ? rowCoverStyle : stackedCoverStyle}
+      />
+      <View style={[styles.details, isRow && styles.rowDetails]}>{children}</View>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.sm, padding: 10 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  smallCover: { width: 76, height: 76 },
+  cover: { width: 96, height: 96 },
+  largeCover: { width: '100%', aspectRatio: 1.1 },
+  wideCover: { width: '100%', aspectRatio: 2 },
+  details: { gap: 2, padding: spacing.xs },
+  rowDetails: { flex: 1 },
+});
