@@ -31,9 +31,9 @@ const elbow = [
 ];
 const elbowGuard = addMirrorZ(slope('1x2', 'blue', [11, ELBOW_Y, 0], 'right'));
 const upperArm = [
-  addMirrorZ(brick('3x2', 'white', [8, ELBOW_Y + 3, 0])),
-  brick('2x4', 'white', [8, ELBOW_Y + 6, -2]),
-  brick('1x4', 'white', [10, ELBOW_Y + 6, -2]),
+  addMirrorZ(brick('3x2', 'lightGray', [8, ELBOW_Y + 3, 0])),
+  brick('2x4', 'lightGray', [8, ELBOW_Y + 6, -2]),
+  brick('1x4', 'lightGray', [10, ELBOW_Y + 6, -2]),
 ];
 const shoulderJoint = plate('4x4', 'darkGray', [7, SHOULDER_Y - 2, -2]);
 
@@ -46,24 +46,24 @@ export const leftArm = stage(
     plate('4x6', 'lightGray', [-12, FIST_Y - 1, 4]),
   ),
   step(
-    'Wall in the forearm, with a white cuff at the wrist.',
+    'Wall in the forearm, with a cuff across the wrist.',
     brick('4x1', 'blue', [-12, WAIST_Y, -2]),
     addMirrorX(brick('1x6', 'blue', [-12, WAIST_Y, -1]), -10),
-    brick('4x1', 'white', [-12, WAIST_Y, 5]),
+    brick('4x1', 'blue', [-12, WAIST_Y, 5]),
   ),
   step(
     'Close it with two long bricks and a wider cuff.',
     addMirrorX(brick('2x6', 'blue', [-12, WAIST_Y + 3, -2]), -10),
-    brick('4x2', 'white', [-12, WAIST_Y + 3, 4]),
+    brick('4x2', 'blue', [-12, WAIST_Y + 3, 4]),
   ),
   step(
     'Stack the back of the hand against the cuff.',
     repeatGroup(brick('4x2', 'lightGray', [-12, FIST_Y, 6]), 2, [0, 3, 0]),
   ),
   step(
-    'Clench the fist: three light gray fingers, each with a black plate under it.',
+    'Clench the fist: three light gray fingers, each with a dark plate under it.',
     repeatGroup(
-      [plate('4x2', 'black', [-12, FIST_Y, 8]), plate('4x2', 'lightGray', [-12, FIST_Y + 1, 8])],
+      [plate('4x2', 'darkGray', [-12, FIST_Y, 8]), plate('4x2', 'lightGray', [-12, FIST_Y + 1, 8])],
       3,
       [0, 2, 0],
     ),
@@ -74,7 +74,7 @@ export const leftArm = stage(
     mirrorX(elbowGuard),
   ),
   step('Put the dark elbow joint beside those slopes.', mirrorX(elbow)),
-  step('Stack the white upper arm on the elbow.', mirrorX(upperArm)),
+  step('Stack the light gray upper arm on the elbow.', mirrorX(upperArm)),
   step(
     'Cap the upper arm. Lock the fist to the cuff with a plate, and lay two vents behind it.',
     mirrorX(shoulderJoint),
@@ -107,54 +107,41 @@ export const rightArm = stage(
     brick('2x4', 'blue', [8, SKIRT_Y + 3, -2]),
     addMirrorZ(invertedSlope('2x2', 'blue', [10, SKIRT_Y + 3, 0], 'right')),
   ),
-  step('Bind it with a white stripe.', addMirrorZ(plate('4x2', 'white', [8, SKIRT_Y + 6, 0]))),
+  step('Bind it with two plates.', addMirrorZ(plate('4x2', 'blue', [8, SKIRT_Y + 6, 0]))),
   step('Finish the forearm in blue.', addMirrorZ(brick('4x2', 'blue', [8, ELBOW_Y - 3, 0]))),
   step('Add the elbow, with its holes and slopes facing outward.', elbow, elbowGuard),
   step('Stack the upper arm to match the other one.', upperArm),
+  step('Cap this arm with a dark plate too.', shoulderJoint),
 );
 
-const shoulderCap = fillHipRoof('6x6', 'orange', [6, NECK_Y, -3], { courseCount: 1 });
+const shoulderWalls = [
+  plate('6x6', 'blue', [6, SHOULDER_Y - 1, -3]),
+  addMirrorZ(brick('6x1', 'blue', [6, SHOULDER_Y, 2])),
+  holedBrick('1x4', 'blue', [11, SHOULDER_Y, -2], 'x'),
+];
+const shoulderPlate = plate('8x6', 'blue', [4, NECK_Y - 1, -3]);
+const shoulderSlopes = fillHipRoof('6x6', 'blue', [6, NECK_Y, -3], { courseCount: 1 });
+const backSlopes = shoulderSlopes.filter(({ z }) => z === -3);
+const frontSlopes = shoulderSlopes.filter(({ z }) => z > -3);
+const shoulderTiles = addMirrorZ(tile('4x2', 'blue', [7, NECK_Y + 3, 0]));
 
 export const shoulders = stage(
   'Shoulder armor',
-  step('Cap the free arm with a dark plate too.', shoulderJoint),
   step(
-    'Lay a wide white plate on each arm, touching the chest.',
-    addMirrorX(plate('6x6', 'white', [6, SHOULDER_Y - 1, -3])),
+    'Lay a wide plate on the sword arm, touching the chest, and wall it in with the holes on the outside.',
+    mirrorX(shoulderWalls),
   ),
   step(
-    'Wall in each shoulder, with a row of holes on the outside.',
-    addMirrorX([
-      addMirrorZ(brick('6x1', 'orange', [6, SHOULDER_Y, 2])),
-      holedBrick('1x4', 'darkGray', [11, SHOULDER_Y, -2], 'x'),
-    ]),
+    'Lock that shoulder to the chest with a big plate, and roof the cockpit with another.',
+    mirrorX(shoulderPlate),
+    plate('8x6', 'blue', [-4, NECK_Y - 1, -3]),
   ),
-  step(
-    'Lock both shoulders to the chest with three big plates.',
-    repeatGroup(plate('8x6', 'white', [-12, NECK_Y - 1, -3]), 3, [8, 0, 0]),
-  ),
-  step(
-    'Slope the back edge of each shoulder.',
-    addMirrorX(shoulderCap.filter(({ z }) => z === -3)),
-  ),
-  step(
-    'Bring the slopes around to the front of both.',
-    addMirrorX(shoulderCap.filter(({ z }) => z > -3)),
-  ),
-  step(
-    'Close each shoulder, and sweep a white fin up toward its outer edge.',
-    addMirrorX([
-      plate('4x4', 'orange', [7, NECK_Y + 3, -2]),
-      slope('3x2', 'white', [8, NECK_Y + 4, -1], 'left'),
-    ]),
-  ),
-  step(
-    'Sharpen the tip of each fin, and tile the armor in front of it.',
-    addMirrorX([
-      slope('1x2', 'white', [10, NECK_Y + 7, -1], 'left'),
-      tile('4x1', 'orange', [7, NECK_Y + 4, 1]),
-    ]),
-  ),
+  step('Build a matching shoulder on the free arm.', shoulderWalls),
+  step('Lock it to the chest with a third big plate.', shoulderPlate),
+  step('Slope the back edge of each shoulder.', addMirrorX(backSlopes)),
+  step('Bring the slopes around to the front of the left shoulder.', mirrorX(frontSlopes)),
+  step('Round off the right shoulder the same way.', frontSlopes),
+  step('Close the top of each shoulder with smooth armor.', addMirrorX(shoulderTiles)),
 );
 
 export const sword = stage(

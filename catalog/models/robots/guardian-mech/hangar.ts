@@ -3,6 +3,7 @@ import {
   addMirrorZ,
   brick,
   cone,
+  mirrorX,
   type Piece,
   plate,
   type Position,
@@ -26,6 +27,20 @@ const PLATFORM_STORY_INDEX = 2;
 const PLATFORM_Y = PAD_Y + PLATFORM_STORY_INDEX * STORY_HEIGHT_PLATES;
 const DECK_Y = PAD_Y + 5 * STORY_HEIGHT_PLATES;
 
+const rightPadPlates = [
+  plate('8x4', 'lightGray', [0, 1, -6]),
+  plate('8x8', 'lightGray', [0, 1, -2]),
+];
+const rightBorder = [
+  repeatGroup(tile('1x4', 'black', [8, 1, -6]), 2, [0, 0, 8]),
+  tile('1x4', 'yellow', [8, 1, -2]),
+  addMirrorZ([plate('1x1', 'white', [9, 1, 6]), cone('1x1', 'orange', [9, 2, 6])]),
+];
+
+function createGroundPlates(x: number): Piece[] {
+  return addMirrorZ(plate('8x8', 'darkGray', [x, 0, -8]));
+}
+
 function createMechanic(position: Position): Piece[] {
   const mechanic = [
     roundBrick('1x1', 'orange', [0, 0, 0]),
@@ -47,24 +62,28 @@ function createStory(storyIndex: number): Piece[] {
   const floor =
     storyIndex === PLATFORM_STORY_INDEX
       ? plate('8x6', 'lightGray', [-4, -1, 0])
-      : plate('4x6', 'darkGray', [0, -1, 0]);
+      : plate('4x6', 'lightGray', [0, -1, 0]);
   const story = [
     floor,
-    addMirrorZ(tallWindowFrame('4x1', 'yellow', [0, 0, 0], 'back'), 3),
-    addMirrorX(tallWindowFrame('1x4', 'yellow', [0, 0, 1], 'left'), 2),
+    addMirrorZ(tallWindowFrame('4x1', 'lightGray', [0, 0, 0], 'back'), 3),
+    addMirrorX(tallWindowFrame('1x4', 'lightGray', [0, 0, 1], 'left'), 2),
   ];
   return translateGroup(story, [TOWER_X, PAD_Y + storyIndex * STORY_HEIGHT_PLATES, TOWER_Z]);
 }
 
 export const launchPad = stage(
   'Launch pad',
+  step('Start the ground with two plates, one in front of the other.', createGroundPlates(-12)),
+  step('Push a second pair up against their right side.', createGroundPlates(-4)),
   step(
-    'Lay out the ground, in two rows of four plates.',
-    addMirrorZ(repeatGroup(plate('8x8', 'darkGray', [-12, 0, -8]), 4, [8, 0, 0])),
+    'Join all four with half of the pale launch pad, four studs from the left and two from the back.',
+    mirrorX(rightPadPlates),
   ),
+  step('Widen the ground with a third pair of plates.', createGroundPlates(4)),
+  step('Tie them on with the other half of the pad.', rightPadPlates),
   step(
-    'Lay the pale launch pad over the seams, four studs in from the left edge.',
-    addMirrorX([plate('8x4', 'lightGray', [0, 1, -6]), plate('8x8', 'lightGray', [0, 1, -2])]),
+    'Lay the last pair on the right, where the repair tower will stand.',
+    createGroundPlates(12),
   ),
   step(
     'Tie on the last two floor plates with walkways, one at the back and one near the front.',
@@ -76,16 +95,10 @@ export const launchPad = stage(
   ),
   step('Paint another along the front.', createHazardStripe(6)),
   step(
-    'Close the border down both sides of the pad.',
-    addMirrorX([
-      repeatGroup(tile('1x4', 'black', [8, 1, -6]), 2, [0, 0, 8]),
-      tile('1x4', 'yellow', [8, 1, -2]),
-    ]),
+    'Close the border down the left side, with a safety cone beside each corner.',
+    mirrorX(rightBorder),
   ),
-  step(
-    'Stand a safety cone at each corner.',
-    addMirrorZ(addMirrorX([plate('1x1', 'white', [9, 1, 6]), cone('1x1', 'orange', [9, 2, 6])])),
-  ),
+  step('Give the right side its border and cones too.', rightBorder),
   step(
     'Stack three crates of spare parts between the walkways.',
     repeatGroup(brick('2x2', 'white', [11, 1, -3]), 2, [0, 0, 2]),
@@ -103,7 +116,7 @@ export const launchPad = stage(
 export const gantry = stage(
   'Repair tower',
   step(
-    'Start the repair tower between the walkways, with four yellow frames on a floor plate.',
+    'Start the repair tower between the walkways, with four gray frames on a floor plate.',
     createStory(0),
   ),
   step('Add a second story just like the first.', createStory(1)),
@@ -149,7 +162,6 @@ export const groundCrew = stage(
       [3, 0, 0],
     ),
   ),
-
   step(
     'Stand one mechanic in front of the pad and one by the barrels. Cleared for takeoff!',
     createMechanic([0, 1, 7]),

@@ -3,92 +3,112 @@ import {
   addMirrorZ,
   brick,
   cone,
-  cornerSlope,
+  fillHipRoof,
   fillSlopeRow,
-  grille,
   holedBrick,
-  mirrorZ,
+  type Piece,
   plate,
   repeatGroup,
   roundBrick,
   slope,
   stage,
   step,
+  tile,
 } from '../../../authoring';
 import { FACE_Y, NECK_Y } from './levels';
 
-const EYE_Y = FACE_Y + 4;
-const HELMET_Y = EYE_Y + 4;
+const FACE_Z = 2;
+const CHEEK_Y = FACE_Y + 3;
+const VISOR_Y = CHEEK_Y + 3;
+const HELMET_Y = VISOR_Y + 7;
 
-const helmetFront = addMirrorX([
-  cornerSlope('blue', [2, HELMET_Y, 0], 'frontRight'),
-  slope('1x2', 'blue', [1, HELMET_Y, 0], 'front'),
-]);
+const helmetSlopes = fillHipRoof('10x6', 'orange', [-5, HELMET_Y, -3], { courseCount: 1 });
+
+function createEyeRow(createPart: typeof brick, y: number): Piece[] {
+  return [
+    createPart('2x1', 'black', [-1, y, FACE_Z]),
+    ...addMirrorX([
+      createPart('2x1', 'yellow', [1, y, FACE_Z]),
+      createPart('1x1', 'black', [3, y, FACE_Z]),
+    ]),
+  ];
+}
 
 export const head = stage(
   'Head',
   step(
-    'Build the neck in the middle of the shoulders, with a row of vents on each side.',
-    addMirrorX(addMirrorZ(grille('1x2', 'darkGray', [4, NECK_Y, 0]))),
+    'Build the neck in the middle of the shoulders.',
     addMirrorZ(brick('4x2', 'darkGray', [-2, NECK_Y, 0])),
   ),
   step(
-    'Cross the neck with a second layer, and slope a collar in front of it.',
-    addMirrorX(plate('2x4', 'darkGray', [0, NECK_Y + 3, -2])),
-    fillSlopeRow('8x1', 'white', [-4, NECK_Y, 2], 'front'),
+    'Cross the neck with a second layer.',
+    addMirrorX(brick('2x4', 'darkGray', [0, NECK_Y + 3, -2])),
   ),
   step(
-    'Lay the jaw on the neck, and raise the back and the cheeks of the helmet.',
-    plate('8x4', 'blue', [-4, FACE_Y - 1, -2]),
-    holedBrick('6x1', 'darkGray', [-3, FACE_Y, -2], 'z'),
-    addMirrorX(brick('1x4', 'blue', [3, FACE_Y, -2])),
+    'Center the white jaw on the neck, with a row of air holes along its back edge.',
+    plate('8x6', 'white', [-4, FACE_Y - 1, -3]),
+    holedBrick('6x1', 'white', [-3, FACE_Y, -3], 'z'),
   ),
   step(
-    'Fit the face mask: two white cheeks, and a gray mouth guard sticking out between them.',
-    addMirrorX(brick('2x1', 'white', [1, FACE_Y, 1])),
-    slope('2x2', 'lightGray', [-1, FACE_Y, 1], 'front'),
+    'Lean both sides of the jaw outward.',
+    addMirrorX(fillSlopeRow('2x6', 'white', [3, FACE_Y, -3], 'right', { family: 'invertedSlope' })),
   ),
   step(
-    'Cover the mask in white and the back half in blue.',
-    plate('8x2', 'blue', [-4, EYE_Y - 1, -2]),
-    plate('6x2', 'white', [-3, EYE_Y - 1, 0]),
-    addMirrorX(plate('1x2', 'blue', [3, EYE_Y - 1, 0])),
+    'Close the front with the mouth, a black loudspeaker between two white bricks.',
+    holedBrick('4x1', 'black', [-2, FACE_Y, FACE_Z], 'z'),
+    addMirrorX(brick('1x1', 'white', [2, FACE_Y, FACE_Z])),
   ),
   step(
-    'Go around again, with an earpiece on each side and a black brick on each front corner.',
-    brick('8x1', 'blue', [-4, EYE_Y, -2]),
+    'Go once around the head for the cheeks.',
+    addMirrorZ(brick('8x1', 'white', [-4, CHEEK_Y, FACE_Z])),
+    addMirrorX(brick('1x6', 'white', [4, CHEEK_Y, -3])),
+  ),
+  step(
+    'Raise the back and the sides, with an orange ear in the middle of each side.',
+    brick('8x1', 'white', [-4, VISOR_Y, -3]),
     addMirrorX([
-      holedBrick('1x2', 'orange', [3, EYE_Y, -1], 'x'),
-      brick('1x1', 'black', [3, EYE_Y, 1]),
+      addMirrorZ(brick('1x2', 'white', [4, VISOR_Y, 1])),
+      holedBrick('1x2', 'orange', [4, VISOR_Y, -1], 'x'),
     ]),
   ),
   step(
-    'Light two wide yellow eyes in the black visor.',
-    addMirrorX(brick('2x1', 'yellow', [1, EYE_Y, 1])),
-    brick('2x1', 'black', [-1, EYE_Y, 1]),
+    'Make those three walls one brick taller.',
+    brick('8x1', 'white', [-4, VISOR_Y + 3, -3]),
+    addMirrorX(brick('1x6', 'white', [4, VISOR_Y + 3, -3])),
   ),
   step(
-    'Close the head. The middle plate sticks out over both ears.',
-    addMirrorZ(plate('8x1', 'blue', [-4, HELMET_Y - 1, 1])),
-    plate('10x2', 'blue', [-5, HELMET_Y - 1, -1]),
+    'Lay the bottom of the black visor across the front, and light two yellow eyes on it.',
+    plate('8x1', 'black', [-4, VISOR_Y, FACE_Z]),
+    createEyeRow(brick, VISOR_Y + 1),
   ),
   step(
-    'Raise a white antenna over each ear.',
+    'Open the eyes wider with a row of plates in the same colors.',
+    createEyeRow(plate, VISOR_Y + 4),
+  ),
+  step(
+    'Top the visor in black, then close the head. The two middle plates stick out over the ears.',
+    plate('8x1', 'black', [-4, VISOR_Y + 5, FACE_Z]),
+    addMirrorZ(plate('10x2', 'white', [-5, HELMET_Y - 1, 1])),
+    addMirrorX(plate('6x2', 'white', [0, HELMET_Y - 1, -1])),
+  ),
+  step(
+    'Raise an antenna over each ear.',
     addMirrorX([
-      slope('1x2', 'white', [4, HELMET_Y, -1], 'front'),
-      roundBrick('1x1', 'white', [4, HELMET_Y + 3, -1]),
-      cone('1x1', 'white', [4, HELMET_Y + 6, -1]),
+      slope('1x2', 'white', [5, HELMET_Y, -1], 'front'),
+      roundBrick('1x1', 'white', [5, HELMET_Y + 3, -1]),
+      cone('1x1', 'orange', [5, HELMET_Y + 6, -1]),
     ]),
   ),
   step(
-    'Slope the back of the helmet, with an orange stripe in the middle.',
-    mirrorZ(helmetFront),
-    slope('2x2', 'orange', [-1, HELMET_Y, -2], 'back'),
+    'Slope the back of the orange helmet.',
+    helmetSlopes.filter(({ z }) => z === -3),
   ),
   step(
-    'Slope the front to match, and carry the stripe up into a crest.',
-    helmetFront,
-    repeatGroup(slope('2x2', 'orange', [-1, HELMET_Y, 0], 'front'), 2, [0, 3, -1]),
-    slope('2x1', 'orange', [-1, HELMET_Y + 6, -1], 'front'),
+    'Carry the helmet around the sides and over the visor.',
+    helmetSlopes.filter(({ z }) => z > -3),
+  ),
+  step(
+    'Smooth the top of the helmet.',
+    repeatGroup(tile('2x4', 'orange', [-4, HELMET_Y + 3, -2]), 4, [2, 0, 0]),
   ),
 );

@@ -34,9 +34,9 @@ export const feet = stage(
     ]),
   ),
   step(
-    'Slope both sides of each foot, and add a long orange toe.',
+    'Slope both sides of each foot, and add a long toe.',
     mirrorAcrossLegs(slope('2x3', 'blue', [5, PAD_Y + 1, -1], 'right')),
-    addMirrorX(slope('4x3', 'orange', [2, PAD_Y + 1, 2], 'front')),
+    addMirrorX(slope('4x3', 'blue', [2, PAD_Y + 1, 2], 'front')),
   ),
   step(
     'Cover each foot with an ankle plate, and lay vents across the top of the toe.',
@@ -76,9 +76,12 @@ export const legs = stage(
     ]),
     mirrorAcrossLegs(brick('1x4', 'blue', [5, SHIN_Y + 3, -2])),
   ),
-  step('Give each shin a white stripe.', addMirrorX(plate('4x6', 'white', [2, SHIN_Y + 6, -3]))),
   step(
-    'Add another ring of blue armor above the stripes.',
+    'Lock each shin together with a plate.',
+    addMirrorX(plate('4x6', 'blue', [2, SHIN_Y + 6, -3])),
+  ),
+  step(
+    'Add another ring of blue armor above those plates.',
     mirrorAcrossLegs(brick('1x6', 'blue', [5, SHIN_Y + 7, -3])),
     addMirrorX(addMirrorZ(brick('2x1', 'blue', [3, SHIN_Y + 7, 2]))),
   ),
@@ -91,10 +94,10 @@ export const legs = stage(
     mirrorAcrossLegs(brick('1x2', 'blue', [5, KNEE_Y - 3, -1])),
   ),
   step(
-    'Build the knees: a dark wall behind, a joint on each side and an orange kneecap.',
+    'Build the knees: a dark wall behind, a joint on each side and a blue kneecap.',
     addMirrorX([
       brick('4x1', 'darkGray', [2, KNEE_Y, -2]),
-      slope('4x2', 'orange', [2, KNEE_Y, 1], 'front'),
+      slope('4x2', 'blue', [2, KNEE_Y, 1], 'front'),
     ]),
     mirrorAcrossLegs(axleBrick('1x2', 'darkGray', [5, KNEE_Y, -1], 'x')),
   ),
@@ -103,15 +106,15 @@ export const legs = stage(
     addMirrorX(plate('4x4', 'darkGray', [2, THIGH_Y - 1, -2])),
   ),
   step(
-    'Start each white thigh with two bricks running left to right.',
-    addMirrorX(addMirrorZ(brick('4x2', 'white', [2, THIGH_Y, 0]))),
+    'Start each gray thigh with two bricks running left to right.',
+    addMirrorX(addMirrorZ(brick('4x2', 'lightGray', [2, THIGH_Y, 0]))),
   ),
   step(
     'Cross them with two running front to back.',
-    mirrorAcrossLegs(brick('2x4', 'white', [4, THIGH_Y + 3, -2])),
+    mirrorAcrossLegs(brick('2x4', 'lightGray', [4, THIGH_Y + 3, -2])),
   ),
   step(
     'Finish the thighs with a layer like the first.',
-    addMirrorX(addMirrorZ(brick('4x2', 'white', [2, THIGH_Y + 6, 0]))),
+    addMirrorX(addMirrorZ(brick('4x2', 'lightGray', [2, THIGH_Y + 6, 0]))),
   ),
 );

@@ -11,4 +11,4 @@ export const ELBOW_Y = 49;
 export const COCKPIT_Y = 54;
 export const SHOULDER_Y = 60;
 export const NECK_Y = 64;
-export const FACE_Y = 69;
+export const FACE_Y = 71;

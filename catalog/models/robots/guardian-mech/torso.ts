@@ -26,15 +26,15 @@ const skirtFront = [
     cornerSlope('blue', [4, SKIRT_Y, 1], 'frontRight'),
     slope('2x2', 'blue', [2, SKIRT_Y, 1], 'front'),
   ]),
-  slope('4x2', 'orange', [-2, SKIRT_Y, 1], 'front'),
+  slope('4x2', 'blue', [-2, SKIRT_Y, 1], 'front'),
 ];
 
 export const hips = stage(
   'Hips',
   step(
-    'Lay a hip plate on each thigh, and hang an orange guard under the front of their seam.',
+    'Lay a hip plate on each thigh, and hang a blue guard under the front of their seam.',
     addMirrorX(plate('6x6', 'darkGray', [0, HIP_Y, -3])),
-    invertedSlope('2x2', 'orange', [-1, HIP_Y - 3, 1], 'front'),
+    invertedSlope('2x2', 'blue', [-1, HIP_Y - 3, 1], 'front'),
   ),
   step(
     'Tie the hips together, with a brace sticking out on each side to carry an arm.',
@@ -42,14 +42,7 @@ export const hips = stage(
     addMirrorX(plate('6x4', 'darkGray', [4, HIP_Y + 1, -2])),
     addMirrorX(addMirrorZ(plate('2x1', 'darkGray', [4, HIP_Y + 1, 2]))),
   ),
-  step(
-    'Hang a blue armor flap in front of each thigh, with an orange bottom edge.',
-    addMirrorX([
-      brick('4x1', 'blue', [2, HIP_Y - 3, 2]),
-      plate('4x1', 'orange', [2, HIP_Y - 4, 2]),
-    ]),
-  ),
-  step('Slope the hip armor along the back, orange in the middle.', mirrorZ(skirtFront)),
+  step('Slope the hip armor along the back.', mirrorZ(skirtFront)),
   step(
     'Carry the armor around the sides and the front.',
     addMirrorX(slope('2x2', 'blue', [4, SKIRT_Y, -1], 'right')),
@@ -57,7 +50,7 @@ export const hips = stage(
   ),
   step(
     'Cover the hips with the belt, and wall in the back and sides of the waist.',
-    addMirrorZ(plate('10x2', 'white', [-5, WAIST_Y - 1, 0])),
+    addMirrorZ(plate('10x2', 'darkGray', [-5, WAIST_Y - 1, 0])),
     brick('8x1', 'darkGray', [-4, WAIST_Y, -2]),
     addMirrorX(brick('2x2', 'darkGray', [2, WAIST_Y, -1])),
   ),
@@ -70,7 +63,7 @@ export const hips = stage(
 
 function createRibs(innerX: number, y: number): Piece[] {
   return addMirrorX(
-    fillSlopeRow('2x6', 'white', [innerX, y, -3], 'right', { family: 'invertedSlope' }),
+    fillSlopeRow('2x6', 'blue', [innerX, y, -3], 'right', { family: 'invertedSlope' }),
   );
 }
 
@@ -78,17 +71,17 @@ export const chest = stage(
   'Chest',
   step(
     'Center a wide plate on the waist, and put a wall on its back edge.',
-    plate('8x6', 'white', [-4, CHEST_Y - 1, -3]),
-    brick('6x1', 'white', [-3, CHEST_Y, -3]),
+    plate('8x6', 'blue', [-4, CHEST_Y - 1, -3]),
+    brick('6x1', 'blue', [-3, CHEST_Y, -3]),
   ),
   step(
     'Spread the ribs out to both sides and to the front.',
     createRibs(3, CHEST_Y),
-    fillSlopeRow('6x2', 'white', [-3, CHEST_Y, 2], 'front', { family: 'invertedSlope' }),
+    fillSlopeRow('6x2', 'blue', [-3, CHEST_Y, 2], 'front', { family: 'invertedSlope' }),
   ),
   step(
     'Raise the back wall, and widen the sides by one more stud.',
-    brick('8x1', 'white', [-4, CHEST_Y + 3, -3]),
+    brick('8x1', 'blue', [-4, CHEST_Y + 3, -3]),
     createRibs(4, CHEST_Y + 3),
   ),
   step(
@@ -144,10 +137,10 @@ export const cockpit = stage(
     roundTile('1x1', 'white', [-0.5, COCKPIT_Y + 5, 2]),
   ),
   step(
-    'On each side of the pilot, set a white air vent in front of a black brick.',
+    'On each side of the pilot, set an air vent in front of a black brick.',
     addMirrorX([
       brick('4x1', 'black', [2, COCKPIT_Y, 2]),
-      holedBrick('4x1', 'white', [2, COCKPIT_Y, 3], 'z'),
+      holedBrick('4x1', 'blue', [2, COCKPIT_Y, 3], 'z'),
     ]),
   ),
   step(
