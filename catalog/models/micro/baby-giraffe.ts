@@ -1,7 +1,6 @@
 import {
   addMirrorX,
   brick,
-  cornerPlate,
   type ModelSource,
   mirrorX,
   plate,
@@ -17,7 +16,7 @@ const BODY_Y = 8;
 const NECK_Y = 11;
 const JAW_Y = 26;
 const EYE_Y = 30;
-const EAR_Y = 33;
+const EAR_Y = 34;
 
 const backLeftLeg = [
   plate('1x1', 'brown', [-1, 0, -4]),
@@ -91,8 +90,12 @@ const head = stage(
     slope('1x2', 'yellow', [0, EYE_Y, 1], 'front'),
   ),
   step(
-    'Stick an ear out on each side, and add two little horns. Now it can reach the treetops!',
-    addMirrorX(cornerPlate('yellow', [-2, EAR_Y, 0], 'backRight'), CENTER_X),
+    'Cover the head, and stick an ear out on each side at the back.',
+    plate('3x2', 'yellow', [-1, EAR_Y - 1, 0]),
+    addMirrorX(plate('2x1', 'yellow', [-2, EAR_Y, 0]), CENTER_X),
+  ),
+  step(
+    'Stand a little horn on the inner end of each ear. Now it can reach the treetops!',
     addMirrorX(brick('1x1', 'brown', [-1, EAR_Y + 1, 0]), CENTER_X),
   ),
 );

@@ -1,13 +1,4 @@
-import {
-  addMirrorX,
-  brick,
-  type ModelSource,
-  plate,
-  ridge,
-  slope,
-  stage,
-  step,
-} from '../../authoring';
+import { addMirrorX, brick, type ModelSource, plate, slope, stage, step } from '../../authoring';
 
 const CENTER_X = 0.5;
 const PAW_Y = 1;
@@ -35,16 +26,16 @@ const tail = stage(
     'Give the tail its pointed white tip.',
     slope('2x2', 'white', [4, NECK_Y, -2], 'left'),
     brick('1x2', 'white', [6, NECK_Y, -2]),
-    ridge('2x2', 'white', [5, NECK_Y + 3, -2], 'z'),
+    slope('2x2', 'white', [5, NECK_Y + 3, -2], 'left'),
   ),
 );
 
 const body = stage(
   'Body',
   step(
-    'Tuck the back legs against the tail, one stud apart, and put a black paw in front of each.',
+    'Tuck the back legs against the tail, one stud apart, and put a brown paw in front of each.',
     addMirrorX(slope('2x2', 'orange', [-2, PAW_Y, 0], 'left'), CENTER_X),
-    addMirrorX(brick('1x1', 'black', [-1, PAW_Y, 2]), CENTER_X),
+    addMirrorX(brick('1x1', 'brown', [-1, PAW_Y, 2]), CENTER_X),
   ),
   step(
     'Bridge the back legs with two slopes that run down onto the tail.',
@@ -76,13 +67,13 @@ const head = stage(
     plate('1x1', 'black', [0, CHEEK_Y + 2, 3]),
   ),
   step(
-    'Put a fluffy cheek on each side of the snout.',
-    addMirrorX(brick('2x2', 'white', [-2, CHEEK_Y, 0]), CENTER_X),
+    'Stick a wide, fluffy cheek out on each side of the snout.',
+    addMirrorX(brick('3x2', 'white', [-3, CHEEK_Y, 0]), CENTER_X),
   ),
   step(
-    'Build the back and sides of the head, leaving a gap for the eyes.',
+    'Join the cheeks with the back of the head, and slope the fur down to both sides.',
     brick('3x1', 'orange', [-1, EYE_Y, 0]),
-    addMirrorX(brick('1x2', 'orange', [-2, EYE_Y, 0]), CENTER_X),
+    addMirrorX(slope('2x2', 'orange', [-3, EYE_Y, 0], 'left'), CENTER_X),
   ),
   step(
     'Pop in two black eyes, with orange between them.',
@@ -95,11 +86,11 @@ const head = stage(
     plate('2x2', 'orange', [1, FOREHEAD_Y, 0]),
   ),
   step(
-    'Perk up two black-tipped ears on the front row. Shh, your fox is listening!',
+    'Perk up two brown-tipped ears on the back row, sloping toward each other. Shh, your fox is listening!',
     addMirrorX(
       [
-        plate('2x1', 'orange', [-2, FOREHEAD_Y + 1, 1]),
-        ridge('2x1', 'black', [-2, FOREHEAD_Y + 2, 1], 'z'),
+        slope('2x1', 'orange', [-2, FOREHEAD_Y + 1, 0], 'right'),
+        plate('1x1', 'brown', [-2, FOREHEAD_Y + 4, 0]),
       ],
       CENTER_X,
     ),

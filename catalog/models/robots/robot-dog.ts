@@ -177,8 +177,8 @@ const head = stage(
 );
 
 export const model: ModelSource = {
-  title: 'Sprocket the Robot Dog',
+  title: 'Floppy-Eared Robot Dog',
   description:
-    'A battery-powered pup with floppy purple ears, an antenna for a tail and its tongue hanging out.',
+    'A battery-powered pup with long purple ears, an antenna for a tail and its tongue hanging out.',
   stages: [legs, body, head],
 };
