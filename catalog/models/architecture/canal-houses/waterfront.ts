@@ -3,9 +3,10 @@ import {
   addMirrorZ,
   brick,
   cone,
-  fillArea,
   holedBrick,
   invertedSlope,
+  mirrorX,
+  type Piece,
   plate,
   repeatGroup,
   roundBrick,
@@ -22,15 +23,28 @@ const DECK_Y = 5;
 const CABIN_Y = 6;
 const CABIN_ROOF_Y = 9;
 
-const canal = fillArea('plate', '24x16', 'azure', [-12, 0, -8]);
+const backLeftWall = [
+  repeatGroup(brick('6x1', 'darkGray', [-12, 1, -8]), 2, [6, 0, 0]),
+  brick('1x8', 'darkGray', [-12, 1, -7]),
+];
+const leftWater = repeatGroup(tile('4x2', 'azure', [-12, 1, 2]), 3, [0, 0, 2]);
+
+function createCanalPlates(x: number): Piece[] {
+  return addMirrorZ(plate('8x8', 'azure', [x, 0, -8]));
+}
 
 export const quay = stage(
   'Canal wall',
-  step('Lay out the canal, three plates wide and two deep.', canal),
+  step('Start the canal with two plates, one in front of the other.', createCanalPlates(-12)),
+  step('Push a second pair up against their right side.', createCanalPlates(-4)),
+  step('Add a third pair, so that the canal is three plates wide.', createCanalPlates(4)),
   step(
-    'Join the plates with a wall along the back edge and part of each side.',
-    repeatGroup(brick('6x1', 'darkGray', [-12, 1, -8]), 4, [6, 0, 0]),
-    addMirrorX(brick('1x8', 'darkGray', [-12, 1, -7])),
+    'Join the plates with a wall along half of the back edge and part of the left side.',
+    backLeftWall,
+  ),
+  step(
+    'Carry the wall along the rest of the back and around the right corner.',
+    mirrorX(backLeftWall),
   ),
   step(
     "Set three supports inside, then close the front with the canal's stone wall.",
@@ -38,9 +52,14 @@ export const quay = stage(
     repeatGroup(brick('6x1', 'darkGray', [-12, 1, 1]), 4, [6, 0, 0]),
   ),
   step(
-    'Cover the walls: a floor for each house at the back, and the street in front.',
-    repeatGroup(plate('8x6', 'lightGray', [-12, QUAY_TOP_Y, -8]), 3, [8, 0, 0]),
-    repeatGroup(plate('6x4', 'lightGray', [-12, QUAY_TOP_Y, -2]), 4, [6, 0, 0]),
+    "Cover the left end of the walls with the first house's floor, and half of the street in front.",
+    plate('8x6', 'lightGray', [-12, QUAY_TOP_Y, -8]),
+    repeatGroup(plate('6x4', 'lightGray', [-12, QUAY_TOP_Y, -2]), 2, [6, 0, 0]),
+  ),
+  step(
+    'Lay the floors of the other two houses, and the rest of the street.',
+    repeatGroup(plate('8x6', 'lightGray', [-4, QUAY_TOP_Y, -8]), 2, [8, 0, 0]),
+    repeatGroup(plate('6x4', 'lightGray', [0, QUAY_TOP_Y, -2]), 2, [6, 0, 0]),
   ),
 );
 
@@ -68,10 +87,8 @@ export const streetAndBoat = stage(
       roundPlate('1x1', 'red', [8, STREET_Y + 1, 1]),
     ]),
   ),
-  step(
-    'Smooth the water at both ends of the canal.',
-    addMirrorX(repeatGroup(tile('4x2', 'azure', [-12, 1, 2]), 3, [0, 0, 2])),
-  ),
+  step('Smooth the water at the left end of the canal.', leftWater),
+  step('Do the same at the right end.', mirrorX(leftWater)),
   step(
     'Run a strip of water along the stone wall, and another along the front edge.',
     addMirrorZ(

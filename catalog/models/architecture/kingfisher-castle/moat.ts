@@ -2,6 +2,7 @@ import {
   addMirrorX,
   fillArea,
   mirrorX,
+  mirrorZ,
   plate,
   repeatGroup,
   roundBrick,
@@ -15,18 +16,17 @@ import {
 
 const bed = fillArea('plate', '32x40', 'azure', [-16, 0, -20]);
 
-/** Offset from the bed's 8 × 8 grid, so that these plates join the bed's plates. */
-const island = [
-  [-18, 4].map((z) => [
-    repeatGroup(plate('8x6', 'green', [-12, 1, z]), 3, [8, 0, 0]),
-    addMirrorX(plate('2x6', 'green', [-14, 1, z])),
-  ]),
-  [-12, -4].map((z) => [
-    repeatGroup(plate('8x8', 'green', [-12, 1, z]), 3, [8, 0, 0]),
-    addMirrorX(plate('2x8', 'green', [-14, 1, z])),
-  ]),
+// The island is offset from the bed's 8 × 8 grid, so that its plates join the bed's plates.
+const ISLAND_CENTER_Z = -4;
+const backLeftLawn = [
+  plate('2x6', 'green', [-14, 1, -18]),
+  plate('8x6', 'green', [-12, 1, -18]),
+  plate('2x8', 'green', [-14, 1, -12]),
+  plate('8x8', 'green', [-12, 1, -12]),
 ];
-const shore = addMirrorX([plate('8x2', 'green', [-14, 1, 10]), plate('6x4', 'green', [-6, 1, 10])]);
+const backMiddleLawn = [plate('8x6', 'green', [-4, 1, -18]), plate('8x8', 'green', [-4, 1, -12])];
+const frontLeftLawn = mirrorZ(backLeftLawn, ISLAND_CENTER_Z);
+const leftShore = [plate('8x2', 'green', [-14, 1, 10]), plate('6x4', 'green', [-6, 1, 10])];
 const outerBank = [
   plate('4x2', 'tan', [-2, 1, 18]),
   addMirrorX(plate('4x2', 'green', [-6, 1, 18])),
@@ -59,37 +59,66 @@ export const moat = stage(
   'Moat and island',
   splitSteps(
     [
-      'Clear a big space on the table, and lay four plates in a row for the back of the moat.',
-      'Lay a second row right in front of them. They stay loose until the island joins them.',
-      'Push a third row up against the second.',
-      'Add a fourth row, keeping the edges straight.',
-      'Finish the bottom of the moat with a fifth row at the front.',
+      'Clear a big space on the table, and lay two plates side by side for the back left of the moat.',
+      'Add two on their right, to make a row of four.',
+      'Start a second row in front, on the left. The plates stay loose until the island joins them.',
+      'Finish the second row on the right.',
+      'Push the left half of a third row up against the second.',
+      'Complete the third row, keeping the edges straight.',
+      'Begin the fourth row on the left.',
+      'Carry it across to the right edge.',
+      'Start the fifth and last row at the front left.',
+      'Fill the front right corner, and the bottom of the moat is done.',
     ],
     bed,
   ),
+  step(
+    'Start the island two studs in from the back and the left, across the seams below.',
+    backLeftLawn,
+  ),
+  step('Grow the grass to the right, over the middle seam.', backMiddleLawn),
+  step(
+    'Finish the back half of the island, two studs short of the right edge.',
+    mirrorX(backLeftLawn),
+  ),
+  step('Bring the left side forward, with the deeper plates first.', frontLeftLawn),
+  step(
+    'Fill in the middle, where the courtyard will be.',
+    mirrorZ(backMiddleLawn, ISLAND_CENTER_Z),
+  ),
+  step('Square off the island at the front right.', mirrorX(frontLeftLawn)),
+  step(
+    'Shape the left half of the front shore, which sticks out in the middle for the gate.',
+    leftShore,
+  ),
+  step('Match it with the right half of the shore.', mirrorX(leftShore)),
+  step('Put the far bank on the very front edge, with a sandy road in the middle.', outerBank),
   splitSteps(
     [
-      'Start the island two studs in from the back and the sides, across the seams below.',
-      'Grow the island forward with a deeper row of grass.',
-      'Add another row just like it, where the courtyard will be.',
-      'Lay a narrower row of grass in front of that.',
+      'Pour smooth water into the moat behind the island, starting in the left corner.',
+      'Fill the rest of the back, out to the right corner.',
     ],
-    island,
+    backWater,
   ),
-  step('Shape the front shore, which sticks out in the middle for the gate.', shore),
-  step('Put the far bank on the very front edge, with a sandy road in the middle.', outerBank),
-  step('Fill the moat behind the island with smooth water.', backWater),
-  step('Let the water run all the way down the left side.', leftWater),
-  step('Flood the right side to match.', mirrorX(leftWater)),
+  splitSteps(
+    ['Let the water run halfway down the left side.', 'Keep it flowing to the front left corner.'],
+    leftWater,
+  ),
+  splitSteps(
+    ['Flood the back half of the right side.', 'Bring that water to the front edge too.'],
+    mirrorX(leftWater),
+  ),
   step('Carry the water through the gap between the island and the bank.', channel),
   step(
-    'In each front corner, float a lily pad and the body of a swan, tail outward.',
-    addMirrorX([lilyPad, swanBody]),
+    'In the front left corner, float a lily pad and the body of a swan, tail outward.',
+    lilyPad,
+    swanBody,
   ),
   splitSteps(
     ['Pour water around the lily pad on the left.', 'Fill the rest of that pool, around the swan.'],
     frontLeftWater,
   ),
+  step('Float a second lily pad and swan in the front right corner.', mirrorX([lilyPad, swanBody])),
   splitSteps(
     ['Surround the lily pad on the right with water.', 'Close the moat around the second swan.'],
     mirrorX(frontLeftWater),

@@ -30,17 +30,17 @@ function createSideWindows(y: number): Piece[] {
   return addMirrorX(windowFrame('1x2', 'brown', [1, y, -1], 'right'));
 }
 
-/** A 4 × 4 shaft with one course, and one step, for each of `sentences`. */
+/** A 4 × 4 shaft with one course, and one step, for each of `texts`. */
 function createShaftSteps(
-  sentences: readonly string[],
+  texts: readonly string[],
   windows: Group,
   center: Position,
 ): StepSource[] {
   const walls = fillRing('brick', '4x4', paintStone, [-2, 0, -2], {
-    courseCount: sentences.length,
+    courseCount: texts.length,
     around: windows,
   });
-  const steps = sentences.map((text, index) =>
+  const steps = texts.map((text, index) =>
     step(text, selectLevels([walls, windows], index * COURSE_HEIGHT_PLATES)),
   );
   return translateSteps(steps, center);

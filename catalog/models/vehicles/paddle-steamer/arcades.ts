@@ -10,6 +10,7 @@ import {
   rotateGroup,
   roundBrick,
   roundPlate,
+  splitSteps,
   step,
   type StepSource,
   tile,
@@ -48,8 +49,8 @@ interface ArcadeOptions {
   firstBayIndex: number;
   /** One sentence per bay, from stern to bow. */
   bayTexts: readonly string[];
-  capitalText: string;
-  archText: string;
+  capitalTexts: readonly string[];
+  archTexts: readonly string[];
 }
 
 export function createArcadeSteps({
@@ -57,8 +58,8 @@ export function createArcadeSteps({
   floorY,
   firstBayIndex,
   bayTexts,
-  capitalText,
-  archText,
+  capitalTexts,
+  archTexts,
 }: ArcadeOptions): StepSource[] {
   const x = side === 'left' ? LEFT_EDGE_X : -LEFT_EDGE_X - 1;
   const offsets = bayTexts.map((_, index): Position => [x, floorY, getBayZ(firstBayIndex + index)]);
@@ -68,8 +69,8 @@ export function createArcadeSteps({
     ...bayTexts.map((text, index) =>
       step(text, translateGroup([bay.railing, bay.columns], offsets[index])),
     ),
-    step(capitalText, repeatInBays(bay.capitals)),
-    step(archText, repeatInBays(bay.arch)),
+    ...splitSteps(capitalTexts, repeatInBays(bay.capitals)),
+    ...splitSteps(archTexts, repeatInBays(bay.arch)),
   ];
 }
 

@@ -5,7 +5,7 @@ import {
   mirrorX,
   type Piece,
   plate,
-  repeatGroup,
+  type Size,
   stage,
   step,
 } from '../../../authoring';
@@ -14,17 +14,23 @@ import { LEFT_EDGE_X, MAIN_DECK_Y, STERN_Z } from './layout';
 const SIDE_Y = 1;
 const PLANK_Y = MAIN_DECK_Y - 1;
 
-const leftWaterline = [
+const leftSternPlates = [
   plate('1x6', 'red', [LEFT_EDGE_X, 0, -23]),
   plate('1x2', 'red', [LEFT_EDGE_X, 0, -17]),
-  repeatGroup(plate('2x10', 'red', [LEFT_EDGE_X, 0, STERN_Z]), 3, [0, 0, 10]),
+  plate('2x10', 'red', [LEFT_EDGE_X, 0, STERN_Z]),
 ];
-const leftSide = [
-  brick('1x6', 'darkBlue', [LEFT_EDGE_X, SIDE_Y, -19]),
-  brick('1x6', 'darkBlue', [LEFT_EDGE_X, SIDE_Y, -13]),
-  repeatGroup(brick('1x8', 'darkBlue', [LEFT_EDGE_X, SIDE_Y, -7]), 2, [0, 0, 8]),
-  brick('1x6', 'darkBlue', [LEFT_EDGE_X, SIDE_Y, 9]),
-];
+
+function createEdgePlates(color: Color, y: number, z: number): Piece[] {
+  return addMirrorX(plate('2x10', color, [LEFT_EDGE_X, y, z]));
+}
+
+function createSideBricks(size: Size, z: number): Piece[] {
+  return addMirrorX(brick(size, 'darkBlue', [LEFT_EDGE_X, SIDE_Y, z]));
+}
+
+function createCrossbeam(z: number): Piece {
+  return brick('8x2', 'lightGray', [-4, SIDE_Y, z]);
+}
 
 /** The bow's footprint in plates, narrowing by two studs at each plate. */
 function createBowPlates(color: Color, y: number): Piece[] {
@@ -39,21 +45,37 @@ function createBowPlates(color: Color, y: number): Piece[] {
 export const hull = stage(
   'Bottom and sides',
   step(
-    "Lay the left edge of the boat's red bottom in one long row. The thin end is the back, or stern.",
-    leftWaterline,
+    "Start the left edge of the boat's red bottom with three plates in a row. The thin end is the back, or stern.",
+    leftSternPlates,
   ),
-  step("Join the row with the boat's dark blue side, along its outer edge.", leftSide),
   step(
     'Lay a plate across the stern, and a matching red row on the right.',
     plate('6x2', 'red', [-3, 0, STERN_Z]),
-    mirrorX(leftWaterline),
+    mirrorX(leftSternPlates),
   ),
   step(
-    'Tie the two sides together with the stern wall and three crossbeams.',
+    'Tie the two rows together with the stern wall and a gray crossbeam.',
     brick('8x1', 'darkBlue', [-4, SIDE_Y, STERN_Z]),
-    repeatGroup(brick('8x2', 'lightGray', [-4, SIDE_Y, -8]), 3, [0, 0, 8]),
+    createCrossbeam(-8),
   ),
-  step('Build the right side to match the left.', mirrorX(leftSide)),
+  step(
+    "Start the boat's dark blue sides on the outer edges, four studs from the thin ends.",
+    createSideBricks('1x6', -19),
+    createSideBricks('1x6', -13),
+  ),
+  step(
+    'Lengthen both red rows, and join them on with longer sides and a second crossbeam.',
+    createEdgePlates('red', 0, -5),
+    createSideBricks('1x8', -7),
+    createCrossbeam(0),
+  ),
+  step(
+    'Add one more stretch of bottom and sides, with the last crossbeam.',
+    createEdgePlates('red', 0, 5),
+    createSideBricks('1x8', 1),
+    createCrossbeam(8),
+  ),
+  step('Bring both sides up to the ends of the red rows.', createSideBricks('1x6', 9)),
   step(
     'Lay out the pointed front, called the bow, with each plate narrower than the last.',
     createBowPlates('red', 0),
@@ -68,13 +90,20 @@ export const hull = stage(
     brick('2x3', 'darkBlue', [-1, SIDE_Y, 22]),
   ),
   step(
-    'Lay the middle of the wooden deck, from beam to beam.',
-    repeatGroup(plate('6x8', 'tan', [-3, PLANK_Y, STERN_Z]), 3, [0, 0, 8]),
-    plate('6x6', 'tan', [-3, PLANK_Y, 9]),
+    'Start the wooden deck at the stern wall, leaving the two arms behind it bare.',
+    plate('6x8', 'tan', [-3, PLANK_Y, STERN_Z]),
+    createEdgePlates('tan', PLANK_Y, STERN_Z),
   ),
   step(
-    'Cover both edges too, leaving the two arms at the stern bare.',
-    addMirrorX(repeatGroup(plate('2x10', 'tan', [LEFT_EDGE_X, PLANK_Y, STERN_Z]), 3, [0, 0, 10])),
+    'Deck over the middle of the boat, from beam to beam and along both edges.',
+    plate('6x8', 'tan', [-3, PLANK_Y, -7]),
+    createEdgePlates('tan', PLANK_Y, -5),
+  ),
+  step(
+    'Keep going until the deck ends in a straight line at the bow.',
+    plate('6x8', 'tan', [-3, PLANK_Y, 1]),
+    plate('6x6', 'tan', [-3, PLANK_Y, 9]),
+    createEdgePlates('tan', PLANK_Y, 5),
   ),
   step('Carry the deck out to the tip of the bow.', createBowPlates('tan', PLANK_Y)),
 );

@@ -65,8 +65,8 @@ export const mainDeck = stage(
       'Add a second railing and its columns ahead of the first.',
       'A third set takes the row up to the bow.',
     ],
-    capitalText: 'Put a yellow cap on each of the six columns.',
-    archText: 'Join the columns with an arch over each railing.',
+    capitalTexts: ['Put a yellow cap on each of the six columns.'],
+    archTexts: ['Join the columns with an arch over each railing.'],
   }),
   step(
     'Stand two boilers along the middle of the deck. They make the steam that turns the wheel.',
@@ -81,8 +81,8 @@ export const mainDeck = stage(
       'Add the middle railing, with a column at each end.',
       'Finish the right row at the bow.',
     ],
-    capitalText: 'Cap these six columns in yellow too.',
-    archText: 'Join them in pairs with three more arches.',
+    capitalTexts: ['Cap these six columns in yellow too.'],
+    archTexts: ['Join them in pairs with three more arches.'],
   }),
   step(
     'Make the arched entrance at the front, between the two rows.',

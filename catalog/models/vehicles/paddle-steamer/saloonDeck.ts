@@ -75,8 +75,14 @@ export const saloonDeck = stage(
       'Keep going with a fourth.',
       'The fifth railing reaches the front left corner.',
     ],
-    capitalText: 'Give all ten columns their yellow caps.',
-    archText: 'Run five arches along the tops of the columns.',
+    capitalTexts: [
+      'Give the five columns nearest the stern their yellow caps.',
+      'Cap the other five, toward the bow.',
+    ],
+    archTexts: [
+      'Run three arches along the tops of the columns, starting at the stern.',
+      'Two more arches finish the row.',
+    ],
   }),
   step(
     'Put a railing and two columns across the stern, where people can watch the wheel.',
@@ -123,8 +129,14 @@ export const saloonDeck = stage(
       'Put a fourth outside the last pair of windows.',
       'Finish the row at the front right corner.',
     ],
-    capitalText: 'Top the ten new columns with yellow caps.',
-    archText: 'Link them with five arches, to match the left side.',
+    capitalTexts: [
+      'Top the back five of the new columns with yellow caps.',
+      'Put caps on the front five too.',
+    ],
+    archTexts: [
+      'Link the columns with three arches, from the stern forward.',
+      'Add the last two arches, to match the left side.',
+    ],
   }),
   step(
     'Put one more railing and its columns across the front, above the entrance.',
