@@ -32,7 +32,6 @@ interface OutlineOptions extends FillOptions {
 }
 
 const COURSE_HEIGHTS_PLATES: Record<FillFamily, number> = { brick: 3, plate: 1, tile: 1 };
-const EMPTY_CELL_SYMBOL = '.';
 
 export function opening(size: Size, [x, y, z]: Position, heightPlates: number): Extent {
   return { x, y, z, heightPlates, ...parseSize(size) };
@@ -116,35 +115,3 @@ export const fillRing = createShapeFill(isInRectangle, 1);
 
 /** A solid circle or ellipse, or with `thickness` a round wall. */
 export const fillOval = createShapeFill(isInOval, Infinity);
-
-function parseMap(
-  map: string,
-  palette: Readonly<Record<string, Color>>,
-  [left, , back]: Position,
-): CourseCell[] {
-  return map
-    .trim()
-    .split(/\s+/)
-    .flatMap((row, z) => [...row].map((symbol, x) => ({ symbol, x, z })))
-    .filter(({ symbol }) => symbol !== EMPTY_CELL_SYMBOL)
-    .map(({ symbol, x, z }) => {
-      if (!(symbol in palette)) {
-        throw new Error(`palette has no color for the map symbol "${symbol}".`);
-      }
-      return { x: left + x, z: back + z, color: palette[symbol] };
-    });
-}
-
-/** One map per course, from the bottom up. A map is a top view with the back row first. */
-export function fillMap(
-  family: FillFamily,
-  palette: Readonly<Record<string, Color>>,
-  position: Position,
-  maps: readonly string[],
-  options: Omit<FillOptions, 'courseCount'> = {},
-): Piece[] {
-  return fillCourses(family, position[1], (index) => parseMap(maps[index], palette, position), {
-    ...options,
-    courseCount: maps.length,
-  });
-}

@@ -1,5 +1,4 @@
 import type { Color } from '../data/colorSpecs';
-import { fillArea } from './fills';
 import { flattenGroup, getSideAxis, listIndexes, parseSize, rotateFootprint } from './footprint';
 import { FAMILIES } from './partFamilies';
 import { cornerSlope, createPiece } from './parts';
@@ -12,15 +11,6 @@ interface RowOptions {
   family?: 'slope' | 'invertedSlope' | 'ridge';
   /** Starts with a narrower piece, so that the seams miss those of an unstaggered row. */
   isStaggered?: boolean;
-}
-
-interface GableOptions {
-  ridgeAxis: Axis;
-  /** The color of the triangular end walls. Without it the ends stay open. */
-  gableColor?: Color;
-  /** How many studs the roof extends past each end wall. */
-  gableInset?: number;
-  ridgeColor?: Color;
 }
 
 /** A row of the widest slopes that exist in `color`. */
@@ -53,44 +43,34 @@ export function fillSlopeRow(
 }
 
 /** A gable roof at the origin, with its ridge along x. */
-function createGableRoof(
-  length: number,
-  span: number,
-  color: Color,
-  { gableColor, gableInset = 0, ridgeColor = color }: GableOptions,
-): Piece[] {
+function createGableRoof(length: number, span: number, color: Color): Piece[] {
   const courseCount = span / 2 - 1;
   const courses = listIndexes(courseCount).map((index) => {
     const y = index * COURSE_HEIGHT_PLATES;
     const isStaggered = index % 2 === 1;
     const backRow = fillSlopeRow(`${length}x2`, color, [0, y, index], 'back', { isStaggered });
-    const gableSpan = span - 2 * (index + 2);
-    const leftGable =
-      gableColor && gableSpan > 0
-        ? fillArea('brick', `1x${gableSpan}`, gableColor, [gableInset, y, index + 2])
-        : [];
-    return [addMirrorZ(backRow, span / 2), addMirrorX(leftGable, length / 2)];
+    return addMirrorZ(backRow, span / 2);
   });
   const ridgePosition: Position = [0, courseCount * COURSE_HEIGHT_PLATES, courseCount];
-  const ridgeRow = fillSlopeRow(`${length}x2`, ridgeColor, ridgePosition, 'front', {
+  const ridgeRow = fillSlopeRow(`${length}x2`, color, ridgePosition, 'front', {
     family: 'ridge',
   });
   return flattenGroup([courses, ridgeRow]);
 }
 
-/** Two 45° faces that meet at a ridge. The span across the ridge must be even. */
+/** Two 45° faces that meet at a ridge, with open ends. The span across the ridge must be even. */
 export function fillGableRoof(
   size: Size,
   color: Color,
   position: Position,
-  options: GableOptions,
+  { ridgeAxis }: { ridgeAxis: Axis },
 ): Piece[] {
-  const turnCount = options.ridgeAxis === 'x' ? 0 : 1;
+  const turnCount = ridgeAxis === 'x' ? 0 : 1;
   const { sizeX: length, sizeZ: span } = rotateFootprint(parseSize(size), turnCount);
   if (span % 2 !== 0) {
     throw new Error(`A gable roof of size ${size} has an odd span of ${span} across its ridge.`);
   }
-  const roof = createGableRoof(length, span, color, options);
+  const roof = createGableRoof(length, span, color);
   return translateGroup(rotateGroup(roof, turnCount, [length / 2, length / 2]), position);
 }
 

@@ -3,9 +3,9 @@ import { PLATE_HEIGHT_LDU, STUD_PITCH_LDU } from '@/services/diagram/space';
 import type { Color } from '../data/colorSpecs';
 import { HOLDER_PIN_DEPTH_LDU, HOLE_DEPTH_LDU } from '../data/dimensions';
 import { getPartSpec } from '../data/partSpecs';
-import { getExtent, getSideAxis, rotateFootprint } from './footprint';
+import { flattenGroup, getExtent, getSideAxis, rotateFootprint } from './footprint';
 import { createPiece } from './parts';
-import type { Axis, Piece, Position, Side } from './types';
+import type { Axis, Group, Piece, Position, Side } from './types';
 
 const WHEEL_CODES = {
   small: { rim: '4624', tire: '3641' },
@@ -17,6 +17,8 @@ const SMOOTH_PIN_CODE = '3673';
 
 /** The gap between a holder's side and its wheel. */
 const WHEEL_GAP_STUDS = 0.1;
+
+type WheelSize = keyof typeof WHEEL_CODES;
 
 interface HoleOptions {
   /** Counted from the left, or from the back. Defaults to 0. */
@@ -63,13 +65,7 @@ export function getHoleCenter(holedBrick: Piece, holeIndex = 0): Position {
     : [x + 0.5, centerY, z + offset];
 }
 
-/** A rim and its tire, on the pin at `side` of `holder`. */
-export function wheel(
-  size: keyof typeof WHEEL_CODES,
-  rimColor: Color,
-  holder: Piece,
-  side: Side,
-): Piece[] {
+function createWheel(size: WheelSize, rimColor: Color, holder: Piece, side: Side): Piece[] {
   const { rim, tire } = WHEEL_CODES[size];
   const { x, y, z, sizeX, sizeZ } = getExtent(holder);
   const pinY = y + 1 - HOLDER_PIN_DEPTH_LDU / PLATE_HEIGHT_LDU;
@@ -80,6 +76,11 @@ export function wheel(
     createCenteredPiece(rim, rimColor, center, turnCount),
     createCenteredPiece(tire, 'black', center, turnCount),
   ];
+}
+
+/** A rim and its tire on the pin at `side` of each piece in `holders`. */
+export function wheels(size: WheelSize, rimColor: Color, holders: Group, side: Side): Piece[] {
+  return flattenGroup(holders).flatMap((holder) => createWheel(size, rimColor, holder, side));
 }
 
 /** Half in the hole and half out at `side`. Black is the friction pin; other colors are smooth. */

@@ -1,37 +1,6 @@
-import { groupBy } from '@/utils/collections';
-
-import { describeLocation } from './describeLocation';
-import { flattenGroup, getExtent, listIndexes } from './footprint';
-import { CORNER_CODES } from './partFamilies';
+import { flattenGroup, getExtent } from './footprint';
 import { translateGroup } from './transforms';
 import type { Group, Piece, Position, StageSource, StepSource } from './types';
-
-export const MAX_STEP_PIECE_COUNT = 10;
-export const MAX_STEP_KIND_COUNT = 4;
-const MAX_SPLIT_PIECE_COUNT = 6;
-
-const CONTINUING_VERBS = ['Continue', 'Extend', 'Keep going with', 'Add to', 'Carry on with'];
-
-const ORDINALS = (
-  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth ' +
-  'fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'
-).split(' ');
-
-/** The words that tell one of a group's steps from the others. */
-export interface StepWords {
-  /** "Build" for a level done in one step; otherwise "Start", "Continue" and so on to "Finish". */
-  verb: string;
-  /** The level within the group: "first", "second" and so on. */
-  ordinal: string;
-  /** Such as "at the back and on the left". */
-  location: string;
-  levelIndex: number;
-  isTopLevel: boolean;
-}
-
-export function countKinds(pieces: readonly Piece[]): number {
-  return new Set(pieces.map(({ code, color }) => `${code} ${color}`)).size;
-}
 
 export function stage(
   name: string,
@@ -57,68 +26,11 @@ function compareBuildOrder(first: Piece, second: Piece): number {
   return first.y - second.y || getCenterZ(first) - getCenterZ(second) || first.x - second.x;
 }
 
-function splitEvenly(pieces: readonly Piece[], chunkCount: number): Piece[][] {
-  const getBoundary = (index: number): number => Math.ceil((index * pieces.length) / chunkCount);
-  return listIndexes(chunkCount).map((index) =>
-    pieces.slice(getBoundary(index), getBoundary(index + 1)),
-  );
-}
-
-function needsSplitting(pieces: readonly Piece[]): boolean {
-  // Where four corner slopes meet, the nearest one hides the farthest from every view.
-  const isRoofPeak = pieces.length === 4 && pieces.every(({ code }) => code === CORNER_CODES.slope);
-  return isRoofPeak || countKinds(pieces) > MAX_STEP_KIND_COUNT;
-}
-
-function splitLevel(pieces: readonly Piece[]): Piece[][] {
-  let chunks = splitEvenly(pieces, Math.ceil(pieces.length / MAX_SPLIT_PIECE_COUNT));
-  while (chunks.some(needsSplitting)) {
-    chunks = splitEvenly(pieces, chunks.length + 1);
-  }
-  return chunks;
-}
-
-function selectVerb(chunkIndex: number, chunkCount: number): string {
-  if (chunkIndex === 0) {
-    return chunkCount === 1 ? 'Build' : 'Start';
-  }
-  return chunkIndex === chunkCount - 1
-    ? 'Finish'
-    : CONTINUING_VERBS[(chunkIndex - 1) % CONTINUING_VERBS.length];
-}
-
-function splitByLevel(
-  formatText: (words: StepWords) => string,
-  pieces: readonly Piece[],
-): StepSource[] {
-  const levels = [...groupBy(pieces, ({ y }) => y).values()];
-  if (levels.length > ORDINALS.length) {
-    throw new Error(`splitSteps got ${levels.length} levels; the limit is ${ORDINALS.length}.`);
-  }
-  return levels.flatMap((level, levelIndex) =>
-    splitLevel(level).map((chunk, chunkIndex, chunks) => {
-      const text = formatText({
-        verb: selectVerb(chunkIndex, chunks.length),
-        ordinal: ORDINALS[levelIndex],
-        location: describeLocation(chunk, level),
-        levelIndex,
-        isTopLevel: levelIndex === levels.length - 1,
-      });
-      return step(text, chunk);
-    }),
-  );
-}
-
-/**
- * Several even steps, from the bottom up and from back to front. An array gives one step for each
- * of its sentences. A function gives as many steps as each level needs.
- */
-export function splitSteps(
-  text: readonly string[] | ((words: StepWords) => string),
-  ...groups: readonly Group[]
-): StepSource[] {
+/** One step per entry of `texts`, of even size, from the bottom up and from back to front. */
+export function splitSteps(texts: readonly string[], ...groups: readonly Group[]): StepSource[] {
   const pieces = flattenGroup(groups).sort(compareBuildOrder);
-  return typeof text === 'function'
-    ? splitByLevel(text, pieces)
-    : splitEvenly(pieces, text.length).map((chunk, index) => step(text[index], chunk));
+  const getOffset = (index: number): number => Math.ceil((index * pieces.length) / texts.length);
+  return texts.map((text, index) =>
+    step(text, pieces.slice(getOffset(index), getOffset(index + 1))),
+  );
 }

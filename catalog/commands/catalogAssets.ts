@@ -50,9 +50,9 @@ export function compileAssets(): CatalogAssets {
   const catalog = compileCatalog(models, readShippedIds());
   const size = { width: THUMBNAIL_SIZE_PIXELS, height: THUMBNAIL_SIZE_PIXELS };
   const thumbnailSvgs = new Map(
-    models.map(({ id, geometry, bestViewIndex }) => [
+    models.map(({ id, geometry }) => [
       `thumbnails/${id}.png`,
-      createModelSvg(geometry, { viewIndex: bestViewIndex, ...size }),
+      createModelSvg(geometry, { viewIndex: geometry.bestViewIndex, ...size }),
     ]),
   );
   const imageSvgs = new Map([...thumbnailSvgs, ...compileIllustrations()]);

@@ -2,14 +2,14 @@ import { groupBy } from '@/utils/collections';
 
 import { CORNERS, type ModelSource } from '../authoring/types';
 import type { CompiledModel } from '../compiler/compileModel';
-import { calculateMedianStepSize, listSteps } from '../compiler/modelFacts';
+import { calculateMedianStepSize, listSteps } from '../compiler/modelMetrics';
 import { describePiece, formatViolation, type Violation } from '../compiler/violation';
 
 const MAX_PRINTED_VIOLATIONS_PER_RULE = 15;
 
-function listTurns({ geometry, bestViewIndex }: CompiledModel): string[] {
+function listTurns({ geometry }: CompiledModel): string[] {
   return geometry.stepViewIndexes.flatMap((viewIndex, index, viewIndexes) =>
-    viewIndex === (viewIndexes[index - 1] ?? bestViewIndex)
+    viewIndex === (viewIndexes[index - 1] ?? geometry.bestViewIndex)
       ? []
       : [`step ${index + 1} to ${CORNERS[viewIndex]}`],
   );

@@ -3,7 +3,7 @@ import { sumBy } from '@/utils/collections';
 
 import { getColorSpec } from '../data/colorSpecs';
 import { type CatalogModel, getPartId } from './compileRecords';
-import { listSteps } from './modelFacts';
+import { listSteps } from './modelMetrics';
 
 export function compileAssembly(model: CatalogModel): Assembly {
   const steps = listSteps(model);

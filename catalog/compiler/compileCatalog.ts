@@ -13,7 +13,10 @@ function calculateContentVersion(content: BlueprintContent): number {
   return (digest.readUInt32BE() % MAX_INT32) + 1;
 }
 
-function listProblems(models: readonly CompiledModel[], shippedIds: readonly string[]): string[] {
+function listErrorMessages(
+  models: readonly CompiledModel[],
+  shippedIds: readonly string[],
+): string[] {
   const ids = models.map(({ id }) => id);
   return [
     ...models.flatMap(({ id, violations }) =>
@@ -33,9 +36,9 @@ export function compileCatalog(
   models: readonly CompiledModel[],
   shippedIds: readonly string[],
 ): BundledCatalog {
-  const problems = listProblems(models, shippedIds);
-  if (problems.length > 0) {
-    throw new Error(`The catalog is invalid:\n${problems.join('\n')}`);
+  const errorMessages = listErrorMessages(models, shippedIds);
+  if (errorMessages.length > 0) {
+    throw new Error(`The catalog is invalid:\n${errorMessages.join('\n')}`);
   }
   const content: BlueprintContent = {
     blueprints: models.flatMap(({ records }) => records.blueprints),

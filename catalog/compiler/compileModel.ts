@@ -1,4 +1,4 @@
-import { type ModelGeometry, VIEW_INDEXES, type ViewIndex } from '@/types/geometry';
+import { type ModelGeometry, VIEW_INDEXES } from '@/types/geometry';
 import type { BlueprintContent } from '@/types/workshop';
 
 import { listIndexes } from '../authoring/footprint';
@@ -7,7 +7,7 @@ import { compileViews } from '../visibility/compileViews';
 import { measureVisibleFractions } from '../visibility/visibleFractions';
 import { compileAssembly, compileStages } from './compileAssembly';
 import { type CatalogModel, compileRecords } from './compileRecords';
-import { listSteps } from './modelFacts';
+import { listSteps } from './modelMetrics';
 import { checkColors } from './rules/checkColors';
 import { checkConnections } from './rules/checkConnections';
 import { checkDiagramCost } from './rules/checkDiagramCost';
@@ -29,7 +29,6 @@ export interface CompiledModel {
   id: string;
   records: BlueprintContent;
   geometry: ModelGeometry;
-  bestViewIndex: ViewIndex;
   /** In step order. A model with violations can be drawn, but not shipped. */
   violations: readonly Violation[];
 }
@@ -75,5 +74,5 @@ export function compileModel(model: CatalogModel): CompiledModel {
     ...checkInstructions(model),
     ...checkDiagramCost(geometry),
   ].sort((first, second) => (first.stepIndex ?? 0) - (second.stepIndex ?? 0));
-  return { id: model.id, records, geometry, bestViewIndex, violations };
+  return { id: model.id, records, geometry, violations };
 }

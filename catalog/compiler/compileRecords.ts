@@ -13,7 +13,7 @@ import { groupBy } from '@/utils/collections';
 import type { ModelSource, Piece } from '../authoring/types';
 import { getColorSpec } from '../data/colorSpecs';
 import { getPartSpec } from '../data/partSpecs';
-import { estimateMinutes, getDifficulty, listSteps } from './modelFacts';
+import { estimateMinutes, getDifficulty, listSteps } from './modelMetrics';
 
 /** A model with the id and category that its path in catalog/models/ gives it. */
 export interface CatalogModel extends ModelSource {

@@ -11,7 +11,7 @@ import { readCsvRows } from './readCsvRows';
 export const AXLE_BRICK_CODE = '32064';
 const AXLE_BRICK_HOLE_OFFSET_LDU = 20;
 
-/** A library part with the fact that only the compiler needs. */
+/** A library part with `knownColors`, which only the compiler reads. */
 export interface PartSpec extends LibraryPart {
   knownColors: readonly Color[];
 }

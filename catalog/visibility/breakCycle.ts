@@ -62,7 +62,7 @@ function findSeparatingClip(link: CycleLink): HalfPlane | undefined {
     .find((clip) => !coveredRuns.some((run) => reachesInside(run, clip)));
 }
 
-function linkWhere(
+function linkMatchingRuns(
   back: FaceNode,
   front: FaceNode,
   overlap: Overlap,
@@ -79,11 +79,11 @@ function splitNode(node: FaceNode, clip: HalfPlane): FaceNode {
   const patch = createNode(node.face, node.lastStepIndex, clip);
   for (const [back, overlap] of [...node.behind]) {
     unlinkNodes(back, node);
-    linkWhere(back, node, overlap, (run) => reachesOutside(run, clip));
-    linkWhere(back, patch, overlap, (run) => reachesInside(run, clip));
+    linkMatchingRuns(back, node, overlap, (run) => reachesOutside(run, clip));
+    linkMatchingRuns(back, patch, overlap, (run) => reachesInside(run, clip));
   }
   for (const [front, overlap] of node.inFront) {
-    linkWhere(patch, front, overlap, (run) => reachesInside(run, clip));
+    linkMatchingRuns(patch, front, overlap, (run) => reachesInside(run, clip));
   }
   return patch;
 }

@@ -53,7 +53,7 @@ function trackFaces(sortedNodes: readonly FaceNode[]): TrackedFace[] {
 }
 
 /** The foreground is the step's own pieces, and whatever covers a face of the foreground. */
-function enterStep(face: TrackedFace, stepIndex: number): void {
+function updateStepState(face: TrackedFace, stepIndex: number): void {
   face.behind = face.overlaps
     .filter((overlap) => includesStep(overlap, stepIndex))
     .map(({ back }) => back);
@@ -114,7 +114,7 @@ export function createFaceRecords(
   const faces = trackFaces(sortedNodes);
   for (let stepIndex = 1; stepIndex <= stepCount; stepIndex += 1) {
     const stepFaces = faces.filter((face) => includesStep(face, stepIndex));
-    stepFaces.forEach((face) => enterStep(face, stepIndex));
+    stepFaces.forEach((face) => updateStepState(face, stepIndex));
     assignLayers(stepFaces);
     stepFaces.forEach((face) => recordStep(face, stepIndex));
   }

@@ -42,13 +42,13 @@ export function raiseLayers(faces: readonly LayeredFace[]): void {
   }
 }
 
-/** The highest layer up to `ceilingIndex` in which the face needs no new path, or else its own. */
+/** The highest layer up to `maxLayerIndex` in which the face needs no new path, or else its own. */
 function findSharedLayer(
   face: LayeredFace,
-  ceilingIndex: number,
+  maxLayerIndex: number,
   pathIds: ReadonlySet<number>,
 ): number {
-  for (let layerIndex = ceilingIndex; layerIndex > face.layerIndex; layerIndex -= 1) {
+  for (let layerIndex = maxLayerIndex; layerIndex > face.layerIndex; layerIndex -= 1) {
     if (
       face.paintIds.every((paintId) =>
         pathIds.has(getPathId(paintId, layerIndex, face.isForeground)),
@@ -68,13 +68,16 @@ export function compactLayers(faces: readonly LayeredFace[]): void {
   raiseLayers(faces);
   const frontToBack = [...faces].sort((first, second) => second.layerIndex - first.layerIndex);
   const topIndex = frontToBack[0].layerIndex;
-  const ceilingIndexes = new Map<LayeredFace, number>();
+  const maxLayerIndexes = new Map<LayeredFace, number>();
   const pathIds = new Set<number>();
   for (const face of frontToBack) {
-    face.layerIndex = findSharedLayer(face, ceilingIndexes.get(face) ?? topIndex, pathIds);
+    face.layerIndex = findSharedLayer(face, maxLayerIndexes.get(face) ?? topIndex, pathIds);
     addPathIds(pathIds, face);
     for (const back of face.behind) {
-      ceilingIndexes.set(back, Math.min(ceilingIndexes.get(back) ?? topIndex, face.layerIndex - 1));
+      maxLayerIndexes.set(
+        back,
+        Math.min(maxLayerIndexes.get(back) ?? topIndex, face.layerIndex - 1),
+      );
     }
   }
 }

@@ -18,7 +18,7 @@ import {
   tallArch,
   tile,
   translateGroup,
-  wheel,
+  wheels,
   wheelHolder,
 } from '../../authoring';
 import { COLORS } from '../../data/colorSpecs';
@@ -39,7 +39,7 @@ function listBrokenRules(...groups) {
 
 const base = plate('8x8', 'green', [0, 0, 0]);
 const holder = wheelHolder('2x2', 'black', [0, 0, 0], 'x');
-const rightWheel = wheel('small', 'white', holder, 'right');
+const rightWheel = wheels('small', 'white', holder, 'right');
 const backHoledBrick = holedBrick('2x1', 'red', [0, 1, 2], 'z');
 const frontHoledBrick = holedBrick('2x1', 'red', [0, 1, 3], 'z');
 
@@ -119,12 +119,12 @@ describe('wheels', () => {
   });
 
   it('rejects a tire that does not reach the ground', () => {
-    const leftWheel = wheel('wide', 'white', holder, 'left');
+    const leftWheel = wheels('wide', 'white', holder, 'left');
     expect(listBrokenRules(holder, leftWheel, rightWheel)).toEqual(['wheels']);
   });
 
   it('rejects a wheel on a side of the holder that has no pin', () => {
-    expect(listBrokenRules(holder, wheel('small', 'white', holder, 'front'))).toEqual([
+    expect(listBrokenRules(holder, wheels('small', 'white', holder, 'front'))).toEqual([
       'connection',
     ]);
   });
@@ -260,6 +260,14 @@ describe('diagram cost', () => {
     );
     expect(listViolations('diagram-cost', columns)).toContainEqual(
       expect.stringMatching(/Step 1: the frontRight view has \d+ elements/),
+    );
+  });
+
+  it('rejects a model whose diagram exceeds the path data limit', () => {
+    // Bare studs add path data, but share their elements.
+    const floor = repeatGroup(repeatGroup(base, 8, [8, 0, 0]), 6, [0, 0, 8]);
+    expect(listViolations('diagram-cost', floor)).toContainEqual(
+      expect.stringMatching(/Step 1: the frontRight view has \d+ bytes of path data/),
     );
   });
 });

@@ -1,7 +1,7 @@
 import { brick, repeatGroup, stage, step } from '../../authoring';
 import { compileCatalog } from '../compileCatalog';
 import { compileModel } from '../compileModel';
-import { estimateMinutes, getDifficulty } from '../modelFacts';
+import { estimateMinutes, getDifficulty } from '../modelMetrics';
 import { selectStepViews } from '../selectStepViews';
 import { createTestModel } from './createTestModel';
 

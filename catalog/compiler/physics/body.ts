@@ -14,7 +14,7 @@ export interface Stud {
   box: Box;
 }
 
-/** The space that a piece occupies and the places where it connects, in LDU. */
+/** A piece's collision volumes and connectors, in LDU. */
 export interface Body {
   piece: Piece;
   spec: PartSpec;

@@ -50,7 +50,10 @@ function listObstacles(
   );
 }
 
-function findProblem(body: PlacedBody, earlierBodies: readonly PlacedBody[]): string | undefined {
+function describeInsertionFailure(
+  body: PlacedBody,
+  earlierBodies: readonly PlacedBody[],
+): string | undefined {
   const [firstJoint] = body.joints;
   const conflictingJoint = body.joints.find(({ kind }) => kind !== firstJoint.kind);
   if (conflictingJoint) {
@@ -70,7 +73,7 @@ export function checkInsertions(bodies: readonly PlacedBody[]): Violation[] {
   return bodies
     .filter(({ joints }) => joints.length > 0)
     .flatMap((body) => {
-      const problem = findProblem(body, bodies.slice(0, body.placementIndex));
-      return problem ? [createViolation('insertion', body, problem)] : [];
+      const failure = describeInsertionFailure(body, bodies.slice(0, body.placementIndex));
+      return failure ? [createViolation('insertion', body, failure)] : [];
     });
 }

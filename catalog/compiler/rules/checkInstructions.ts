@@ -1,31 +1,31 @@
 import type { ModelSource, StepSource } from '../../authoring/types';
-import { calculateMedianStepSize, listSteps } from '../modelFacts';
+import { calculateMedianStepSize, listSteps } from '../modelMetrics';
 import type { Violation } from '../violation';
 
 const MIN_MEDIAN_STEP_SIZE = 2;
 const MAX_MEDIAN_STEP_SIZE = 6;
 const MAX_UNSTAGED_STEP_COUNT = 20;
 
-function listModelProblems(model: ModelSource, steps: readonly StepSource[]): string[] {
-  const problems: string[] = [];
+function listViolationMessages(model: ModelSource, steps: readonly StepSource[]): string[] {
+  const messages: string[] = [];
   const median = calculateMedianStepSize(steps);
   if (median < MIN_MEDIAN_STEP_SIZE || median > MAX_MEDIAN_STEP_SIZE) {
-    problems.push(
+    messages.push(
       `the median step has ${median} pieces; expected ${MIN_MEDIAN_STEP_SIZE} to ${MAX_MEDIAN_STEP_SIZE}.`,
     );
   }
   if (steps.length > MAX_UNSTAGED_STEP_COUNT && model.stages.length === 1) {
-    problems.push(
+    messages.push(
       `${steps.length} steps are in one stage; the limit is ${MAX_UNSTAGED_STEP_COUNT}.`,
     );
   }
   if (model.stages.some((stage) => stage.name.trim() === '' || stage.steps.length === 0)) {
-    problems.push('every stage needs a name and at least one step.');
+    messages.push('every stage needs a name and at least one step.');
   }
   if (model.description.trim() === '') {
-    problems.push('description is empty.');
+    messages.push('description is empty.');
   }
-  return problems;
+  return messages;
 }
 
 function checkRepeatedText(steps: readonly StepSource[]): Violation[] {
@@ -41,7 +41,7 @@ function checkRepeatedText(steps: readonly StepSource[]): Violation[] {
 export function checkInstructions(model: ModelSource): Violation[] {
   const steps = listSteps(model);
   return [
-    ...listModelProblems(model, steps).map((message): Violation => ({
+    ...listViolationMessages(model, steps).map((message): Violation => ({
       rule: 'instructions',
       message,
     })),

@@ -1,6 +1,12 @@
-import { countKinds, MAX_STEP_KIND_COUNT, MAX_STEP_PIECE_COUNT } from '../../authoring/steps';
-import type { StepSource } from '../../authoring/types';
+import type { Piece, StepSource } from '../../authoring/types';
 import type { Violation } from '../violation';
+
+const MAX_STEP_PIECE_COUNT = 10;
+const MAX_STEP_KIND_COUNT = 4;
+
+function countKinds(pieces: readonly Piece[]): number {
+  return new Set(pieces.map(({ code, color }) => `${code} ${color}`)).size;
+}
 
 /** A step has 1 to 10 pieces of at most 4 kinds. A kind is a part in a color. */
 export function checkStepSizes(steps: readonly StepSource[]): Violation[] {

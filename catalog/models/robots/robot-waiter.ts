@@ -16,13 +16,12 @@ import {
   roundBrick,
   roundPlate,
   roundTile,
-  type Side,
   slope,
   splitSteps,
   stage,
   step,
   tile,
-  wheel,
+  wheels,
   wheelHolder,
 } from '../../authoring';
 
@@ -36,10 +35,6 @@ const CHIN_Y = 31;
 const EYE_Y = 35;
 
 const holders = [-3, 2].map((z) => wheelHolder('4x1', 'black', [-2, 0, z], 'x'));
-
-function createWheels(side: Side): Piece[] {
-  return holders.flatMap((holder) => wheel('wide', 'white', holder, side));
-}
 
 function createBowTieRow(wingWidth: 1 | 2, y: number): Piece[] {
   return [
@@ -62,8 +57,11 @@ const base = stage(
     holders,
     plate('2x8', 'darkGray', [-1, 1, -4]),
   ),
-  step('Click two wheels onto the left side, and give each a tire.', createWheels('left')),
-  step('Add the wheels on the right side too.', createWheels('right')),
+  step(
+    'Click two wheels onto the left side, and give each a tire.',
+    wheels('wide', 'white', holders, 'left'),
+  ),
+  step('Add the wheels on the right side too.', wheels('wide', 'white', holders, 'right')),
   step(
     'Widen the base with a strip on each side.',
     addMirrorX(plate('1x8', 'darkGray', [1, 1, -4])),

@@ -19,7 +19,7 @@ import {
   stage,
   step,
   tile,
-  wheel,
+  wheels,
   wheelHolder,
 } from '../../authoring';
 
@@ -48,8 +48,8 @@ const undercarriage = stage(
   step(
     'Click a landing wheel and its tire onto each end of the wheel holder.',
     holder,
-    wheel('wide', 'yellow', holder, 'left'),
-    wheel('wide', 'yellow', holder, 'right'),
+    wheels('wide', 'yellow', holder, 'left'),
+    wheels('wide', 'yellow', holder, 'right'),
   ),
   step(
     'Stand the landing leg on the holder, and press the front of the belly onto it.',

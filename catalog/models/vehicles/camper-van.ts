@@ -3,76 +3,71 @@ import {
   addMirrorZ,
   brick,
   cornerBrick,
-  fillRing,
   fillSlopeRow,
-  headlightBrick,
+  grille,
+  holedBrick,
   jumper,
   mirrorX,
   type ModelSource,
-  type Piece,
   plate,
   repeatGroup,
   roundBrick,
   roundTile,
-  type Side,
   slope,
   stage,
   step,
   tile,
-  wheel,
+  wheels,
   wheelHolder,
 } from '../../authoring';
 
+const CENTER_Z = 1;
 const SKIRT_Y = 1;
 const FLOOR_Y = 4;
 const WALL_Y = 5;
 const BELT_Y = 8;
 const WINDOW_Y = 9;
-const ROOF_Y = 12;
-const RACK_Y = 13;
-const BOARD_Y = 16;
+const LOFT_Y = 12;
+const ROOF_Y = 15;
+const RACK_Y = 16;
+const BOARD_Y = 19;
 
-const holders = [-4, 3].map((z) => wheelHolder('4x1', 'black', [-2, 0, z], 'x'));
+const holders = [-4, 5].map((z) => wheelHolder('4x1', 'black', [-2, 0, z], 'x'));
 
-function createWheels(side: Side): Piece[] {
-  return holders.flatMap((holder) => wheel('wide', 'white', holder, side));
-}
-
-const leftWindows = repeatGroup(
-  [
-    brick('1x2', 'white', [-3, WINDOW_Y, -7]),
-    repeatGroup(brick('1x1', 'transBlue', [-3, WINDOW_Y, -5]), 2, [0, 0, 1]),
-  ],
-  3,
-  [0, 0, 4],
-);
-const leftRoofEdge = fillSlopeRow('1x12', 'white', [-3, RACK_Y, -7], 'left');
+const leftWindows = [
+  repeatGroup(brick('1x2', 'white', [-3, WINDOW_Y, -7]), 2, [0, 0, 4]),
+  brick('1x1', 'white', [-3, WINDOW_Y, 1]),
+  [-5, -1, 2].map((z) => repeatGroup(brick('1x1', 'transBlue', [-3, WINDOW_Y, z]), 2, [0, 0, 1])),
+];
+const leftRoofEdge = fillSlopeRow('1x10', 'white', [-3, RACK_Y, -7], 'left');
 
 const chassis = stage(
   'Frame and wheels',
   step(
     'Lay a wheel holder one stud from each end of the floor, and a bumper two studs beyond it.',
-    addMirrorZ(plate('6x2', 'white', [-3, 0, 6])),
+    addMirrorZ(plate('6x2', 'lightGray', [-3, 0, 8]), CENTER_Z),
     holders,
-    plate('6x4', 'azure', [-3, 0, -2]),
+    plate('6x6', 'azure', [-3, 0, -2]),
   ),
   step(
     'Join the whole row with two beams down the middle.',
-    addMirrorZ(brick('2x6', 'azure', [-1, SKIRT_Y, 1])),
+    addMirrorZ(brick('2x6', 'azure', [-1, SKIRT_Y, 3]), CENTER_Z),
   ),
-  step('Click two white wheels onto the left side, each with its tire.', createWheels('left')),
-  step('Add the two wheels and tires on the right.', createWheels('right')),
+  step(
+    'Click two white wheels onto the left side, each with its tire.',
+    wheels('wide', 'white', holders, 'left'),
+  ),
+  step('Add the two wheels and tires on the right.', wheels('wide', 'white', holders, 'right')),
   step(
     'Wrap all four corners, and stand a low wall between the wheels on each side.',
     addMirrorX([
-      addMirrorZ(cornerBrick('azure', [-3, SKIRT_Y, 5], 'frontLeft')),
-      brick('1x4', 'azure', [-3, SKIRT_Y, -2]),
+      addMirrorZ(cornerBrick('azure', [-3, SKIRT_Y, 7], 'frontLeft'), CENTER_Z),
+      brick('1x6', 'azure', [-3, SKIRT_Y, -2]),
     ]),
   ),
   step(
     'Cover everything so far with the cabin floor.',
-    plate('6x6', 'azure', [-3, FLOOR_Y, -7]),
-    plate('6x8', 'azure', [-3, FLOOR_Y, -1]),
+    addMirrorZ(plate('6x8', 'azure', [-3, FLOOR_Y, -7]), CENTER_Z),
   ),
 );
 
@@ -93,22 +88,34 @@ const cabin = stage(
   step(
     'Put a little cabinet against the wall, and the front seat ahead of it.',
     brick('1x2', 'tan', [-2, WALL_Y, -1]),
-    slope('4x2', 'orange', [-2, WALL_Y, 2], 'front'),
+    slope('4x2', 'orange', [-2, WALL_Y, 1], 'front'),
   ),
   step('Close the right side.', repeatGroup(brick('1x6', 'azure', [2, WALL_Y, -6]), 2, [0, 0, 6])),
   step(
-    'Make a white patch on the nose, narrow at the bottom and wider above.',
-    plate('2x1', 'white', [-1, WALL_Y, 6]),
-    addMirrorX(plate('1x1', 'azure', [-2, WALL_Y, 6])),
-    repeatGroup(plate('4x1', 'white', [-2, WALL_Y + 1, 6]), 2, [0, 1, 0]),
+    'Lay a wide brick across the floor ahead of the cabin, to start the nose.',
+    brick('6x2', 'azure', [-3, WALL_Y, 6]),
   ),
   step(
-    'Point a headlight forward on each side of the patch.',
-    addMirrorX(headlightBrick('1x1', 'yellow', [-3, WALL_Y, 6], 'front')),
+    'Close the front with the gray radiator, between two glowing headlights.',
+    holedBrick('4x1', 'lightGray', [-2, WALL_Y, 8], 'z'),
+    addMirrorX(roundBrick('1x1', 'transYellow', [-3, WALL_Y, 8])),
   ),
   step(
-    'Run a white band around the top of the walls. From here up, the van is white.',
-    fillRing('plate', '6x14', 'white', [-3, BELT_Y, -7]),
+    'Run an orange stripe around the top of the cabin, with a black dashboard at the front.',
+    plate('6x1', 'orange', [-3, BELT_Y, -7]),
+    addMirrorX([
+      plate('1x4', 'orange', [-3, BELT_Y, -6]),
+      plate('1x6', 'orange', [-3, BELT_Y, -2]),
+    ]),
+    plate('6x2', 'black', [-3, BELT_Y, 4]),
+  ),
+  step(
+    'Cover the nose with a smooth hood, with two air vents in the middle.',
+    addMirrorX([
+      tile('2x2', 'azure', [-3, BELT_Y, 6]),
+      grille('1x2', 'lightGray', [-1, BELT_Y, 6]),
+    ]),
+    tile('6x1', 'azure', [-3, BELT_Y, 8]),
   ),
 );
 
@@ -121,26 +128,38 @@ const roof = stage(
   ),
   step('Match the windows and posts on the right.', mirrorX(leftWindows)),
   step(
-    'Lean both halves of the windshield between two sloping posts.',
+    'Lean the wide windshield across the whole dashboard.',
+    repeatGroup(slope('2x2', 'transBlue', [-3, WINDOW_Y, 4], 'front'), 3, [2, 0, 0]),
+  ),
+  step(
+    'Raise the back and both sides for standing room, with three air holes in each side.',
+    brick('6x1', 'white', [-3, LOFT_Y, -7]),
     addMirrorX([
-      slope('1x2', 'white', [-3, WINDOW_Y, 5], 'front'),
-      slope('2x2', 'transBlue', [-2, WINDOW_Y, 5], 'front'),
+      brick('1x2', 'white', [-3, LOFT_Y, -6]),
+      holedBrick('1x4', 'white', [-3, LOFT_Y, -4], 'x'),
+      brick('1x3', 'white', [-3, LOFT_Y, 0]),
     ]),
   ),
   step(
-    'Lock all the glass in with the roof.',
-    plate('6x1', 'white', [-3, ROOF_Y, -7]),
-    repeatGroup(plate('6x6', 'white', [-3, ROOF_Y, -6]), 2, [0, 0, 6]),
+    'Slope the front down to meet the windshield.',
+    addMirrorX(slope('3x2', 'white', [-3, LOFT_Y, 3], 'front')),
+  ),
+  step(
+    'Lock the walls together with the roof.',
+    plate('6x4', 'white', [-3, ROOF_Y, -7]),
+    plate('6x1', 'white', [-3, ROOF_Y, -3]),
+    plate('6x6', 'white', [-3, ROOF_Y, -2]),
   ),
   step(
     'Round off the left and rear edges of the roof.',
     leftRoofEdge,
     fillSlopeRow('4x1', 'white', [-2, RACK_Y, -7], 'back'),
   ),
+  step('Carry the curve along the right edge.', mirrorX(leftRoofEdge)),
   step(
-    'Carry the curve along the right edge and over the windshield.',
-    mirrorX(leftRoofEdge),
-    fillSlopeRow('6x1', 'white', [-3, RACK_Y, 5], 'front'),
+    'Finish the edge over the windshield, with a yellow lamp at each end.',
+    fillSlopeRow('4x1', 'white', [-2, RACK_Y, 3], 'front'),
+    addMirrorX(slope('1x1', 'transYellow', [-3, RACK_Y, 3], 'front')),
   ),
 );
 
@@ -185,7 +204,7 @@ const surfboard = stage(
 export const model: ModelSource = {
   title: 'Surfside Camper Van',
   description:
-    'A turquoise and white camper with a split windshield and a surfboard on the roof. ' +
+    'A long-nosed turquoise camper with an orange stripe and a surfboard on its high roof. ' +
     'Look through the windows to find the bed made up in the back.',
   stages: [chassis, cabin, roof, surfboard],
 };

@@ -8,19 +8,17 @@ import {
   grille,
   headlightBrick,
   type ModelSource,
-  type Piece,
   plate,
   repeatGroup,
   roundBrick,
   roundPlate,
   roundTile,
-  type Side,
   sideStudBrick,
   slope,
   stage,
   step,
   tile,
-  wheel,
+  wheels,
   wheelHolder,
 } from '../../authoring';
 
@@ -30,10 +28,6 @@ const CAB_ROOF_Y = 12;
 const RAIL_Y = 14;
 
 const holders = [-6, -3, 4].map((z) => wheelHolder('4x1', 'black', [-2, 0, z], 'x'));
-
-function createWheels(side: Side): Piece[] {
-  return holders.flatMap((holder) => wheel('wide', 'lightGray', holder, side));
-}
 
 const chassis = stage(
   'Frame and wheels',
@@ -50,8 +44,14 @@ const chassis = stage(
     plate('6x2', 'lightGray', [-3, 0, 7]),
     brick('2x8', 'black', [-1, 1, 0]),
   ),
-  step('Click three wheels onto the pins on the left, and give each a tire.', createWheels('left')),
-  step('Do the same on the right, and the truck is ready to roll.', createWheels('right')),
+  step(
+    'Click three wheels onto the pins on the left, and give each a tire.',
+    wheels('wide', 'lightGray', holders, 'left'),
+  ),
+  step(
+    'Do the same on the right, and the truck is ready to roll.',
+    wheels('wide', 'lightGray', holders, 'right'),
+  ),
   step(
     'Close the back on both sides of the beam, with a red light at each corner.',
     addMirrorX([brick('1x1', 'transRed', [-3, 1, -8]), brick('1x1', 'red', [-2, 1, -8])]),

@@ -6,18 +6,16 @@ import {
   invertedSlope,
   mirrorX,
   type ModelSource,
-  type Piece,
   plate,
   repeatGroup,
   roundBrick,
   roundPlate,
-  type Side,
   slope,
   stage,
   step,
   tile,
   twoHoleBrick,
-  wheel,
+  wheels,
   wheelHolder,
 } from '../../authoring';
 
@@ -28,10 +26,6 @@ const REAR_WING_Y = 7;
 const rearHolder = wheelHolder('4x1', 'black', [-2, 0, -6], 'x');
 const frontHolder = wheelHolder('4x1', 'black', [-2, 0, 5], 'x');
 const leftSidePod = addMirrorZ(slope('1x3', 'lime', [-2, BODY_Y, 0], 'front'));
-
-function createWheels(side: Side): Piece[] {
-  return [rearHolder, frontHolder].flatMap((holder) => wheel('wide', 'white', holder, side));
-}
 
 const chassis = stage(
   'Frame and wheels',
@@ -52,8 +46,14 @@ const chassis = stage(
     plate('2x1', 'darkBlue', [-1, 0, 6]),
     plate('6x2', 'darkBlue', [-3, 0, 7]),
   ),
-  step('Click two wheels onto the pins on the left, and give each a tire.', createWheels('left')),
-  step('Now the right side, as fast as a pit crew.', createWheels('right')),
+  step(
+    'Click two wheels onto the pins on the left, and give each a tire.',
+    wheels('wide', 'white', [rearHolder, frontHolder], 'left'),
+  ),
+  step(
+    'Now the right side, as fast as a pit crew.',
+    wheels('wide', 'white', [rearHolder, frontHolder], 'right'),
+  ),
 );
 
 const body = stage(

@@ -7,11 +7,10 @@ import {
   plate,
   repeatGroup,
   roundBrick,
-  type Side,
   slope,
   stage,
   step,
-  wheel,
+  wheels,
   wheelHolder,
 } from '../../../authoring';
 
@@ -21,10 +20,6 @@ export const BODY_Y = DECK_Y + 1;
 
 function createHolder(z: number): Piece {
   return wheelHolder('4x1', 'black', [-2, 0, z], 'x');
-}
-
-function createWheels(holders: readonly Piece[], side: Side): Piece[] {
-  return holders.flatMap((holder) => wheel('wide', 'red', holder, side));
 }
 
 const tenderHolders = [-15, -11].map(createHolder);
@@ -67,11 +62,17 @@ export const frames = stage(
   ),
   step(
     "Click on the coal car's two left wheels and their tires.",
-    createWheels(tenderHolders, 'left'),
+    wheels('wide', 'red', tenderHolders, 'left'),
   ),
-  step('Give the engine its four wheels on the same side.', createWheels(engineHolders, 'left')),
-  step("Now add the coal car's wheels on the right.", createWheels(tenderHolders, 'right')),
-  step("Finish with the engine's right wheels.", createWheels(engineHolders, 'right')),
+  step(
+    'Give the engine its four wheels on the same side.',
+    wheels('wide', 'red', engineHolders, 'left'),
+  ),
+  step(
+    "Now add the coal car's wheels on the right.",
+    wheels('wide', 'red', tenderHolders, 'right'),
+  ),
+  step("Finish with the engine's right wheels.", wheels('wide', 'red', engineHolders, 'right')),
   step(
     'Stand a red taillight on each end of the rear step.',
     addMirrorX(roundBrick('1x1', 'transRed', [-3, BEAM_Y, -17])),
