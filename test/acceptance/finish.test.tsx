@@ -76,13 +76,13 @@ describe('the Finish screen', () => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
-  it('starts with its bricks out of sight', async () => {
+  it('starts with its bricks transparent', async () => {
     await finishBuild();
 
     expect(getFirstBrick()).toHaveStyle({ opacity: 0 });
   });
 
-  it('starts with its bricks at rest under reduced motion', async () => {
+  it('starts with its bricks opaque under reduced motion', async () => {
     jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true);
 
     await finishBuild();

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
@@ -39,9 +39,11 @@ export const StepDetails = memo(function StepDetails({
   parts,
 }: StepDetailsProps): ReactElement {
   const screenLayout = useScreenLayout();
+  const { fontScale } = useWindowDimensions();
   const { height, hasLargeText } = screenLayout;
   const { minHeight, fontSize, lineHeight } = getDetailsMetrics(screenLayout);
   const maxHeight = height * MAX_HEIGHT_TO_WINDOW_RATIO;
+  const reservedHeight = hasLargeText ? maxHeight : Math.min(minHeight * fontScale, maxHeight);
   const isTextFirst = hasLargeText || parts.length > MAX_TILE_COLUMN_COUNT;
   const instruction = (
     <View style={[styles.instruction, { minHeight: 2 * lineHeight }]}>
@@ -53,7 +55,7 @@ export const StepDetails = memo(function StepDetails({
   return (
     <StepScrollView
       style={[styles.details, { maxHeight }]}
-      contentStyle={[styles.content, { minHeight: hasLargeText ? maxHeight : minHeight }]}
+      contentStyle={[styles.content, { minHeight: reservedHeight }]}
     >
       {isTextFirst ? instruction : null}
       <PartTiles parts={parts} style={styles.tiles} />

@@ -13,15 +13,15 @@ const BRICK_TO_AREA_WIDTH_RATIO = 0.11;
 /** Brick 1 × 2, Brick 1 × 1, Plate 2 × 2, Brick 2 × 2 and Plate 1 × 2. */
 const PART_CODES = ['3004', '3005', '3022', '3003', '3023'];
 
-/** Where a brick comes to rest: `x` and `y` are fractions of the area. */
-interface RestingPose {
+/** Where a brick's animation ends: `x` and `y` are fractions of the area. */
+interface FinalPose {
   x: number;
   y: number;
   degrees: number;
 }
 
 /** Lowest first, and toward the sides and the top, which a model leaves free. */
-const RESTING_POSES: readonly RestingPose[] = [
+const FINAL_POSES: readonly FinalPose[] = [
   { x: 0.97, y: 0.56, degrees: 24 },
   { x: 0.03, y: 0.52, degrees: -18 },
   { x: 0.88, y: 0.42, degrees: -32 },
@@ -47,7 +47,7 @@ export function FallingBricks({ colorHexes, area }: FallingBricksProps): ReactEl
   }
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {RESTING_POSES.map((_pose, index) => (
+      {FINAL_POSES.map((_pose, index) => (
         <FallingBrick key={index} index={index} colorHexes={colorHexes} area={area} />
       ))}
     </View>
@@ -64,7 +64,7 @@ function FallingBrick({
     delayMs: index * STAGGER_MS,
     easing: FALL_EASING,
   });
-  const { x, y, degrees } = RESTING_POSES[index];
+  const { x, y, degrees } = FINAL_POSES[index];
   const size = area.width * BRICK_TO_AREA_WIDTH_RATIO;
   const top = y * (area.height - size);
   const inputRange = [0, 1];

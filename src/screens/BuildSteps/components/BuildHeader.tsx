@@ -29,7 +29,7 @@ export function BuildHeader({
     navigation.navigate('PartsChecklist', { blueprintId });
   }
 
-  function toggleNote(isOpen: boolean): void {
+  function changeNoteVisibility(isOpen: boolean): void {
     onActivity();
     setIsNoteOpen(isOpen);
   }
@@ -50,11 +50,19 @@ export function BuildHeader({
         trailing={
           <>
             <IconButton label="Parts Checklist" icon={ListChecks} onPress={openChecklist} />
-            <IconButton label="Notes" icon={StickyNote} onPress={() => toggleNote(true)} />
+            <IconButton
+              label="Notes"
+              icon={StickyNote}
+              onPress={() => changeNoteVisibility(true)}
+            />
           </>
         }
       />
-      <NoteSheet blueprintId={blueprintId} isOpen={isNoteOpen} onClose={() => toggleNote(false)} />
+      <NoteSheet
+        blueprintId={blueprintId}
+        isOpen={isNoteOpen}
+        onClose={() => changeNoteVisibility(false)}
+      />
     </>
   );
 }

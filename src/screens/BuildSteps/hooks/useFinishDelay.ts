@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const FINISH_DELAY_MS = 600;
 
-/** True for a moment after Finish replaces another button, so a double tap can't end the build. */
+/** True for `FINISH_DELAY_MS` after Finish replaces a button, so a double tap can't finish. */
 export function useFinishDelay(showsFinish: boolean): boolean {
   const [hasElapsed, setHasElapsed] = useState(showsFinish);
   if (hasElapsed && !showsFinish) {
