@@ -1,36 +1,48 @@
 import { openScenario, pressButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 test('catalog on a fresh install', async ({ page }) => {
   await openScenario(page, 'empty');
+  await expect(page.getByRole('button', { name: /^Vehicles,/ })).toBeInViewport();
   await captureScreen(page, 'catalog-fresh');
+
   await page.getByRole('searchbox').fill('qwerty');
+  await expect(page.getByText('No models match')).toBeInViewport();
   await captureScreen(page, 'catalog-no-match');
 });
 
 test('catalog filters', async ({ page }) => {
   await openScenario(page, 'sample');
+  await expect(page.getByRole('button', { name: 'Status' })).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'catalog');
+
   await pressButton(page, 'Time');
-  await page.getByRole('radio', { name: 'Up to 1 h' }).click();
-  await captureScreen(page, 'catalog-time-filter');
+  await page.getByRole('radio', { name: 'Up to 1 h' }).check();
+  await expect(page.getByRole('dialog', { name: 'Time' })).toBeVisible();
+  await captureScreen(page, 'catalog-filter-sheet');
+
   await pressButton(page, /^Show /);
+  await pressButton(page, 'Status');
+  await page.getByRole('checkbox', { name: 'Completed' }).check();
+  await pressButton(page, /^Show /);
+  await expect(page.getByRole('button', { name: /^Remove filter/ })).toHaveCount(2);
   await captureScreen(page, 'catalog-filtered');
-  await pressButton(page, 'Filters');
-  await page.getByRole('checkbox', { name: 'My blueprints' }).click();
-  await captureScreen(page, 'catalog-all-filters');
 });
 
 test('category collection', async ({ page }) => {
   await openScenario(page, 'sample');
   await pressButton(page, /^Vehicles,/);
+  await expect(page.getByRole('heading', { name: 'Vehicles' })).toBeVisible();
   await captureScreen(page, 'catalog-collection');
 });
 
 test('catalog with the longest text', async ({ page }) => {
   await openScenario(page, 'long-text');
+  await expect(page.getByRole('button', { name: /^Resume Wonderfully/ })).toBeInViewport();
   await captureScreen(page, 'catalog-long-text');
-  await pressButton(page, /^Architecture,/);
-  await captureScreen(page, 'catalog-collection-long-text');
+
+  await page.getByRole('searchbox').fill('harbor');
+  await expect(page.getByRole('button', { name: /^Wonderfully/ })).toBeInViewport();
+  await captureScreen(page, 'catalog-search-long-text');
 });
