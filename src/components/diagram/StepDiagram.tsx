@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useTheme } from '@/hooks/useTheme';
 import type { Bounds } from '@/services/diagram/bounds';
+import { getVisibleBounds } from '@/services/diagram/rectangle';
 import { buildModelPaths, buildStepPaths } from '@/services/diagram/stepPaths';
 import type { ModelGeometry, ViewIndex } from '@/types/geometry';
 
@@ -37,13 +38,12 @@ export const StepDiagram = memo(function StepDiagram({
   const isMotionReduced = useReducedMotion();
   const [animatedStepIndex, setAnimatedStepIndex] = useState<number>();
   const isAnimating = animatesNewPieces && !isMotionReduced && animatedStepIndex !== stepIndex;
-  const paths = useMemo(
-    () =>
-      isAnimating
-        ? buildModelPaths(geometry, viewIndex, stepIndex - 1)
-        : buildStepPaths(geometry, viewIndex, stepIndex),
-    [geometry, viewIndex, stepIndex, isAnimating],
-  );
+  const paths = useMemo(() => {
+    const visibleBounds = getVisibleBounds(viewBox, { width, height });
+    return isAnimating
+      ? buildModelPaths(geometry, viewIndex, stepIndex - 1, visibleBounds)
+      : buildStepPaths(geometry, viewIndex, stepIndex, visibleBounds);
+  }, [geometry, viewIndex, stepIndex, isAnimating, viewBox, width, height]);
   const fadeColor = fadesEarlierPieces ? backgroundColor : undefined;
   const viewport = { viewBox, width, height, fadeColor };
 

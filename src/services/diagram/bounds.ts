@@ -3,13 +3,19 @@ import type { LibraryPart } from '@/types/partLibrary';
 import { memoizeByReference } from '@/utils/collections';
 
 import { getPieces, isFrontFace, listPieceFaces, type Piece, type PositionedFace } from './pieces';
-import { mergeBounds, scaleBounds, translateBounds, type Bounds } from './rectangle';
+import {
+  hasIntersection,
+  mergeBounds,
+  scaleBounds,
+  translateBounds,
+  type Bounds,
+} from './rectangle';
 import { ORIGIN, projectVector } from './space';
 
 export type { Bounds };
 
 /** Leaves room for the outline, half of which lies outside the bounds. */
-const MODEL_VIEW_BOX_RATIO = 1.04;
+const OUTLINE_MARGIN_RATIO = 1.04;
 
 export function getFaceBounds({ template, position }: PositionedFace): Bounds {
   return translateBounds(template.bounds, projectVector(position));
@@ -55,10 +61,16 @@ export function getStepBounds(assembly: Assembly, viewIndex: ViewIndex, stepInde
   return mergeBounds(listNewPieceBounds(assembly, viewIndex, stepIndex));
 }
 
+/** For each piece, whether it or its outline reaches into `bounds`. */
+export function testPieceIntersections(pieces: readonly Piece[], bounds: Bounds): boolean[] {
+  const paddedBounds = scaleBounds(bounds, OUTLINE_MARGIN_RATIO);
+  return pieces.map((piece) => hasIntersection(getPieceBounds(piece), paddedBounds));
+}
+
 export function getModelViewBox(
   assembly: Assembly,
   viewIndex: ViewIndex,
   lastStepIndex?: number,
 ): Bounds {
-  return scaleBounds(getModelBounds(assembly, viewIndex, lastStepIndex), MODEL_VIEW_BOX_RATIO);
+  return scaleBounds(getModelBounds(assembly, viewIndex, lastStepIndex), OUTLINE_MARGIN_RATIO);
 }

@@ -55,6 +55,19 @@ export function getViewBoxScale(viewBox: Bounds, viewport: Size): number {
   return Math.min(viewport.width / viewBox.width, viewport.height / viewBox.height);
 }
 
+/** All that `viewport` shows when `viewBox` is fitted into it and centered. */
+export function getVisibleBounds(viewBox: Bounds, viewport: Size): Bounds {
+  const scale = getViewBoxScale(viewBox, viewport);
+  const width = viewport.width / scale;
+  const height = viewport.height / scale;
+  return {
+    x: viewBox.x + (viewBox.width - width) / 2,
+    y: viewBox.y + (viewBox.height - height) / 2,
+    width,
+    height,
+  };
+}
+
 export function formatViewBox({ x, y, width, height }: Bounds): string {
   return `${x} ${y} ${width} ${height}`;
 }

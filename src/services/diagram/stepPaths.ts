@@ -1,6 +1,7 @@
 import type { ModelGeometry, ViewIndex } from '@/types/geometry';
 import { memoizeByReference } from '@/utils/collections';
 
+import { testPieceIntersections, type Bounds } from './bounds';
 import {
   formatFace,
   mergeFacePaths,
@@ -68,18 +69,24 @@ const getColorIndexes = memoizeByReference(({ parts, placements }: ModelGeometry
 
 /**
  * The faces that show after `stepIndex`. With `marksNewPieces`, the step's own pieces and whatever
- * covers them come last, so that no neighbor paints over their bold outline.
+ * covers them come last, so that no neighbor paints over their bold outline. With
+ * `visibleBounds`, the pieces outside them are left out.
  */
 export function listStepFaces(
   geometry: ModelGeometry,
   viewIndex: ViewIndex,
   stepIndex: number,
   marksNewPieces: boolean,
+  visibleBounds?: Bounds,
 ): StepFace[] {
   const pieces = getPieces(geometry, viewIndex);
   const colorIndexes = getColorIndexes(geometry);
   const cache = getViewCache(geometry, viewIndex);
-  return getStepRecords(cache, stepIndex).map((record) => {
+  const intersections = visibleBounds && testPieceIntersections(pieces, visibleBounds);
+  const records = getStepRecords(cache, stepIndex).filter(
+    ({ placementIndex }) => intersections?.[placementIndex] ?? true,
+  );
+  return records.map((record) => {
     const { placementIndex } = record;
     const piece = pieces[placementIndex];
     const isNew = marksNewPieces && piece.stepIndex === stepIndex;
@@ -99,8 +106,9 @@ export function buildStepPaths(
   geometry: ModelGeometry,
   viewIndex: ViewIndex,
   stepIndex: number,
+  visibleBounds?: Bounds,
 ): DiagramPath[] {
-  return mergeFacePaths(listStepFaces(geometry, viewIndex, stepIndex, true));
+  return mergeFacePaths(listStepFaces(geometry, viewIndex, stepIndex, true, visibleBounds));
 }
 
 /** The model after `lastStepIndex`, by default finished, with no piece marked as new. */
@@ -108,6 +116,7 @@ export function buildModelPaths(
   geometry: ModelGeometry,
   viewIndex: ViewIndex,
   lastStepIndex: number = getLastStepIndex(geometry),
+  visibleBounds?: Bounds,
 ): DiagramPath[] {
-  return mergeFacePaths(listStepFaces(geometry, viewIndex, lastStepIndex, false));
+  return mergeFacePaths(listStepFaces(geometry, viewIndex, lastStepIndex, false, visibleBounds));
 }

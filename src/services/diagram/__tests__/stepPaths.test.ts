@@ -1,12 +1,13 @@
 import { compilePieces, createPiece, GLASS } from '@test/diagram/compilePieces';
 
+import { getStepBounds } from '../bounds';
 import { buildModelPaths, buildStepPaths, listStepFaces } from '../stepPaths';
 
 const brick = createPiece('3005', [0, 0, 0]);
 const brickOnTop = createPiece('3005', [0, 3, 0]);
 
-function countFaces(geometry, stepIndex, placementIndex) {
-  return listStepFaces(geometry, 0, stepIndex, true).filter(
+function countFaces(geometry, stepIndex, placementIndex, visibleBounds?) {
+  return listStepFaces(geometry, 0, stepIndex, true, visibleBounds).filter(
     (face) => face.placementIndex === placementIndex,
   ).length;
 }
@@ -20,6 +21,19 @@ describe('listStepFaces', () => {
     const geometry = compilePieces([brick, brickOnTop]);
 
     expect([countFaces(geometry, 1, 0), countFaces(geometry, 2, 0)]).toEqual([4, 2]);
+  });
+
+  it('leaves out a piece outside the visible bounds', () => {
+    const geometry = compilePieces([brick, createPiece('3005', [10, 0, 0])]);
+
+    expect(countFaces(geometry, 2, 1, getStepBounds(geometry, 0, 1))).toBe(0);
+  });
+
+  it('keeps every face of a piece that is partly inside the visible bounds', () => {
+    const geometry = compilePieces([brick]);
+    const corner = { ...getStepBounds(geometry, 0, 1), width: 1, height: 1 };
+
+    expect(countFaces(geometry, 1, 0, corner)).toBe(4);
   });
 
   it('keeps the faces under a transparent piece', () => {
