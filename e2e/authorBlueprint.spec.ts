@@ -14,7 +14,7 @@ test('authors a blueprint with a photo and builds it', async ({ page }) => {
   await selectOption(page, 'Orange');
   await pressButton(page, 'Done');
 
-  await selectOption(page, /^Steps/);
+  await pressButton(page, 'Next: Steps');
   await pressButton(page, 'Add step');
   await fillField(page, 'Instruction', 'Lay the brick down.');
   await pressButton(page, 'Choose parts');
@@ -37,6 +37,21 @@ test('authors a blueprint with a photo and builds it', async ({ page }) => {
   await pressButton(page, 'Finish');
 
   await expect(page.getByRole('heading', { name: 'You built it!' })).toBeVisible();
+});
+
+test('follows fast typing in the parts library', async ({ page }) => {
+  await openScenario(page, 'empty');
+  await pressButton(page, 'New blueprint');
+  await pressButton(page, 'Next: Parts');
+  await pressButton(page, 'Add part');
+  const searchBox = page.getByRole('searchbox', { name: 'Search the parts library' });
+
+  for (const query of ['gray 2x6 plate', 'blue rubber band', 'yellow slope', 'small wheels']) {
+    await searchBox.clear();
+    await searchBox.pressSequentially(query);
+  }
+
+  await expect(page.getByRole('radio', { name: /^Small Wheel/ })).toBeChecked();
 });
 
 test('offers a draft again after a reload', async ({ page }) => {

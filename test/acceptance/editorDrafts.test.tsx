@@ -181,6 +181,17 @@ describe('on slow storage', () => {
     expect(saveAll.mock.calls.map(([{ drafts }]) => drafts[0].title)).toEqual(['T', 'Tower']);
   });
 
+  it('stays on the Catalog if the editor was closed during Save', async () => {
+    const { repository } = await renderNewBlueprint();
+    await fillBlueprint('Tower');
+    const { releaseWrites } = blockWrites(repository);
+    await pressButton('Save');
+    await pressButton('Close editor');
+    await releaseWrites();
+
+    expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
+  });
+
   it('stores no draft after Save', async () => {
     const { repository, releaseWrites } = await typeDuringBlockedWrite();
     await pressButton('Save');

@@ -45,6 +45,24 @@ it('selects the first match and the color that the search names', async () => {
   expect(screen.getByRole('radio', { name: 'Blue' })).toBeChecked();
 });
 
+it('restores the picked color when the search no longer names one', async () => {
+  await renderPartSheet();
+  await pressControl('radio', 'Green');
+  await searchLibrary('tan');
+  await searchLibrary('tank');
+
+  expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
+});
+
+it('keeps a color that was picked after the search named another', async () => {
+  await renderPartSheet();
+  await searchLibrary('blue 2x4');
+  await pressControl('radio', 'Green');
+  await searchLibrary('blue 2x6');
+
+  expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
+});
+
 it('adds a part with a free name, code and color', async () => {
   const dependencies = await renderPartSheet();
   await pressButton(/^Not listed/);

@@ -25,7 +25,7 @@ export interface EditorState {
   scrollRequest?: { rowId?: string };
   /** Set by the first Save, so that a list shows no errors while it is being written. */
   showsListErrors: boolean;
-  /** A step part's typed quantity while it is invalid. `draft` has its last valid one. */
+  /** A step part's typed quantity while it is invalid. `draft` has the one before typing. */
   quantityError?: { partId: string; text: string; message: string };
   photoError?: { stepId: string; cause: PhotoErrorCause };
   /** Set from the start of Save or Discard, so that no autosave stores the draft again. */

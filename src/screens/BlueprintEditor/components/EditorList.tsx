@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { VirtualList } from '@/components/shared/VirtualList';
 import { spacing } from '@/theme/theme';
 
 import type { EditorProps } from '../editorStore';
@@ -37,15 +38,12 @@ export function EditorList<Row extends { id: string }>({
   }, [isLoaded, scrollRequest]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.id}
       onLoad={() => setIsLoaded(true)}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={styles.content}
     />

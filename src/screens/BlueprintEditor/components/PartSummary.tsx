@@ -7,6 +7,7 @@ import { useStyles } from '@/hooks/useStyles';
 import { getColorName } from '@/services/partLibrary';
 import { radii, spacing, type Theme } from '@/theme/theme';
 import type { Part } from '@/types/records';
+import { preventDimensionBreaks } from '@/utils/text';
 
 const PICTURE_SIZE_POINTS = 40;
 
@@ -26,7 +27,7 @@ export function PartSummary({ part, status }: PartSummaryProps): ReactElement {
       </View>
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={3}>
-          {part.name}
+          {preventDimensionBreaks(part.name)}
         </AppText>
         <View style={styles.captions}>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -46,7 +46,11 @@ export function useEditorActions(editor: EditorStore, detailsForm: DetailsForm):
     const error = findFirstListError(draft);
     if (error) {
       showError(error.list, error.message, error.rowId);
-    } else if (await closeDraft(saveBlueprint)) {
+      return;
+    }
+    const isSaved = await closeDraft(saveBlueprint);
+    // If the editor was closed during the write, `popTo` would replace the screen below it.
+    if (isSaved && navigation.isFocused()) {
       navigation.popTo('BlueprintDetail', { blueprintId: draft.blueprintId });
     }
   }

@@ -5,6 +5,7 @@ import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { partFormSchema, type PartValues } from '@/services/editor/formSchemas';
 import { createPartInput, upsertPart } from '@/services/editor/partEdits';
 import { hasSameFields } from '@/services/editor/recordChanges';
+import { addStepPart } from '@/services/editor/stepEdits';
 import type { PartInput } from '@/types/draft';
 import type { Part } from '@/types/records';
 
@@ -50,6 +51,14 @@ export function usePartForm(editor: EditorStore, partId: string, isCustomPart: b
     }
   }
 
+  /** A part that is created from a step's part picker is meant for that step. */
+  function assignToPickerStep(part: Part, quantity: number): void {
+    const stepId = editor.getState().partPickerStepId;
+    if (stepId) {
+      updateDraft(editor, (draft) => addStepPart(draft, { stepId, partId: part.id, quantity }));
+    }
+  }
+
   function submitPart(onSubmitted: (part: Part) => void): Promise<void> {
     return form.handleSubmit((values) => {
       const { draft, editedPartId } = editor.getState();
@@ -66,6 +75,7 @@ export function usePartForm(editor: EditorStore, partId: string, isCustomPart: b
         draft: { ...result.draft, pendingPart: undefined },
         scrollRequest: { rowId: result.part.id },
       });
+      assignToPickerStep(result.part, values.quantity);
       onSubmitted(result.part);
     }, focusFirstError)();
   }

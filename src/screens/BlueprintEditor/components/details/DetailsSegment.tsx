@@ -9,7 +9,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import ToyBrick from 'lucide-react-native/icons/toy-brick';
 import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -55,14 +55,14 @@ export function DetailsSegment({
   }, [scrollRequest]);
 
   return (
-    <>
-      <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        // Leaves room for the focused field's error.
-        bottomOffset={spacing.xxxl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      // Leaves room for the focused field's error.
+      bottomOffset={spacing.xxxl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.fields}>
         <DraftOffer editor={editor} onDiscard={onDiscardDraft} />
         <Card style={styles.card}>
           <FormTextField
@@ -104,7 +104,8 @@ export function DetailsSegment({
             onSelect={difficulty.onChange}
           />
         </Card>
-      </KeyboardAwareScrollView>
+      </View>
+      {/* It scrolls with the fields, so a short screen doesn't offer it before the last one. */}
       <BottomBar>
         <Button
           label="Next: Parts"
@@ -113,11 +114,12 @@ export function DetailsSegment({
           onPress={() => editor.setState({ segment: 'parts' })}
         />
       </BottomBar>
-    </>
+    </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: { flexGrow: 1 },
+  fields: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   card: { gap: spacing.lg },
 });

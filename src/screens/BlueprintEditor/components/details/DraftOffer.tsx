@@ -39,7 +39,7 @@ export function DraftOffer({ editor, onDiscard }: DraftOfferProps): ReactElement
       <Notice
         icon={History}
         tone="green"
-        message="Your unsaved draft is restored."
+        message="Draft restored."
         action={<TextButton label="Discard" color="text" onPress={confirmDiscard} />}
       />
     );

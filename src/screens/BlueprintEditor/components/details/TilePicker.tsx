@@ -103,7 +103,6 @@ const createStyles = ({ colors, tones }: Theme) =>
       borderColor: colors.inset,
       backgroundColor: colors.inset,
     },
-
     wideTile: { flexBasis: '100%' },
     stackedTile: { flexDirection: 'column', gap: 2, paddingLeft: 0, paddingVertical: 6 },
     selectedTile: { borderColor: colors.accent, backgroundColor: tones.blue.background },

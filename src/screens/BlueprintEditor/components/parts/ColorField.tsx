@@ -1,15 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Pipette from 'lucide-react-native/icons/pipette';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldLabel } from '@/components/shared/FieldLabel';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { findLibraryColor, getColorName, LIBRARY_COLORS } from '@/services/partLibrary';
-import { spacing } from '@/theme/theme';
+import { getColorName, LIBRARY_COLORS } from '@/services/partLibrary';
 
 import type { PartFormMethods } from '../../hooks/usePartForm';
 import { FormTextField } from '../fields/FormTextField';
+import { ColorGroup } from './ColorGroup';
 import { ColorOption } from './ColorOption';
 
 interface ColorFieldProps {
@@ -20,7 +19,9 @@ interface ColorFieldProps {
 
 export function ColorField({ form, colorHex }: ColorFieldProps): ReactElement {
   const [isHexRequested, setIsHexRequested] = useState(false);
-  const showsHexField = isHexRequested || !findLibraryColor(colorHex ?? '');
+  const libraryIndex = LIBRARY_COLORS.findIndex(({ hex }) => hex === colorHex);
+  const showsHexField = isHexRequested || libraryIndex === -1;
+  const selectedIndex = showsHexField ? LIBRARY_COLORS.length : libraryIndex;
 
   function selectColor(hex: string): void {
     setIsHexRequested(false);
@@ -33,21 +34,18 @@ export function ColorField({ form, colorHex }: ColorFieldProps): ReactElement {
         label="Color"
         hint={colorHex ? `${getColorName(colorHex)} · ${colorHex}` : undefined}
       />
-      <ColorGroup>
-        {LIBRARY_COLORS.map(({ name, hex, isTransparent }) => {
-          const isSelected = !showsHexField && hex === colorHex;
-          return (
-            <ColorOption
-              key={hex}
-              label={name}
-              hex={hex}
-              isTransparent={isTransparent}
-              icon={isSelected ? Check : undefined}
-              isSelected={isSelected}
-              onPress={() => selectColor(hex)}
-            />
-          );
-        })}
+      <ColorGroup selectedIndex={selectedIndex}>
+        {LIBRARY_COLORS.map(({ name, hex, isTransparent }, index) => (
+          <ColorOption
+            key={hex}
+            label={name}
+            hex={hex}
+            isTransparent={isTransparent}
+            icon={index === selectedIndex ? Check : undefined}
+            isSelected={index === selectedIndex}
+            onPress={() => selectColor(hex)}
+          />
+        ))}
         <ColorOption
           label="Other color"
           hex={showsHexField ? colorHex : undefined}
@@ -74,31 +72,6 @@ export function ColorField({ form, colorHex }: ColorFieldProps): ReactElement {
   );
 }
 
-/** A grid, or one scrolling row on a screen where the grid would push the quantity out of view. */
-function ColorGroup({ children }: { children: ReactNode }): ReactElement {
-  const { isShort } = useScreenLayout();
-  return isShort ? (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Color"
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
-  ) : (
-    <View role="radiogroup" aria-label="Color" style={styles.grid}>
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
-  row: { marginHorizontal: -spacing.lg },
-  rowContent: { gap: 3, paddingHorizontal: spacing.md },
 });

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/shared/SearchField';
+import { VirtualList } from '@/components/shared/VirtualList';
 import { suggestParts, type PartIdentity } from '@/services/editor/partSearch';
 import { spacing } from '@/theme/theme';
 import { MAX_DRAFT_TEXT_LENGTH } from '@/types/draft';
@@ -29,8 +30,9 @@ export function LibrarySearch({
   const { control, setValue, clearErrors } = form;
   const [selectedName, selectedCode] = useWatch({ control, name: ['name', 'code'] });
   const [query, setQuery] = useState(selectedName);
-  const { parts } = useMemo(() => suggestParts(query), [query]);
+  const { parts, colorHex: queryColorHex } = useMemo(() => suggestParts(query), [query]);
   const listRef = useRef<FlashListRef<PartIdentity>>(null);
+  const pickedColorHexRef = useRef(colorHex);
 
   function selectPart({ name, code }: PartIdentity): void {
     setValue('name', name);
@@ -38,15 +40,37 @@ export function LibrarySearch({
     clearErrors(['name', 'code']);
   }
 
+  /** The query's color applies only while the query names it: "tank" starts as "tan". */
+  function applyQueryColor(nextColorHex: string | undefined): void {
+    if (colorHex !== queryColorHex) {
+      pickedColorHexRef.current = colorHex;
+    }
+    setValue('colorHex', nextColorHex ?? pickedColorHexRef.current, { shouldValidate: true });
+  }
+
   function changeQuery(text: string): void {
     const nextQuery = text.slice(0, MAX_DRAFT_TEXT_LENGTH);
     setQuery(nextQuery);
     const suggestion = suggestParts(nextQuery);
     selectPart(nextQuery.trim() === '' ? initialIdentity : suggestion.parts[0]);
-    if (suggestion.colorHex) {
-      setValue('colorHex', suggestion.colorHex, { shouldValidate: true });
+    if (suggestion.colorHex !== queryColorHex) {
+      applyQueryColor(suggestion.colorHex);
     }
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderTile(part: PartIdentity): ReactElement {
+    return (
+      <PartTile
+        part={part}
+        colorHex={colorHex}
+        isSelected={part.name === selectedName && part.code === selectedCode}
+        onPress={() => {
+          selectPart(part);
+          Keyboard.dismiss();
+        }}
+      />
+    );
   }
 
   return (
@@ -59,29 +83,20 @@ export function LibrarySearch({
         onChangeText={changeQuery}
         autoFocus={autoFocus}
       />
-
       <View role="radiogroup" aria-label="Part" style={styles.tiles}>
-        <FlashList
-          ref={listRef}
-          horizontal
-          data={parts}
-          keyExtractor={(part) => part.code}
-          renderItem={({ item: part }) => (
-            <PartTile
-              part={part}
-              colorHex={colorHex}
-              isSelected={part.name === selectedName && part.code === selectedCode}
-              onPress={() => {
-                selectPart(part);
-                Keyboard.dismiss();
-              }}
-            />
-          )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.tilesContent}
-        />
+        {/* Yoga limits a cell to the list's content width, so a list's only tile can't grow. */}
+        {parts.length === 1 ? (
+          <View style={styles.singleTile}>{renderTile(parts[0])}</View>
+        ) : (
+          <VirtualList
+            ref={listRef}
+            horizontal
+            data={parts}
+            renderItem={({ item }) => renderTile(item)}
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.tilesContent}
+          />
+        )}
       </View>
     </View>
   );
@@ -92,4 +107,5 @@ const styles = StyleSheet.create({
   // The row scrolls from one edge of the sheet to the other.
   tiles: { marginHorizontal: -spacing.lg },
   tilesContent: { paddingHorizontal: spacing.lg },
+  singleTile: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
 });

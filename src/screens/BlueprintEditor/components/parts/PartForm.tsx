@@ -44,8 +44,9 @@ export function PartForm({
   onClose,
 }: PartFormProps): ReactElement {
   const { form, initialInput, submitPart } = usePartForm(editor, partId, isCustomPart);
-  const { isNarrow } = useScreenLayout();
-  const customPartLabel = `Not listed? Type your own${isNarrow ? '' : ' name and code'}`;
+  const { isNarrow, hasLargeText } = useScreenLayout();
+  const labelSuffix = isNarrow || hasLargeText ? '' : ' name and code';
+  const customPartLabel = `Not listed? Type your own${labelSuffix}`;
   const colorText = useWatch({ control: form.control, name: 'colorHex' });
   const colorHex = colorFieldSchema.safeParse(colorText).data;
   const isNextPart = confirmation !== undefined;

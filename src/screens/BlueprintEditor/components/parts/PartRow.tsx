@@ -12,6 +12,7 @@ import { formatPartName, removePart } from '@/services/editor/partEdits';
 import { spacing } from '@/theme/theme';
 import type { Part } from '@/types/records';
 import { formatCount, formatNumber } from '@/utils/format';
+import { preventDimensionBreaks } from '@/utils/text';
 
 import { updateDraft, type EditorProps } from '../../editorStore';
 import { EditorRow } from '../EditorRow';
@@ -34,7 +35,7 @@ export const PartRow = memo(function PartRow({ editor, part }: PartRowProps): Re
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
-      title: `Remove ${partName}?`,
+      title: `Remove ${preventDimensionBreaks(partName)}?`,
       message: describePartRemoval(editor.getState().draft, part.id),
       confirmLabel: 'Remove part',
       isDestructive: true,

@@ -44,7 +44,6 @@ const createStyles = ({ colors }: Theme) =>
     tile: {
       alignItems: 'center',
       minWidth: 100,
-      maxWidth: 288,
       marginRight: spacing.sm,
       paddingHorizontal: spacing.sm,
       paddingVertical: 6,

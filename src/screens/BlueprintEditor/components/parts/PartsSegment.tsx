@@ -1,3 +1,4 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { AppText } from '@/components/shared/AppText';
 import { BottomBar } from '@/components/shared/BottomBar';
 import { Button } from '@/components/shared/Button';
 import { SearchField } from '@/components/shared/SearchField';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { NO_PARTS_MESSAGE } from '@/services/editor/listErrors';
 import { spacing } from '@/theme/theme';
 import type { Part } from '@/types/records';
@@ -32,6 +34,7 @@ export function PartsSegment({ editor }: EditorProps): ReactElement {
   const parts = useStore(editor, ({ draft }) => draft.parts);
   const { isSearchable, query, setQuery, matchingParts } = usePartSearch(parts);
   const addPart = useAddPart(editor);
+  const { hasLargeText } = useScreenLayout();
 
   const header = (
     <View style={styles.header}>
@@ -61,7 +64,7 @@ export function PartsSegment({ editor }: EditorProps): ReactElement {
           header={header}
         />
       )}
-      <BottomBar>
+      <BottomBar direction="row">
         <Button
           label="Add part"
           icon={Plus}
@@ -69,7 +72,17 @@ export function PartsSegment({ editor }: EditorProps): ReactElement {
             setQuery('');
             addPart();
           }}
+          style={styles.button}
         />
+        {parts.length > 0 && !hasLargeText ? (
+          <Button
+            label="Next: Steps"
+            variant="secondary"
+            trailingIcon={ArrowRight}
+            onPress={() => editor.setState({ segment: 'steps' })}
+            style={styles.button}
+          />
+        ) : null}
       </BottomBar>
     </>
   );
@@ -78,4 +91,5 @@ export function PartsSegment({ editor }: EditorProps): ReactElement {
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   summary: { paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

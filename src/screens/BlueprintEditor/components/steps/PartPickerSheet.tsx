@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,6 +6,7 @@ import { BrickIllustration } from '@/components/illustration/BrickIllustration';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { SearchField } from '@/components/shared/SearchField';
+import { VirtualList } from '@/components/shared/VirtualList';
 import { sortPartsForStep } from '@/services/editor/assignments';
 import { findStepRowIndex } from '@/services/editor/stepEdits';
 import { spacing } from '@/theme/theme';
@@ -58,9 +58,8 @@ function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
           />
         </View>
       ) : null}
-      <FlashList
+      <VirtualList
         data={matchingParts}
-        keyExtractor={(part) => part.id}
         renderItem={({ item }) => (
           <StepPartRow editor={editor} stepId={stepId} part={item} isInPicker />
         )}
@@ -71,8 +70,6 @@ function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
             message="Tap New part to add one to the parts list."
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
       />
       <FormFooter

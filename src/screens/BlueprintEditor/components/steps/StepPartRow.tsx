@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -42,6 +42,7 @@ export const StepPartRow = memo(function StepPartRow({
   const error = useStore(editor, ({ quantityError }) =>
     !isInPicker && quantityError?.partId === part.id ? quantityError : undefined,
   );
+  const quantityAtFocusRef = useRef(quantity);
   const partName = formatPartName(part);
 
   function changeQuantity(nextQuantity: number): void {
@@ -55,6 +56,8 @@ export const StepPartRow = memo(function StepPartRow({
     if (result.success) {
       changeQuantity(result.data);
     } else {
+      // The valid prefix of "1000" has set the quantity to 100 by now.
+      changeQuantity(quantityAtFocusRef.current);
       const [{ message }] = result.error.issues;
       editor.setState({ quantityError: { partId: part.id, text, message } });
     }
@@ -84,6 +87,9 @@ export const StepPartRow = memo(function StepPartRow({
             <QuantityInput
               label={`Quantity of ${partName}`}
               value={error?.text ?? String(quantity)}
+              onFocus={() => {
+                quantityAtFocusRef.current = quantity;
+              }}
               onChangeText={changeText}
               error={error?.message}
             />

@@ -25,6 +25,13 @@ export function StepsSegment({ editor, onAddStep }: StepsSegmentProps): ReactEle
     [editor],
   );
 
+  function appendStep(): void {
+    // The second tap of a double tap can arrive before the sheet covers the button.
+    if (editor.getState().editedStepId === undefined) {
+      onAddStep(steps.length);
+    }
+  }
+
   return (
     <>
       {steps.length === 0 ? (
@@ -43,7 +50,7 @@ export function StepsSegment({ editor, onAddStep }: StepsSegmentProps): ReactEle
         />
       )}
       <BottomBar>
-        <Button label="Add step" icon={Plus} onPress={() => onAddStep(steps.length)} />
+        <Button label="Add step" icon={Plus} onPress={appendStep} />
       </BottomBar>
     </>
   );
