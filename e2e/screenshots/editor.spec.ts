@@ -1,47 +1,75 @@
 import { openScenario, pressButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { addPhoto, fillField, searchLibrary, selectOption } from '../support/editor';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
-async function openEditor(page, scenarioName, titleStart) {
+async function openNewBlueprint(page, segmentName, scenarioName = 'empty') {
   await openScenario(page, scenarioName);
-  await page.getByRole('searchbox', { name: 'Search models' }).fill(titleStart);
-  await pressButton(page, new RegExp(`^${titleStart}`));
+  await pressButton(page, 'New blueprint');
+  await selectOption(page, segmentName);
+}
+
+async function openEditor(page, scenarioName, titlePrefix) {
+  await openScenario(page, scenarioName);
+  await page.getByRole('searchbox', { name: 'Search models' }).fill(titlePrefix);
+  await pressButton(page, new RegExp(`^${titlePrefix}`));
   await pressButton(page, 'Edit');
 }
 
-test('empty editor and its errors', async ({ page }) => {
-  await openScenario(page, 'photo-denied');
-  await pressButton(page, 'New blueprint');
-  await captureScreen(page, 'editor-details-empty');
+async function captureState(page, name, expectedText) {
+  await expect(page.getByText(expectedText).filter({ visible: true }).last()).toBeInViewport();
+  await captureScreen(page, name);
+}
+
+test('empty segments and their errors', async ({ page }) => {
+  await openNewBlueprint(page, 'Details');
+  await captureState(page, 'editor-details-empty', 'Estimated minutes');
   await selectOption(page, /^Steps/);
-  await captureScreen(page, 'editor-steps-empty');
+  await captureState(page, 'editor-steps-empty', 'No steps yet');
 
   await pressButton(page, 'Save');
   await fillField(page, 'Estimated minutes', '1.5');
-  await captureScreen(page, 'editor-details-error');
+  await captureState(page, 'editor-details-error', 'Enter a title.');
   await selectOption(page, /^Parts/);
-  await captureScreen(page, 'editor-parts-error');
-
-  await pressButton(page, 'Add part');
-  await captureScreen(page, 'editor-part-sheet-empty');
-  await searchLibrary(page, 'Worm gear');
-  await fillField(page, 'Quantity', '1000');
-  await pressButton(page, 'Done');
-  await captureScreen(page, 'editor-part-sheet-error');
-  await pressButton(page, 'Close');
-  await captureScreen(page, 'editor-discard-part-dialog');
-  await pressButton(page, 'Discard');
-
-  await selectOption(page, /^Steps/);
-  await pressButton(page, 'Add step');
-  await captureScreen(page, 'editor-step-sheet-empty');
-  await pressButton(page, 'Add photo');
-  await pressButton(page, 'Add another');
-  await captureScreen(page, 'editor-step-sheet-error');
+  await captureState(page, 'editor-parts-error', 'Add at least one part.');
 });
 
-test('typical parts and draft', async ({ page }) => {
+test('failed write', async ({ page }) => {
+  await openNewBlueprint(page, 'Details', 'write-fails');
+  await fillField(page, 'Title', 'Tower Crane');
+  await captureState(page, 'editor-write-failed', "Couldn't save, try again");
+});
+
+test('new part sheet', async ({ page }) => {
+  await openNewBlueprint(page, /^Parts/);
+  await pressButton(page, 'Add part');
+  await captureState(page, 'editor-part-sheet-empty', '3005');
+  await searchLibrary(page, 'gray Worm gear');
+  await fillField(page, 'Quantity', '1000');
+  await pressButton(page, 'Done');
+  await captureState(page, 'editor-part-sheet-error', 'from 1 to 999');
+
+  await fillField(page, 'Quantity', '2');
+  await pressButton(page, /^Not listed/);
+  await selectOption(page, 'Other color');
+  await fillField(page, 'Hex color', '008a88');
+  await captureState(page, 'editor-part-sheet-custom', 'Teal · #008A88');
+  await pressButton(page, 'Close');
+  await captureState(page, 'editor-discard-part-dialog', 'Discard this part?');
+});
+
+test('new step sheet', async ({ page }) => {
+  await openNewBlueprint(page, /^Steps/, 'photo-denied');
+  await pressButton(page, 'Add step');
+  await captureState(page, 'editor-step-sheet-empty', 'Add photo');
+  await pressButton(page, 'Add photo');
+  await pressButton(page, 'Add another');
+  await captureState(page, 'editor-step-sheet-error', 'Allow photo access in Settings');
+  await pressButton(page, 'Choose parts');
+  await captureState(page, 'editor-part-picker-empty', 'No parts yet');
+});
+
+test('typical parts', async ({ page }) => {
   await openEditor(page, 'sample', 'Marble Run');
   await selectOption(page, /^Parts/);
   await pressButton(page, 'Add part');
@@ -49,23 +77,26 @@ test('typical parts and draft', async ({ page }) => {
   await pressButton(page, 'Add another');
   await page.getByText(/^Added/).waitFor();
   await searchLibrary(page, '2x4');
-  await captureScreen(page, 'editor-part-sheet');
+  await captureState(page, 'editor-part-sheet', 'Plate 2 × 4');
   await pressButton(page, 'Done');
-  await captureScreen(page, 'editor-parts');
+  await captureState(page, 'editor-parts', 'Blue · 3001');
   await pressButton(page, 'Remove Orange Brick 2 × 4');
-  await captureScreen(page, 'editor-remove-part-dialog');
-  await pressButton(page, 'Cancel');
+  await captureState(page, 'editor-remove-part-dialog', 'removed from step 2.');
+});
 
+test('draft', async ({ page }) => {
+  await openNewBlueprint(page, 'Details');
+  await fillField(page, 'Title', 'Tower Crane');
   await pressButton(page, 'Close editor');
-  await captureScreen(page, 'editor-leave-dialog');
+  await captureState(page, 'editor-leave-dialog', 'Leave without saving?');
   await pressButton(page, 'Keep as draft');
-  await pressButton(page, 'Go back');
+  await captureState(page, 'editor-draft-card', 'Unfinished blueprint');
   await pressButton(page, 'New blueprint');
-  await captureScreen(page, 'editor-draft-offer');
-  await pressButton(page, /^Continue unsaved changes/);
-  await captureScreen(page, 'editor-draft-restored');
+  await captureState(page, 'editor-draft-offer', 'Unfinished blueprint');
+  await pressButton(page, /^Continue unfinished blueprint/);
+  await captureState(page, 'editor-draft-restored', 'Draft restored.');
   await pressButton(page, 'Discard');
-  await captureScreen(page, 'editor-discard-draft-dialog');
+  await captureState(page, 'editor-discard-draft-dialog', 'Discard this draft?');
 });
 
 test('typical steps', async ({ page }) => {
@@ -73,40 +104,40 @@ test('typical steps', async ({ page }) => {
   await selectOption(page, /^Steps/);
   await pressButton(page, /^Edit step 2,/);
   await addPhoto(page);
-  await captureScreen(page, 'editor-step-sheet');
+  await captureState(page, 'editor-step-sheet', 'Replace photo');
   await pressButton(page, 'Choose parts');
-  await captureScreen(page, 'editor-part-picker');
+  await captureState(page, 'editor-part-picker', 'Parts for step 2');
   await pressButton(page, 'Done');
   await pressButton(page, 'Done');
-  await captureScreen(page, 'editor-steps');
+  await captureState(page, 'editor-steps', '12 pieces');
 
   await pressButton(page, 'Actions for step 3');
-  await captureScreen(page, 'editor-step-actions');
+  await captureState(page, 'editor-step-actions', 'Remove step');
   await pressButton(page, 'Move to position');
-  await captureScreen(page, 'editor-step-position');
+  await captureState(page, 'editor-step-position', 'New position');
   await pressButton(page, 'Close');
   await pressButton(page, 'Actions for step 3');
   await pressButton(page, 'Remove step');
-  await captureScreen(page, 'editor-step-removed');
+  await captureState(page, 'editor-step-removed', 'Step 3 removed');
 });
 
 test('longest text', async ({ page }) => {
   await openEditor(page, 'long-text', 'Wonderfully');
-  await captureScreen(page, 'editor-long-details');
+  await captureState(page, 'editor-long-details', '80 / 80');
   await selectOption(page, /^Parts/);
-  await captureScreen(page, 'editor-long-parts');
+  await captureState(page, 'editor-long-parts', '60 parts');
   await pressButton(page, /^Edit .* Part 1 /);
-  await captureScreen(page, 'editor-long-part-sheet');
+  await captureState(page, 'editor-long-part-sheet', '40 / 40');
   await pressButton(page, 'Close');
 
   await selectOption(page, /^Steps/);
   await pressButton(page, /^Edit step 2,/);
-  await captureScreen(page, 'editor-long-step-sheet');
+  await captureState(page, 'editor-long-step-sheet', '500 / 500');
   await pressButton(page, 'Choose parts');
-  await captureScreen(page, 'editor-long-part-picker');
+  await captureState(page, 'editor-long-part-picker', 'Parts for step 2');
   await pressButton(page, 'Done');
   await fillField(page, 'Instruction', '');
   await pressButton(page, 'Close');
   await pressButton(page, 'Save');
-  await captureScreen(page, 'editor-long-steps-error');
+  await captureState(page, 'editor-long-steps-error', 'Step 2: Enter an instruction.');
 });
