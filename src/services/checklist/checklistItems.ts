@@ -7,14 +7,12 @@ const SORT_KEY_DIGIT_COUNT = 6;
 
 export interface ColorItem {
   type: 'color';
-  key: string;
   colorName: string;
   partCount: number;
 }
 
 export interface PartItem {
   type: 'part';
-  key: string;
   part: Part;
   colorName: string;
   isLastInGroup: boolean;
@@ -49,10 +47,9 @@ export function sortPartsByColor(parts: readonly Part[]): NamedPart[] {
 function createGroupItems(colorName: string, group: readonly NamedPart[]): ChecklistItem[] {
   const partItems = group.map(({ part }, index): PartItem => {
     const isLastInGroup = index === group.length - 1;
-    return { type: 'part', key: part.id, part, colorName, isLastInGroup };
+    return { type: 'part', part, colorName, isLastInGroup };
   });
-  const key = `color:${colorName}`;
-  return [{ type: 'color', key, colorName, partCount: group.length }, ...partItems];
+  return [{ type: 'color', colorName, partCount: group.length }, ...partItems];
 }
 
 /** The list's rows: each color's heading, then its parts whose name, color or code match `query`. */

@@ -2,8 +2,7 @@ import type { Stage } from '@/types/geometry';
 
 import type { Instructions } from './instructions';
 
-export type StepListItem =
-  { type: 'stage'; key: string; stage: Stage } | { type: 'step'; key: string; stepIndex: number };
+export type StepListItem = { type: 'stage'; stage: Stage } | { type: 'step'; stepIndex: number };
 
 /** Every step, under its stage's heading where there is more than one stage. */
 export function listStepItems({ steps, stages }: Instructions): StepListItem[] {
@@ -11,12 +10,11 @@ export function listStepItems({ steps, stages }: Instructions): StepListItem[] {
     const { firstStepIndex, lastStepIndex } = stage;
     const stepItems = steps
       .slice(firstStepIndex - 1, lastStepIndex)
-      .map((step, offset): StepListItem => ({
+      .map((_step, offset): StepListItem => ({
         type: 'step',
-        key: step.id,
         stepIndex: firstStepIndex + offset,
       }));
-    const stageItem: StepListItem = { type: 'stage', key: `stage-${firstStepIndex}`, stage };
+    const stageItem: StepListItem = { type: 'stage', stage };
     return stages.length > 1 ? [stageItem, ...stepItems] : stepItems;
   });
 }

@@ -89,7 +89,6 @@ function StepList({
     <VirtualList
       data={items}
       renderItem={renderItem}
-      keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       initialScrollIndex={Math.max(0, displayedItemIndex - LEADING_ROW_COUNT)}
       stickyHeaderIndices={items.flatMap((item, index) => (item.type === 'stage' ? [index] : []))}

@@ -18,7 +18,7 @@ const MAX_HEADLINE_LENGTH = 120;
 /** The headline is then as large as a paragraph at its own maximum. */
 const MAX_HEADLINE_FONT_SCALE = 1.6;
 const MAX_PICTURED_PART_COUNT = 3;
-const PICTURE_TO_WINDOW_HEIGHT_RATIO = 0.18;
+const PICTURE_TO_WINDOW_HEIGHT_RATIO = 0.28;
 const PICTURES_TO_WINDOW_WIDTH_RATIO = 0.7;
 
 interface StepFigureProps {

@@ -34,7 +34,6 @@ export function PartList({ items, query, emptyState, children }: PartListProps):
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       ListEmptyComponent={emptyState}
