@@ -68,6 +68,6 @@ test('detail with the longest text', async ({ page }) => {
 
   await pressButton(page, 'Edit note');
   await page.getByRole('textbox', { name: 'Note' }).pressSequentially('One more thing. ');
-  await expect(page.getByText(/too long/)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/^Too long/)).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'detail-note-too-long');
 });

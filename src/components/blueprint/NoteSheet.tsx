@@ -10,6 +10,7 @@ import { SheetFooter } from '@/components/shared/overlay/SheetFooter';
 import { SheetScrollView } from '@/components/shared/overlay/SheetScrollView';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import { MAX_NOTE_LENGTH } from '@/types/records';
 import { formatNumber } from '@/utils/format';
 import { clamp } from '@/utils/math';
@@ -90,11 +91,17 @@ function NoteForm({ ref, blueprintId, onClose }: NoteFormProps): ReactElement {
           <Button
             label="Don't save"
             variant="tonal"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             onPress={discardChanges}
             style={styles.button}
           />
         ) : null}
-        <Button label="Save note" onPress={submitNote} style={styles.button} />
+        <Button
+          label="Save note"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          onPress={submitNote}
+          style={styles.button}
+        />
       </SheetFooter>
     </>
   );
@@ -102,5 +109,6 @@ function NoteForm({ ref, blueprintId, onClose }: NoteFormProps): ReactElement {
 
 const styles = StyleSheet.create({
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  button: { flexGrow: 1 },
+  // With large text, a second row of buttons would leave the field no room above the keyboard.
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -24,7 +24,7 @@ function measureNote(text: string): number {
 
 function describeError(length: number, hasSaveFailed: boolean): string | undefined {
   if (length > MAX_NOTE_LENGTH) {
-    return `This note is too long. Remove ${formatCount(length - MAX_NOTE_LENGTH, 'character')}.`;
+    return `Too long by ${formatCount(length - MAX_NOTE_LENGTH, 'character')}.`;
   }
   return hasSaveFailed ? "Your latest changes aren't saved yet." : undefined;
 }

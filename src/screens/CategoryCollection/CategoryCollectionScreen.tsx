@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BlueprintGrid } from '@/components/blueprint/BlueprintGrid';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { listCategoryBlueprints } from '@/services/catalogSearch/order';
 import { spacing } from '@/theme/theme';
@@ -16,17 +17,19 @@ export function CategoryCollectionScreen({
 }: RootScreenProps<'CategoryCollection'>): ReactElement {
   const { category } = route.params;
   const { bottom } = useSafeAreaInsets();
+  const { hasLargeText } = useScreenLayout();
   const allBlueprints = useWorkshop((data) => data.blueprints);
   const blueprints = useMemo(
     () => listCategoryBlueprints(allBlueprints, category),
     [allBlueprints, category],
   );
+  const countText = formatCount(blueprints.length, 'model');
 
   return (
     <Screen isFullWidth>
       <ScreenHeader
         title={CATEGORY_LABELS[category]}
-        subtitle={`${formatCount(blueprints.length, 'model')} · easiest first`}
+        subtitle={hasLargeText ? countText : `${countText} · easiest first`}
       />
       <BlueprintGrid
         blueprints={blueprints}

@@ -27,7 +27,7 @@ export function BenchNoteCard({ noteText, currentStep, onEdit }: BenchNoteCardPr
       <View style={styles.titleRow}>
         {hasIcon ? <StickyNote size={18} color={tones.orange.foreground} /> : null}
         <AppText role="heading" variant="bodyStrong" style={styles.title}>
-          {currentStep === undefined ? 'Bench note' : `Bench note · Step ${currentStep}`}
+          {currentStep === undefined ? 'Bench note' : `Bench note · Step\u00A0${currentStep}`}
         </AppText>
         <TextButton label="Edit note" onPress={onEdit} style={styles.editButton} />
       </View>

@@ -28,14 +28,14 @@ export function BuildButtons({ blueprintId }: { blueprintId: string }): ReactEle
         label={MAIN_BUTTON_LABELS[state]}
         icon={isNarrow ? undefined : Play}
         onPress={() => navigation.navigate('BuildSteps', { blueprintId })}
-        style={isShort && styles.rowButton}
+        style={isShort ? styles.rowButton : undefined}
       />
       <Button
         label="Parts Checklist"
         variant="secondary"
         icon={isNarrow ? undefined : ListChecks}
         onPress={() => navigation.navigate('PartsChecklist', { blueprintId })}
-        style={isShort && styles.rowButton}
+        style={isShort ? styles.rowButton : undefined}
       />
     </View>
   );
