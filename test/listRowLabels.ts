@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-function getCellPosition(element) {
-  const style = StyleSheet.flatten(element.props.style);
-  return style?.top === undefined ? getCellPosition(element.parent) : style;
+function getCellTop(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? getCellTop(element.parent);
 }
 
 /** In screen order. FlashList recycles its cells, so their order in the tree can differ. */
 export function listRowLabels(namePattern: RegExp): string[] {
   return screen
     .queryAllByRole('button', { name: namePattern })
-    .map((row) => ({ label: row.props.accessibilityLabel, ...getCellPosition(row) }))
-    .sort((first, second) => first.top - second.top || first.left - second.left)
-    .map(({ label }) => label);
+    .sort((first, second) => getCellTop(first) - getCellTop(second))
+    .map((row) => row.props.accessibilityLabel);
 }

@@ -8,7 +8,6 @@ import { findHistoryEntry } from './lookups';
 
 export interface MonthItem {
   type: 'month';
-  id: string;
   /** The start of the local calendar month. */
   startTimeMs: number;
   buildCount: number;
@@ -16,7 +15,6 @@ export interface MonthItem {
 
 interface EntryItem {
   type: 'entry';
-  id: string;
   entry: HistoryEntry;
   finishTimeMs: number;
 }
@@ -24,7 +22,7 @@ interface EntryItem {
 export type HistoryItem = MonthItem | EntryItem;
 
 function createEntryItem(entry: HistoryEntry): EntryItem {
-  return { type: 'entry', id: entry.id, entry, finishTimeMs: Date.parse(entry.finishedAt) };
+  return { type: 'entry', entry, finishTimeMs: Date.parse(entry.finishedAt) };
 }
 
 /** Newest first, with each month's item before its entries. */
@@ -42,7 +40,7 @@ export function listHistoryItems(history: readonly HistoryEntry[]): HistoryItem[
     return monthStartMs;
   });
   return [...itemsByMonth].flatMap(([startTimeMs, items]): HistoryItem[] => [
-    { type: 'month', id: `month-${startTimeMs}`, startTimeMs, buildCount: items.length },
+    { type: 'month', startTimeMs, buildCount: items.length },
     ...items,
   ]);
 }

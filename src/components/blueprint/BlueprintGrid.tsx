@@ -1,19 +1,17 @@
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Keyboard, type ViewStyle } from 'react-native';
 
-import { VirtualList } from '@/components/shared/VirtualList';
 import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
-import { spacing } from '@/theme/theme';
 import type { Blueprint } from '@/types/records';
 
 import { BlueprintCard } from './BlueprintCard';
+import { CardGrid } from './CardGrid';
 
-const CELL_PADDING_POINTS = 5;
 const MIN_TABLET_COLUMN_WIDTH_POINTS = 200;
 
 interface BlueprintGridProps {
-  ref?: Ref<FlashListRef<Blueprint>>;
+  ref?: Ref<FlashListRef<Blueprint[]>>;
   blueprints: readonly Blueprint[];
   /** An element, not a component: that would remount and drop a search field's focus. */
   header?: ReactElement;
@@ -26,12 +24,8 @@ function countColumns({ width, hasLargeText }: ScreenLayout): number {
   return hasLargeText ? Math.ceil(columnCount / 2) : columnCount;
 }
 
-function renderCell({ item }: ListRenderItemInfo<Blueprint>): ReactElement {
-  return (
-    <View style={styles.cell}>
-      <BlueprintCard blueprint={item} />
-    </View>
-  );
+function renderCard(blueprint: Blueprint): ReactElement {
+  return <BlueprintCard blueprint={blueprint} />;
 }
 
 export function BlueprintGrid({
@@ -42,22 +36,15 @@ export function BlueprintGrid({
   contentStyle,
 }: BlueprintGridProps): ReactElement {
   return (
-    <VirtualList
+    <CardGrid
       ref={ref}
-      data={blueprints}
-      numColumns={countColumns(useScreenLayout())}
-      renderItem={renderCell}
+      items={blueprints}
+      columnCount={countColumns(useScreenLayout())}
+      renderItem={renderCard}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       onScrollBeginDrag={() => Keyboard.dismiss()}
-      contentContainerStyle={[styles.content, contentStyle]}
+      contentContainerStyle={contentStyle}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg - CELL_PADDING_POINTS, paddingBottom: spacing.md },
-  header: { paddingHorizontal: CELL_PADDING_POINTS },
-  cell: { flexGrow: 1, padding: CELL_PADDING_POINTS },
-});

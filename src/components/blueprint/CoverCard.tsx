@@ -3,16 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { TouchableCard } from '@/components/shared/Card';
 import type { TouchableProps } from '@/components/shared/Touchable';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 import type { Category } from '@/types/records';
 
 import { BlueprintCover } from './BlueprintCover';
 
+const MIN_TABLET_COLUMN_WIDTH_POINTS = 240;
+
 interface CoverCardProps extends TouchableProps {
   blueprintId: string;
   category: Category;
   children: ReactNode;
+}
+
+export function countCoverCardColumns({ width, isTablet, hasLargeText }: ScreenLayout): number {
+  if (!isTablet) {
+    return 1;
+  }
+  return hasLargeText ? 2 : Math.floor(width / MIN_TABLET_COLUMN_WIDTH_POINTS);
 }
 
 /** The cover is beside `children` on a phone, and above them on a tablet or with large text. */

@@ -2,10 +2,12 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 
-import { CoverCardList } from '@/components/blueprint/CoverCardList';
+import { CardGrid } from '@/components/blueprint/CardGrid';
+import { countCoverCardColumns } from '@/components/blueprint/CoverCard';
 import { EmptyScreenContent } from '@/components/illustration/EmptyScreenContent';
 import { Screen } from '@/components/shared/Screen';
 import { TabHeader } from '@/components/shared/TabHeader';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { listHistoryItems, type HistoryItem } from '@/services/history';
 
@@ -16,10 +18,15 @@ function renderItem(item: HistoryItem): ReactElement {
   return item.type === 'month' ? <MonthHeading month={item} /> : <HistoryRow entry={item.entry} />;
 }
 
+function isMonthItem(item: HistoryItem): boolean {
+  return item.type === 'month';
+}
+
 export function HistoryScreen(): ReactElement {
   const history = useWorkshop((data) => data.history);
   const items = useMemo(() => listHistoryItems(history), [history]);
-  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const columnCount = countCoverCardColumns(useScreenLayout());
+  const listRef = useRef<FlashListRef<HistoryItem[]>>(null);
   useScrollToTop(listRef);
 
   // The tab keeps its scroll offset, which would hide a build that was just finished.
@@ -38,14 +45,12 @@ export function HistoryScreen(): ReactElement {
           message="Finished builds will appear here."
         />
       ) : (
-        <CoverCardList
+        <CardGrid
           ref={listRef}
-          data={items}
+          items={items}
+          columnCount={columnCount}
           renderItem={renderItem}
-          getItemType={(item) => item.type}
-          overrideItemLayout={(layout, item, _index, columnCount) => {
-            layout.span = item.type === 'month' ? columnCount : 1;
-          }}
+          isFullWidth={isMonthItem}
         />
       )}
     </Screen>

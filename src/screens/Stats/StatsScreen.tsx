@@ -26,14 +26,14 @@ export function StatsScreen(): ReactElement {
       <TabHeader title="Stats" />
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <View style={[styles.summary, hasColumns && styles.columns]}>
-          <View style={hasColumns && styles.column}>
+          <View style={hasColumns ? styles.column : undefined}>
             {stats.currentStreak ? (
               <StreakTile streak={stats.currentStreak} />
             ) : (
               <NoStreakTile hasLapsed={stats.stepCount > 0} />
             )}
           </View>
-          <View style={hasColumns && styles.column}>
+          <View style={hasColumns ? styles.column : undefined}>
             <StatGrid stats={stats} />
           </View>
         </View>

@@ -3,14 +3,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { CoverCardList } from '@/components/blueprint/CoverCardList';
+import { CardGrid } from '@/components/blueprint/CardGrid';
+import { countCoverCardColumns } from '@/components/blueprint/CoverCard';
 import { EmptyScreenContent } from '@/components/illustration/EmptyScreenContent';
 import { Screen } from '@/components/shared/Screen';
 import { SegmentedControl, type Segment } from '@/components/shared/SegmentedControl';
 import { TabHeader } from '@/components/shared/TabHeader';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { listVaultItems, type VaultItem, type VaultSortOrder } from '@/services/vault';
-import { spacing } from '@/theme/theme';
 
 import { VaultRow } from './components/VaultRow';
 
@@ -39,7 +40,8 @@ function useVaultItems(sortOrder: VaultSortOrder): VaultItem[] {
 export function VaultScreen(): ReactElement {
   const [sortOrder, setSortOrder] = useState<VaultSortOrder>('progress_descending');
   const items = useVaultItems(sortOrder);
-  const listRef = useRef<FlashListRef<VaultItem>>(null);
+  const columnCount = countCoverCardColumns(useScreenLayout());
+  const listRef = useRef<FlashListRef<VaultItem[]>>(null);
   useScrollToTop(listRef);
 
   return (
@@ -52,9 +54,10 @@ export function VaultScreen(): ReactElement {
           message="Tap the heart on any blueprint to keep it here."
         />
       ) : (
-        <CoverCardList
+        <CardGrid
           ref={listRef}
-          data={items}
+          items={items}
+          columnCount={columnCount}
           renderItem={renderItem}
           ListHeaderComponent={
             <SegmentedControl

@@ -9,7 +9,9 @@ function describeItems(finishTimesById) {
     createHistoryEntry({ id, finishedAt }),
   );
   return listHistoryItems(history).map((item) =>
-    item.type === 'month' ? `${format(item.startTimeMs, 'yyyy-MM')} (${item.buildCount})` : item.id,
+    item.type === 'month'
+      ? `${format(item.startTimeMs, 'yyyy-MM')} (${item.buildCount})`
+      : item.entry.id,
   );
 }
 

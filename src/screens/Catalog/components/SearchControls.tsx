@@ -37,7 +37,7 @@ export function SearchControls({ search, onShowResults }: SearchControlsProps): 
   return (
     <View style={styles.container}>
       <View style={[styles.inputs, isSingleRow && styles.inputRow]}>
-        <View style={isSingleRow && styles.flexibleField}>
+        <View style={isSingleRow ? styles.flexibleField : undefined}>
           <SearchField label="Search models" value={search.text} onChangeText={changeText} />
         </View>
         <FilterChips onOpenGroup={setOpenGroup} />
@@ -49,7 +49,7 @@ export function SearchControls({ search, onShowResults }: SearchControlsProps): 
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingVertical: 6 },
+  container: { gap: spacing.sm, paddingTop: 6 },
   inputs: { gap: spacing.sm },
   inputRow: { flexDirection: 'row', alignItems: 'center' },
   flexibleField: { flex: 1 },

@@ -9,7 +9,7 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Blueprint } from '@/types/records';
 
 interface SearchScroll {
-  gridRef: RefObject<FlashListRef<Blueprint> | null>;
+  gridRef: RefObject<FlashListRef<Blueprint[]> | null>;
   /** Lets the search field stay at the top of the viewport, however few results remain. */
   minContentHeight: number;
   measureViewport: (event: LayoutChangeEvent) => void;
@@ -20,7 +20,7 @@ interface SearchScroll {
 
 /** Scrolls the search field to the top when the keyboard opens, so that results show above it. */
 export function useSearchScroll(): SearchScroll {
-  const gridRef = useRef<FlashListRef<Blueprint>>(null);
+  const gridRef = useRef<FlashListRef<Blueprint[]>>(null);
   const isMotionReduced = useReducedMotion();
   const viewport = useLayoutSize();
   const overview = useLayoutSize();
