@@ -14,7 +14,7 @@ const HORIZONTAL_INSET_POINTS = 4 * spacing.lg;
 const PLOT_ASPECT_RATIO = 3.7;
 const MAX_PLOT_HEIGHT_POINTS = 220;
 const WRAPPED_PLOT_HEIGHT_POINTS = 56;
-const DIGIT_WIDTH_POINTS = 8;
+const DIGIT_WIDTH_POINTS = 7.6;
 const DAY_OF_MONTH_DIGIT_COUNT = 2;
 
 /** When the labels don't fit side by side, the days wrap into rows of nearly equal length. */
