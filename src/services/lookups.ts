@@ -97,6 +97,13 @@ export function getSessions(
   return lookUpSessions(data.sessions, blueprintId);
 }
 
+export function hasCompletedSession(
+  data: Pick<WorkshopData, 'sessions'>,
+  blueprintId: string,
+): boolean {
+  return getSessions(data, blueprintId).some((session) => session.state === 'completed');
+}
+
 export function isSessionOpen(session: BuildSession): boolean {
   return session.state === 'in_progress' || session.state === 'paused';
 }

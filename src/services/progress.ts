@@ -2,7 +2,7 @@ import type { BuildSession } from '@/types/records';
 import type { WorkshopData } from '@/types/workshop';
 import { formatStepPosition } from '@/utils/format';
 
-import { findOpenSession, getSessions, getSteps } from './lookups';
+import { findOpenSession, getSteps, hasCompletedSession } from './lookups';
 
 export interface BuildProgress {
   state: BuildSession['state'];
@@ -24,7 +24,7 @@ export function getBuildProgress(
     const percent = Math.floor(((currentStep - 1) * 100) / stepCount);
     return { state, currentStep, stepCount, percent };
   }
-  if (getSessions(data, blueprintId).some((session) => session.state === 'completed')) {
+  if (hasCompletedSession(data, blueprintId)) {
     return { state: 'completed', currentStep: stepCount, stepCount, percent: 100 };
   }
   return { state: 'not_started', currentStep: 1, stepCount, percent: 0 };

@@ -1,4 +1,4 @@
-import { findOpenSession, getSessions } from '@/services/lookups';
+import { findOpenSession, hasCompletedSession } from '@/services/lookups';
 import { CATEGORIES, DIFFICULTIES, type Blueprint } from '@/types/records';
 import type { WorkshopData } from '@/types/workshop';
 import { formatMinutes } from '@/utils/format';
@@ -43,8 +43,7 @@ const STATUS_FILTERS: CatalogFilter[] = [
   {
     group: 'Status',
     label: 'Completed',
-    matchesBlueprint: (blueprint, data) =>
-      getSessions(data, blueprint.id).some((session) => session.state === 'completed'),
+    matchesBlueprint: (blueprint, data) => hasCompletedSession(data, blueprint.id),
   },
   {
     group: 'Status',
