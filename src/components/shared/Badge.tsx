@@ -7,6 +7,7 @@ import type { Tone } from '@/theme/colors';
 import { radii, spacing } from '@/theme/theme';
 import { MAX_FONT_SCALE } from '@/theme/typography';
 
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
 interface BadgeProps {
@@ -20,14 +21,14 @@ interface BadgeProps {
 export function Badge({
   label,
   tone,
-  icon: Icon,
+  icon,
   maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
 }: BadgeProps): ReactElement {
   const { background, foreground } = useTheme().tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: background }, style]}>
-      {Icon ? <Icon size={13} strokeWidth={2.75} color={foreground} /> : null}
+      {icon ? <AppIcon icon={icon} size={13} strokeWidth={2.75} color={foreground} /> : null}
       <AppText
         variant="badge"
         maxFontSizeMultiplier={maxFontSizeMultiplier}

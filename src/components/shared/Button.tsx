@@ -7,6 +7,7 @@ import type { ColorName } from '@/theme/colors';
 import { radii, spacing } from '@/theme/theme';
 import { MAX_FONT_SCALE } from '@/theme/typography';
 
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -32,8 +33,8 @@ export function Button({
   label,
   variant = 'primary',
   size = 'regular',
-  icon: Icon,
-  trailingIcon: TrailingIcon,
+  icon,
+  trailingIcon,
   maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...touchableProps
@@ -46,7 +47,7 @@ export function Button({
       style={[styles.pill, styles[size], { backgroundColor: colors[fill] }, style]}
       {...touchableProps}
     >
-      {Icon ? <Icon size={20} color={colors[content]} /> : null}
+      {icon ? <AppIcon icon={icon} size={20} color={colors[content]} /> : null}
       <AppText
         variant="button"
         color={content}
@@ -56,7 +57,7 @@ export function Button({
       >
         {label}
       </AppText>
-      {TrailingIcon ? <TrailingIcon size={20} color={colors[content]} /> : null}
+      {trailingIcon ? <AppIcon icon={trailingIcon} size={20} color={colors[content]} /> : null}
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/theme/theme';
 
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -23,8 +24,8 @@ export function Chip({
   text = label,
   isActive = false,
   surface = 'card',
-  icon: Icon,
-  trailingIcon: TrailingIcon,
+  icon,
+  trailingIcon,
   style,
   ...touchableProps
 }: ChipProps): ReactElement {
@@ -37,11 +38,11 @@ export function Chip({
       style={[styles.pill, { backgroundColor: colors[fill] }, style]}
       {...touchableProps}
     >
-      {Icon ? <Icon size={16} color={colors[content]} /> : null}
+      {icon ? <AppIcon icon={icon} size={16} color={colors[content]} /> : null}
       <AppText variant="captionStrong" color={content} style={styles.text}>
         {text}
       </AppText>
-      {TrailingIcon ? <TrailingIcon size={16} color={colors[content]} /> : null}
+      {trailingIcon ? <AppIcon icon={trailingIcon} size={16} color={colors[content]} /> : null}
     </Touchable>
   );
 }

@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 import { MIN_TARGET_POINTS, radii, type Theme } from '@/theme/theme';
 
+import { AppIcon } from './AppIcon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export type IconButtonVariant = 'raised' | 'accent' | 'tonal' | 'plain';
@@ -19,7 +20,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function IconButton({
-  icon: Icon,
+  icon,
   variant = 'raised',
   color = variant === 'accent' ? 'onAccent' : 'text',
   isIconFilled = false,
@@ -30,7 +31,12 @@ export function IconButton({
   const styles = useStyles(createStyles);
   return (
     <Touchable style={[styles.circle, styles[variant], style]} {...touchableProps}>
-      <Icon size={21} color={colors[color]} fill={isIconFilled ? colors[color] : 'none'} />
+      <AppIcon
+        icon={icon}
+        size={21}
+        color={colors[color]}
+        fill={isIconFilled ? colors[color] : 'none'}
+      />
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing, type Theme } from '@/theme/theme';
 
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -20,7 +21,7 @@ export interface OptionRowProps extends Omit<TouchableProps, 'children' | 'style
 export function OptionRow({
   label,
   description,
-  icon: Icon,
+  icon,
   isDestructive = false,
   trailing,
   ...touchableProps
@@ -30,9 +31,9 @@ export function OptionRow({
   const color = isDestructive ? 'danger' : 'text';
   return (
     <Touchable label={label} accessibilityHint={description} style={styles.row} {...touchableProps}>
-      {Icon ? (
+      {icon ? (
         <View style={styles.iconCircle}>
-          <Icon size={20} color={colors[color]} />
+          <AppIcon icon={icon} size={20} color={colors[color]} />
         </View>
       ) : null}
       <View style={styles.text}>

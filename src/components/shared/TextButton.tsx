@@ -6,6 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 import { spacing } from '@/theme/theme';
 
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -16,7 +17,7 @@ interface TextButtonProps extends Omit<TouchableProps, 'children'> {
 
 export function TextButton({
   label,
-  icon: Icon,
+  icon,
   color = 'accent',
   style,
   ...touchableProps
@@ -24,7 +25,7 @@ export function TextButton({
   const { colors } = useTheme();
   return (
     <Touchable label={label} style={[styles.row, style]} {...touchableProps}>
-      {Icon ? <Icon size={18} color={colors[color]} /> : null}
+      {icon ? <AppIcon icon={icon} size={18} color={colors[color]} /> : null}
       <AppText variant="bodyStrong" color={color} style={styles.label}>
         {label}
       </AppText>

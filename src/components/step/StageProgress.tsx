@@ -4,6 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppIcon } from '@/components/shared/AppIcon';
 import { AppText } from '@/components/shared/AppText';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Touchable } from '@/components/shared/Touchable';
@@ -95,11 +96,11 @@ const StageBar = memo(function StageBar({ stage, completedCount }: StageBarProps
   );
 });
 
-function ProgressLink({ label, icon: Icon, onPress }: ProgressLinkProps): ReactElement {
+function ProgressLink({ label, icon, onPress }: ProgressLinkProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable label={label} onPress={onPress} style={styles.link}>
-      <Icon size={17} color={colors.accent} />
+      <AppIcon icon={icon} size={17} color={colors.accent} />
       <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
         {label}
       </AppText>

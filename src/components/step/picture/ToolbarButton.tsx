@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppIcon } from '@/components/shared/AppIcon';
 import { AppText } from '@/components/shared/AppText';
 import { Touchable, type TouchableProps } from '@/components/shared/Touchable';
 import { useTheme } from '@/hooks/useTheme';
@@ -19,7 +20,7 @@ interface ToolbarButtonProps extends Omit<TouchableProps, 'children' | 'style'> 
 }
 
 export function ToolbarButton({
-  icon: Icon,
+  icon,
   caption,
   isActive = false,
   ...touchableProps
@@ -30,7 +31,7 @@ export function ToolbarButton({
   return (
     <Touchable style={styles.button} {...touchableProps}>
       <View style={[styles.icon, { backgroundColor }]}>
-        <Icon size={19} color={color} />
+        <AppIcon icon={icon} size={19} color={color} />
       </View>
       <AppText
         variant="badge"
