@@ -1,6 +1,9 @@
+import { useDependencies } from './useDependencies';
 import { useRootNavigation } from './useRootNavigation';
 
+/** Opens the whole catalog, without an earlier search. */
 export function useOpenCatalog(): () => void {
   const navigation = useRootNavigation();
-  return () => navigation.popTo('Tabs', { screen: 'Catalog' });
+  const { generateId } = useDependencies();
+  return () => navigation.popTo('Tabs', { screen: 'Catalog', params: { resetKey: generateId() } });
 }

@@ -7,7 +7,8 @@ import type {
 import type { Category } from './records';
 
 export type TabParamList = {
-  Catalog: undefined;
+  /** A new `resetKey` clears the search, the filters and the scroll position. */
+  Catalog: { resetKey: string } | undefined;
   Vault: undefined;
   History: undefined;
   Stats: undefined;

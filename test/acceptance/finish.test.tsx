@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { createBlueprintContent } from '@test/factories';
 import { openBlueprint } from '@test/openBlueprint';
-import { flushUpdates, pressButton } from '@test/renderApp';
+import { flushUpdates, pressButton, renderApp } from '@test/renderApp';
 import { getDisplayedStep, layOutPicture, resumeBuild } from '@test/stepViewer';
 
 describe('Finish', () => {
@@ -96,6 +96,17 @@ describe('the Finish screen', () => {
     await pressButton('See it in History');
 
     expect(screen.getByRole('heading', { name: 'History' })).toBeOnTheScreen();
+  });
+
+  it('leads to the Catalog without the search that found the model', async () => {
+    await renderApp(createBlueprintContent({ stepCount: 1 }));
+    await openBlueprint('Test Crane');
+    await pressButton('Start Build');
+    await pressButton('Finish');
+
+    await pressButton('Find your next build');
+
+    expect(screen.getByRole('searchbox', { name: 'Search models' })).toHaveDisplayValue('');
   });
 
   it('leads to the Catalog, from where the model is built again from step 1', async () => {

@@ -1,9 +1,11 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BlueprintGrid } from '@/components/blueprint/BlueprintGrid';
 import { Screen } from '@/components/shared/Screen';
+import type { TabParamList } from '@/types/navigation';
 
 import { CatalogOverview } from './components/CatalogOverview';
 import { EmptyResults } from './components/EmptyResults';
@@ -11,7 +13,13 @@ import { SearchControls } from './components/SearchControls';
 import { useCatalogSearch } from './hooks/useCatalogSearch';
 import { useSearchScroll } from './hooks/useSearchScroll';
 
-export function CatalogScreen(): ReactElement {
+export function CatalogScreen({
+  route,
+}: BottomTabScreenProps<TabParamList, 'Catalog'>): ReactElement {
+  return <Catalog key={route.params?.resetKey} />;
+}
+
+function Catalog(): ReactElement {
   const search = useCatalogSearch();
   const { gridRef, minContentHeight, measureViewport, measureOverview, scrollToSearch } =
     useSearchScroll();
