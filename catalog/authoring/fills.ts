@@ -33,7 +33,7 @@ interface OutlineOptions extends FillOptions {
 
 const COURSE_HEIGHTS_PLATES: Record<FillFamily, number> = { brick: 3, plate: 1, tile: 1 };
 
-export function opening(size: Size, [x, y, z]: Position, heightPlates: number): Extent {
+export function createOpening(size: Size, [x, y, z]: Position, heightPlates: number): Extent {
   return { x, y, z, heightPlates, ...parseSize(size) };
 }
 

@@ -2,7 +2,7 @@ export type { Color } from '../data/colorSpecs';
 export * from './fills';
 export * from './parts';
 export * from './roofs';
-export { axle, pin, wheels } from './sideParts';
+export { createAxle, createPin, createWheels } from './sideParts';
 export * from './steps';
 export * from './transforms';
 export type * from './types';

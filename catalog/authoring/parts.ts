@@ -78,38 +78,38 @@ function createCornerFactory(code: string, unrotatedCorner: Corner): CornerFacto
     createPiece(code, color, position, CORNERS.indexOf(corner) - CORNERS.indexOf(unrotatedCorner));
 }
 
-export const brick = createSizedFactory('brick');
-export const plate = createSizedFactory('plate');
-export const tile = createSizedFactory('tile');
-export const grille = createSizedFactory('grille');
-export const jumper = createSizedFactory('jumper');
-export const roundBrick = createSizedFactory('roundBrick');
-export const roundPlate = createSizedFactory('roundPlate');
-export const roundTile = createSizedFactory('roundTile');
-export const cone = createSizedFactory('cone');
-export const arch = createSizedFactory('arch');
-export const tallArch = createSizedFactory('tallArch');
+export const createBrick = createSizedFactory('brick');
+export const createPlate = createSizedFactory('plate');
+export const createTile = createSizedFactory('tile');
+export const createGrille = createSizedFactory('grille');
+export const createJumper = createSizedFactory('jumper');
+export const createRoundBrick = createSizedFactory('roundBrick');
+export const createRoundPlate = createSizedFactory('roundPlate');
+export const createRoundTile = createSizedFactory('roundTile');
+export const createCone = createSizedFactory('cone');
+export const createArch = createSizedFactory('arch');
+export const createTallArch = createSizedFactory('tallArch');
 
 /** `facing` is the low side. A run of 1, 2 or 3 studs selects the 30°, 45° or 33° slope. */
-export const slope = createFacingFactory('slope');
+export const createSlope = createFacingFactory('slope');
 /** `facing` is the overhanging side. */
-export const invertedSlope = createFacingFactory('invertedSlope');
-export const windowFrame = createFacingFactory('windowFrame');
-export const tallWindowFrame = createFacingFactory('tallWindowFrame');
-export const headlightBrick = createFacingFactory('headlightBrick');
-export const sideStudBrick = createFacingFactory('sideStudBrick');
+export const createInvertedSlope = createFacingFactory('invertedSlope');
+export const createWindowFrame = createFacingFactory('windowFrame');
+export const createTallWindowFrame = createFacingFactory('tallWindowFrame');
+export const createHeadlightBrick = createFacingFactory('headlightBrick');
+export const createSideStudBrick = createFacingFactory('sideStudBrick');
 
 /** `axis` is the direction of the ridge line. */
-export const ridge = createAxialFactory('ridge', 'x');
+export const createRidge = createAxialFactory('ridge', 'x');
 /** `axis` is the direction of the holes. */
-export const holedBrick = createAxialFactory('holedBrick', 'z');
-export const twoHoleBrick = createAxialFactory('twoHoleBrick', 'z');
-export const axleBrick = createAxialFactory('axleBrick', 'z');
+export const createHoledBrick = createAxialFactory('holedBrick', 'z');
+export const createTwoHoleBrick = createAxialFactory('twoHoleBrick', 'z');
+export const createAxleBrick = createAxialFactory('axleBrick', 'z');
 /** `axis` is the direction of the wheel pins. */
-export const wheelHolder = createAxialFactory('wheelHolder', 'x');
+export const createWheelHolder = createAxialFactory('wheelHolder', 'x');
 
 /** `corner` is the elbow of the L. */
-export const cornerBrick = createCornerFactory(CORNER_CODES.brick, 'frontLeft');
-export const cornerPlate = createCornerFactory(CORNER_CODES.plate, 'frontLeft');
+export const createCornerBrick = createCornerFactory(CORNER_CODES.brick, 'frontLeft');
+export const createCornerPlate = createCornerFactory(CORNER_CODES.plate, 'frontLeft');
 /** `corner` is the low corner. */
-export const cornerSlope = createCornerFactory(CORNER_CODES.slope, 'frontRight');
+export const createCornerSlope = createCornerFactory(CORNER_CODES.slope, 'frontRight');

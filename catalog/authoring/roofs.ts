@@ -1,7 +1,7 @@
 import type { Color } from '../data/colorSpecs';
 import { flattenGroup, getSideAxis, listIndexes, parseSize, rotateFootprint } from './footprint';
 import { FAMILIES } from './partFamilies';
-import { cornerSlope, createPiece } from './parts';
+import { createCornerSlope, createPiece } from './parts';
 import { addMirrorX, addMirrorZ, rotateGroup, translateGroup } from './transforms';
 import { type Axis, type Piece, type Position, type Side, SIDES, type Size } from './types';
 
@@ -75,7 +75,7 @@ export function fillGableRoof(
 }
 
 function createHipCourse(sizeX: number, sizeZ: number, color: Color): Piece[] {
-  const corner = cornerSlope(color, [0, 0, 0], 'backLeft');
+  const corner = createCornerSlope(color, [0, 0, 0], 'backLeft');
   const backRow = sizeX > 4 ? fillSlopeRow(`${sizeX - 4}x2`, color, [2, 0, 0], 'back') : [];
   const leftRow = sizeZ > 4 ? fillSlopeRow(`2x${sizeZ - 4}`, color, [0, 0, 2], 'left') : [];
   return [

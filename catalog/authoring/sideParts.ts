@@ -79,18 +79,28 @@ function createWheel(size: WheelSize, rimColor: Color, holder: Piece, side: Side
 }
 
 /** A rim and its tire on the pin at `side` of each piece in `holders`. */
-export function wheels(size: WheelSize, rimColor: Color, holders: Group, side: Side): Piece[] {
+export function createWheels(
+  size: WheelSize,
+  rimColor: Color,
+  holders: Group,
+  side: Side,
+): Piece[] {
   return flattenGroup(holders).flatMap((holder) => createWheel(size, rimColor, holder, side));
 }
 
 /** Half in the hole and half out at `side`. Black is the friction pin; other colors are smooth. */
-export function pin(color: Color, holedBrick: Piece, side: Side, options: HoleOptions = {}): Piece {
+export function createPin(
+  color: Color,
+  holedBrick: Piece,
+  side: Side,
+  options: HoleOptions = {},
+): Piece {
   const code = color === 'black' ? FRICTION_PIN_CODE : SMOOTH_PIN_CODE;
   const center = moveToward(getHoleCenter(holedBrick, options.holeIndex), side, 0.5);
   return createCenteredPiece(code, color, center, getTurnCount(side, 'x'));
 }
 
-export function axle(
+export function createAxle(
   length: keyof typeof AXLE_CODES,
   color: Color,
   holedBrick: Piece,

@@ -2,7 +2,7 @@ import { flattenGroup, getExtent } from './footprint';
 import { translateGroup } from './transforms';
 import type { Group, Piece, Position, StageSource, StepSource } from './types';
 
-export function stage(
+export function createStage(
   name: string,
   ...steps: readonly (StepSource | readonly StepSource[])[]
 ): StageSource {
@@ -10,12 +10,12 @@ export function stage(
 }
 
 /** Exactly one step. Its pieces are placed in the order given. */
-export function step(text: string, ...groups: readonly Group[]): StepSource {
+export function createStep(text: string, ...groups: readonly Group[]): StepSource {
   return { text, pieces: flattenGroup(groups) };
 }
 
 export function translateSteps(steps: readonly StepSource[], offset: Position): StepSource[] {
-  return steps.map(({ text, pieces }) => step(text, translateGroup(pieces, offset)));
+  return steps.map(({ text, pieces }) => createStep(text, translateGroup(pieces, offset)));
 }
 
 function getCenterZ(piece: Piece): number {
@@ -31,6 +31,6 @@ export function splitSteps(texts: readonly string[], ...groups: readonly Group[]
   const pieces = flattenGroup(groups).sort(compareBuildOrder);
   const getOffset = (index: number): number => Math.ceil((index * pieces.length) / texts.length);
   return texts.map((text, index) =>
-    step(text, pieces.slice(getOffset(index), getOffset(index + 1))),
+    createStep(text, pieces.slice(getOffset(index), getOffset(index + 1))),
   );
 }

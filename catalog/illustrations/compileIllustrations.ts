@@ -1,6 +1,6 @@
 import type { ModelGeometry } from '@/types/geometry';
 
-import { type Group, stage, step } from '../authoring';
+import { createStage, createStep, type Group } from '../authoring';
 import { compileAssembly, compileStages } from '../compiler/compileAssembly';
 import type { CatalogModel } from '../compiler/compileRecords';
 import { createModelSvg } from '../raster/diagramSvg';
@@ -21,7 +21,7 @@ function createIllustrationSvg(name: string, pieces: Group): string {
     title: name,
     description: name,
     category: 'micro',
-    stages: [stage(name, step(name, pieces))],
+    stages: [createStage(name, createStep(name, pieces))],
   };
   const assembly = compileAssembly(model);
   const geometry: ModelGeometry = {

@@ -1,7 +1,7 @@
 import {
-  brick,
-  cornerBrick,
-  cornerSlope,
+  createBrick,
+  createCornerBrick,
+  createCornerSlope,
   fillArea,
   fillGableRoof,
   fillHipRoof,
@@ -10,11 +10,11 @@ import {
   fillSlopeRow,
   mirrorX,
   mirrorZ,
-  opening,
+  createOpening,
   rotateGroup,
-  slope,
-  step,
-  windowFrame,
+  createSlope,
+  createStep,
+  createWindowFrame,
 } from '..';
 import { checkColors } from '../../compiler/rules/checkColors';
 import { checkConnections } from '../../compiler/rules/checkConnections';
@@ -23,7 +23,7 @@ import { simulateBuild } from '../../compiler/simulateBuild';
 import { getExtent } from '../footprint';
 
 function listStructuralViolations(...groups) {
-  const bodies = simulateBuild([step('Text.', groups)]);
+  const bodies = simulateBuild([createStep('Text.', groups)]);
   return [...checkColors(bodies), ...checkOverlaps(bodies), ...checkConnections(bodies)];
 }
 
@@ -33,43 +33,46 @@ function countCells(pieces) {
 
 describe('parts', () => {
   it('turns a part to match its footprint', () => {
-    expect(brick('2x4', 'red', [0, 0, 0])).toMatchObject({ code: '3001', quarterTurnCount: 1 });
+    expect(createBrick('2x4', 'red', [0, 0, 0])).toMatchObject({
+      code: '3001',
+      quarterTurnCount: 1,
+    });
   });
 
   it('selects a slope by its run toward the side that it faces', () => {
-    expect(slope('3x2', 'red', [0, 0, 0], 'left')).toMatchObject({
+    expect(createSlope('3x2', 'red', [0, 0, 0], 'left')).toMatchObject({
       code: '3298',
       quarterTurnCount: 3,
     });
   });
 
   it('lists the sizes that exist when a size does not', () => {
-    expect(() => brick('5x1', 'red', [0, 0, 0])).toThrow(/No brick has size 5x1.*4x1/);
+    expect(() => createBrick('5x1', 'red', [0, 0, 0])).toThrow(/No brick has size 5x1.*4x1/);
   });
 });
 
 describe('transforms', () => {
   it('turns the front to the right', () => {
-    expect(rotateGroup(slope('1x2', 'red', [0, 0, 1], 'front'), 1)).toEqual([
-      slope('2x1', 'red', [1, 0, -1], 'right'),
+    expect(rotateGroup(createSlope('1x2', 'red', [0, 0, 1], 'front'), 1)).toEqual([
+      createSlope('2x1', 'red', [1, 0, -1], 'right'),
     ]);
   });
 
   it('mirrors the side that a slope faces', () => {
-    expect(mirrorX(slope('2x1', 'red', [1, 0, 0], 'right'))).toEqual([
-      slope('2x1', 'red', [-3, 0, 0], 'left'),
+    expect(mirrorX(createSlope('2x1', 'red', [1, 0, 0], 'right'))).toEqual([
+      createSlope('2x1', 'red', [-3, 0, 0], 'left'),
     ]);
   });
 
   it('mirrors the elbow of a corner brick', () => {
-    expect(mirrorX(cornerBrick('red', [0, 0, 0], 'backLeft'), 3)).toEqual([
-      cornerBrick('red', [4, 0, 0], 'backRight'),
+    expect(mirrorX(createCornerBrick('red', [0, 0, 0], 'backLeft'), 3)).toEqual([
+      createCornerBrick('red', [4, 0, 0], 'backRight'),
     ]);
   });
 
   it('mirrors the low corner of a corner slope', () => {
-    expect(mirrorZ(cornerSlope('red', [1, 0, 0], 'backLeft'), 3)).toEqual([
-      cornerSlope('red', [1, 0, 4], 'frontLeft'),
+    expect(mirrorZ(createCornerSlope('red', [1, 0, 0], 'backLeft'), 3)).toEqual([
+      createCornerSlope('red', [1, 0, 4], 'frontLeft'),
     ]);
   });
 });
@@ -104,12 +107,15 @@ describe('fills', () => {
   });
 
   it('leaves an opening empty', () => {
-    const options = { courseCount: 3, openings: [opening('2x1', [3, 0, 0], 6)] };
+    const options = { courseCount: 3, openings: [createOpening('2x1', [3, 0, 0], 6)] };
     expect(countCells(fillArea('brick', '8x1', 'red', [0, 0, 0], options))).toBe(20);
   });
 
   it('builds around a window', () => {
-    const options = { courseCount: 4, around: windowFrame('2x1', 'white', [3, 3, 0], 'front') };
+    const options = {
+      courseCount: 4,
+      around: createWindowFrame('2x1', 'white', [3, 3, 0], 'front'),
+    };
     expect(countCells(fillArea('brick', '8x1', 'red', [0, 0, 0], options))).toBe(28);
   });
 

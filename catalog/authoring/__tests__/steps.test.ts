@@ -1,7 +1,7 @@
-import { brick, repeatGroup, splitSteps, step, translateSteps } from '..';
+import { createBrick, repeatGroup, splitSteps, createStep, translateSteps } from '..';
 
 function createRow(pieceCount) {
-  return repeatGroup(brick('1x1', 'red', [0, 0, 0]), pieceCount, [0, 0, 1]);
+  return repeatGroup(createBrick('1x1', 'red', [0, 0, 0]), pieceCount, [0, 0, 1]);
 }
 
 function listStepSizes(steps) {
@@ -10,8 +10,8 @@ function listStepSizes(steps) {
 
 describe('translateSteps', () => {
   it('moves the pieces of a step by the offset', () => {
-    const steps = [step('One.', brick('1x1', 'red', [0, 0, 0]))];
-    const expected = [step('One.', brick('1x1', 'red', [1, 3, 2]))];
+    const steps = [createStep('One.', createBrick('1x1', 'red', [0, 0, 0]))];
+    const expected = [createStep('One.', createBrick('1x1', 'red', [1, 3, 2]))];
     expect(translateSteps(steps, [1, 3, 2])).toEqual(expected);
   });
 });
@@ -23,7 +23,7 @@ describe('splitSteps', () => {
 
   it('orders pieces from the bottom up, then from back to front', () => {
     const [back, front] = createRow(2);
-    const top = brick('1x1', 'red', [0, 3, 0]);
+    const top = createBrick('1x1', 'red', [0, 3, 0]);
     expect(splitSteps(['One.'], top, front, back)[0].pieces).toEqual([back, front, top]);
   });
 });

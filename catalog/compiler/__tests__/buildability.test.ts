@@ -1,25 +1,25 @@
 import {
-  arch,
-  axle,
-  axleBrick,
-  brick,
-  cone,
-  cornerBrick,
-  holedBrick,
-  invertedSlope,
-  jumper,
-  pin,
-  plate,
+  createArch,
+  createAxle,
+  createAxleBrick,
+  createBrick,
+  createCone,
+  createCornerBrick,
+  createHoledBrick,
+  createInvertedSlope,
+  createJumper,
+  createPin,
+  createPlate,
+  createRoundBrick,
+  createRoundPlate,
+  createSideStudBrick,
+  createTallArch,
+  createTile,
+  createWheelHolder,
+  createWheels,
   repeatGroup,
   rotateGroup,
-  roundBrick,
-  roundPlate,
-  sideStudBrick,
-  tallArch,
-  tile,
   translateGroup,
-  wheels,
-  wheelHolder,
 } from '../../authoring';
 import { COLORS } from '../../data/colorSpecs';
 import { compileModel } from '../compileModel';
@@ -37,22 +37,26 @@ function listBrokenRules(...groups) {
   return [...new Set(rules)].filter((rule) => rule !== 'instructions');
 }
 
-const base = plate('8x8', 'green', [0, 0, 0]);
-const holder = wheelHolder('2x2', 'black', [0, 0, 0], 'x');
-const rightWheel = wheels('small', 'white', holder, 'right');
-const backHoledBrick = holedBrick('2x1', 'red', [0, 1, 2], 'z');
-const frontHoledBrick = holedBrick('2x1', 'red', [0, 1, 3], 'z');
+const base = createPlate('8x8', 'green', [0, 0, 0]);
+const holder = createWheelHolder('2x2', 'black', [0, 0, 0], 'x');
+const rightWheel = createWheels('small', 'white', holder, 'right');
+const backHoledBrick = createHoledBrick('2x1', 'red', [0, 1, 2], 'z');
+const frontHoledBrick = createHoledBrick('2x1', 'red', [0, 1, 3], 'z');
 
 describe('colors', () => {
   it('rejects a part in a color that it was never made in', () => {
-    expect(listBrokenRules(plate('8x8', 'blue', [0, 0, 0]))).toEqual(['color']);
+    expect(listBrokenRules(createPlate('8x8', 'blue', [0, 0, 0]))).toEqual(['color']);
   });
 });
 
 describe('overlaps', () => {
   it('names the step and both placements', () => {
     expect(
-      listViolations('overlap', brick('2x2', 'red', [0, 0, 0]), brick('2x2', 'blue', [1, 0, 1])),
+      listViolations(
+        'overlap',
+        createBrick('2x2', 'red', [0, 0, 0]),
+        createBrick('2x2', 'blue', [1, 0, 1]),
+      ),
     ).toEqual([
       '[overlap] Step 2: blue Brick 2 × 2 at [1, 0, 1] overlaps red Brick 2 × 2 at [0, 0, 0] (step 1).',
     ]);
@@ -61,46 +65,55 @@ describe('overlaps', () => {
   it.each([0, 1, 2, 3])(
     'accepts a brick in the notch of a corner brick at %i turns',
     (turnCount) => {
-      const pair = [cornerBrick('red', [3, 1, 3], 'backLeft'), brick('1x1', 'blue', [4, 1, 4])];
+      const pair = [
+        createCornerBrick('red', [3, 1, 3], 'backLeft'),
+        createBrick('1x1', 'blue', [4, 1, 4]),
+      ];
       expect(listViolations('overlap', base, rotateGroup(pair, turnCount, [4, 4]))).toEqual([]);
     },
   );
 
   it('accepts a plate under a tall arch', () => {
-    const threshold = plate('2x1', 'red', [1, 1, 0]);
-    expect(listBrokenRules(base, threshold, tallArch('4x1', 'tan', [0, 1, 0]))).toEqual([]);
+    const threshold = createPlate('2x1', 'red', [1, 1, 0]);
+    expect(listBrokenRules(base, threshold, createTallArch('4x1', 'tan', [0, 1, 0]))).toEqual([]);
   });
 
   it('rejects a plate that cuts into the curve of a low arch', () => {
-    const threshold = plate('2x1', 'red', [1, 1, 0]);
-    expect(listBrokenRules(base, threshold, arch('4x1', 'tan', [0, 1, 0]))).toEqual(['overlap']);
+    const threshold = createPlate('2x1', 'red', [1, 1, 0]);
+    expect(listBrokenRules(base, threshold, createArch('4x1', 'tan', [0, 1, 0]))).toEqual([
+      'overlap',
+    ]);
   });
 
   it('rejects a brick half a stud off the studs below it', () => {
-    expect(listBrokenRules(base, brick('2x2', 'red', [0.5, 1, 0.5]))).toContain('overlap');
+    expect(listBrokenRules(base, createBrick('2x2', 'red', [0.5, 1, 0.5]))).toContain('overlap');
   });
 
   it('rejects a brick against a side stud', () => {
-    const studBrick = sideStudBrick('1x1', 'red', [0, 1, 0], 'right');
-    expect(listBrokenRules(base, studBrick, brick('1x1', 'red', [1, 1, 0]))).toEqual(['overlap']);
+    const studBrick = createSideStudBrick('1x1', 'red', [0, 1, 0], 'right');
+    expect(listBrokenRules(base, studBrick, createBrick('1x1', 'red', [1, 1, 0]))).toEqual([
+      'overlap',
+    ]);
   });
 
   it('rejects a pin that is not aligned with the hole', () => {
-    const offsetPin = translateGroup(pin('black', backHoledBrick, 'front'), [0.5, 0, 0]);
+    const offsetPin = translateGroup(createPin('black', backHoledBrick, 'front'), [0.5, 0, 0]);
     expect(listBrokenRules(base, backHoledBrick, offsetPin)).toContain('overlap');
   });
 
   it('rejects a pin in a cross-shaped hole', () => {
-    const crossBrick = axleBrick('2x1', 'red', [0, 0, 0], 'z');
-    expect(listBrokenRules(crossBrick, pin('black', crossBrick, 'front'))).toContain('overlap');
+    const crossBrick = createAxleBrick('2x1', 'red', [0, 0, 0], 'z');
+    expect(listBrokenRules(crossBrick, createPin('black', crossBrick, 'front'))).toContain(
+      'overlap',
+    );
   });
 });
 
 describe('wheels', () => {
   function createFender(clearancePlates) {
     return [
-      repeatGroup(plate('2x2', 'red', [0, 1, 0]), clearancePlates, [0, 1, 0]),
-      plate('3x2', 'red', [0, clearancePlates + 1, 0]),
+      repeatGroup(createPlate('2x2', 'red', [0, 1, 0]), clearancePlates, [0, 1, 0]),
+      createPlate('3x2', 'red', [0, clearancePlates + 1, 0]),
     ];
   }
 
@@ -113,18 +126,18 @@ describe('wheels', () => {
   });
 
   it('rejects a piece that hangs below the wheels', () => {
-    expect(listBrokenRules(holder, brick('2x2', 'red', [0, -3, 0]), rightWheel)).toEqual([
+    expect(listBrokenRules(holder, createBrick('2x2', 'red', [0, -3, 0]), rightWheel)).toEqual([
       'wheels',
     ]);
   });
 
   it('rejects a tire that does not reach the ground', () => {
-    const leftWheel = wheels('wide', 'white', holder, 'left');
+    const leftWheel = createWheels('wide', 'white', holder, 'left');
     expect(listBrokenRules(holder, leftWheel, rightWheel)).toEqual(['wheels']);
   });
 
   it('rejects a wheel on a side of the holder that has no pin', () => {
-    expect(listBrokenRules(holder, wheels('small', 'white', holder, 'front'))).toEqual([
+    expect(listBrokenRules(holder, createWheels('small', 'white', holder, 'front'))).toEqual([
       'connection',
     ]);
   });
@@ -132,109 +145,123 @@ describe('wheels', () => {
 
 describe('connections', () => {
   it('rejects a piece that only a later step would hold', () => {
-    const floating = brick('2x2', 'red', [0, 4, 0]);
-    expect(listViolations('connection', base, floating, brick('2x2', 'red', [0, 1, 0]))).toEqual([
+    const floating = createBrick('2x2', 'red', [0, 4, 0]);
+    expect(
+      listViolations('connection', base, floating, createBrick('2x2', 'red', [0, 1, 0])),
+    ).toEqual([
       expect.stringContaining('Step 2: red Brick 2 × 2 at [0, 4, 0] is neither on the ground'),
     ]);
   });
 
   it('rejects a finished model of two bodies', () => {
-    expect(listBrokenRules(base, brick('2x2', 'red', [8, 0, 0]))).toEqual(['connection']);
+    expect(listBrokenRules(base, createBrick('2x2', 'red', [8, 0, 0]))).toEqual(['connection']);
   });
 
   it('accepts separate pieces on the ground that a later piece joins', () => {
-    const legs = repeatGroup(brick('1x1', 'red', [0, 0, 0]), 2, [3, 0, 0]);
-    expect(listBrokenRules(legs, plate('4x1', 'red', [0, 3, 0]))).toEqual([]);
+    const legs = repeatGroup(createBrick('1x1', 'red', [0, 0, 0]), 2, [3, 0, 0]);
+    expect(listBrokenRules(legs, createPlate('4x1', 'red', [0, 3, 0]))).toEqual([]);
   });
 
   it('rejects a brick on a tile', () => {
-    expect(listBrokenRules(tile('2x2', 'red', [0, 0, 0]), brick('2x2', 'red', [0, 1, 0]))).toEqual([
-      'connection',
-    ]);
+    expect(
+      listBrokenRules(createTile('2x2', 'red', [0, 0, 0]), createBrick('2x2', 'red', [0, 1, 0])),
+    ).toEqual(['connection']);
   });
 
   it('rejects an inverted slope that has studs only under its overhang', () => {
-    expect(listBrokenRules(base, invertedSlope('1x2', 'red', [0, 1, -1], 'front'))).toEqual([
+    expect(listBrokenRules(base, createInvertedSlope('1x2', 'red', [0, 1, -1], 'front'))).toEqual([
       'connection',
     ]);
   });
 
   it('accepts a brick centered on a jumper', () => {
     expect(
-      listBrokenRules(jumper('1x2', 'red', [0, 0, 0]), brick('1x1', 'red', [0, 1, 0.5])),
+      listBrokenRules(
+        createJumper('1x2', 'red', [0, 0, 0]),
+        createBrick('1x1', 'red', [0, 1, 0.5]),
+      ),
     ).toEqual([]);
   });
 
   it("accepts a round plate whose tube takes a cone's stud", () => {
     expect(
-      listBrokenRules(cone('2x2', 'red', [0, 0, 0]), roundPlate('2x2', 'red', [0, 6, 0])),
+      listBrokenRules(
+        createCone('2x2', 'red', [0, 0, 0]),
+        createRoundPlate('2x2', 'red', [0, 6, 0]),
+      ),
     ).toEqual([]);
   });
 
   it('accepts a brick that only a pin holds', () => {
-    const joiningPin = pin('black', backHoledBrick, 'front');
+    const joiningPin = createPin('black', backHoledBrick, 'front');
     expect(listBrokenRules(backHoledBrick, joiningPin, frontHoledBrick)).toEqual([]);
   });
 
   it('accepts two bricks that only an axle joins', () => {
-    const joiningAxle = axle(4, 'black', backHoledBrick, 'front');
+    const joiningAxle = createAxle(4, 'black', backHoledBrick, 'front');
     expect(listBrokenRules([backHoledBrick, frontHoledBrick], joiningAxle)).toEqual([]);
   });
 });
 
 describe('insertion', () => {
-  const overhang = [brick('1x1', 'red', [6, 1, 7]), plate('4x1', 'red', [6, 4, 7])];
+  const overhang = [createBrick('1x1', 'red', [6, 1, 7]), createPlate('4x1', 'red', [6, 4, 7])];
 
   it('rejects a brick between a piece below and a piece above', () => {
-    expect(listBrokenRules(base, overhang, brick('1x1', 'blue', [7, 1, 7]))).toEqual(['insertion']);
+    expect(listBrokenRules(base, overhang, createBrick('1x1', 'blue', [7, 1, 7]))).toEqual([
+      'insertion',
+    ]);
   });
 
   it('accepts a brick that hangs under an overhang', () => {
-    expect(listBrokenRules(base, overhang, brick('1x1', 'blue', [9, 1, 7]))).toEqual([]);
+    expect(listBrokenRules(base, overhang, createBrick('1x1', 'blue', [9, 1, 7]))).toEqual([]);
   });
 
   it('rejects a tile that has no room to clear its stud', () => {
-    const shelf = [plate('1x1', 'red', [6, 1, 7]), plate('2x1', 'red', [6, 2, 7])];
-    expect(listBrokenRules(base, shelf, tile('1x1', 'blue', [7, 1, 7]))).toEqual(['insertion']);
+    const shelf = [createPlate('1x1', 'red', [6, 1, 7]), createPlate('2x1', 'red', [6, 2, 7])];
+    expect(listBrokenRules(base, shelf, createTile('1x1', 'blue', [7, 1, 7]))).toEqual([
+      'insertion',
+    ]);
   });
 
   it('rejects a pin between two bricks that are already in place', () => {
-    const joiningPin = pin('black', backHoledBrick, 'front');
+    const joiningPin = createPin('black', backHoledBrick, 'front');
     expect(listBrokenRules(base, [backHoledBrick, frontHoledBrick], joiningPin)).toContain(
       'insertion',
     );
   });
 
   it('rejects a brick that must go onto studs and a pin at once', () => {
-    const joiningPin = pin('black', backHoledBrick, 'front');
+    const joiningPin = createPin('black', backHoledBrick, 'front');
     expect(listBrokenRules(base, backHoledBrick, joiningPin, frontHoledBrick)).toEqual([
       'insertion',
     ]);
   });
 
   it('rejects an axle that is walled in at both ends', () => {
-    const walls = repeatGroup(brick('2x1', 'blue', [0, 1, 1]), 2, [0, 0, 5]);
-    const walledAxle = axle(4, 'black', backHoledBrick, 'front');
+    const walls = repeatGroup(createBrick('2x1', 'blue', [0, 1, 1]), 2, [0, 0, 5]);
+    const walledAxle = createAxle(4, 'black', backHoledBrick, 'front');
     expect(listBrokenRules(base, [walls, backHoledBrick], walledAxle)).toEqual(['insertion']);
   });
 });
 
 describe('visibility', () => {
   it('rejects a piece that its own step covers', () => {
-    const covered = [plate('1x1', 'red', [3, 1, 3]), plate('6x6', 'red', [1, 2, 1])];
+    const covered = [createPlate('1x1', 'red', [3, 1, 3]), createPlate('6x6', 'red', [1, 2, 1])];
     expect(listBrokenRules(base, covered)).toEqual(['visibility']);
   });
 
   it('turns the view for a piece behind a wall', () => {
-    const wall = repeatGroup(brick('8x1', 'red', [0, 1, 1]), 3, [0, 3, 0]);
-    const { geometry } = compileModel(createTestModel(base, wall, plate('1x1', 'red', [3, 1, 0])));
+    const wall = repeatGroup(createBrick('8x1', 'red', [0, 1, 1]), 3, [0, 3, 0]);
+    const { geometry } = compileModel(
+      createTestModel(base, wall, createPlate('1x1', 'red', [3, 1, 0])),
+    );
     expect(geometry.stepViewIndexes).toEqual([0, 0, 1]);
   });
 });
 
 describe('step size', () => {
   function createStack(pieceCount) {
-    return repeatGroup(brick('2x2', 'red', [0, 0, 0]), pieceCount, [0, 3, 0]);
+    return repeatGroup(createBrick('2x2', 'red', [0, 0, 0]), pieceCount, [0, 3, 0]);
   }
 
   it('accepts 10 pieces', () => {
@@ -247,7 +274,7 @@ describe('step size', () => {
 
   it('rejects 5 kinds', () => {
     const colors = ['red', 'blue', 'green', 'white', 'black'];
-    const stack = colors.map((color, index) => brick('2x2', color, [0, index * 3, 0]));
+    const stack = colors.map((color, index) => createBrick('2x2', color, [0, index * 3, 0]));
     expect(listBrokenRules(stack)).toEqual(['step-size']);
   });
 });
@@ -256,7 +283,7 @@ describe('diagram cost', () => {
   it('rejects a model whose diagram exceeds the SVG element limit', () => {
     // Faces share an element only if they have the same fill and layer.
     const columns = COLORS.map((color, index) =>
-      repeatGroup(roundBrick('1x1', color, [index, 0, 0]), 3, [0, 3, 0]),
+      repeatGroup(createRoundBrick('1x1', color, [index, 0, 0]), 3, [0, 3, 0]),
     );
     expect(listViolations('diagram-cost', columns)).toContainEqual(
       expect.stringMatching(/Step 1: the frontRight view has \d+ elements/),
@@ -273,9 +300,7 @@ describe('diagram cost', () => {
 });
 
 it('reports every broken rule at once', () => {
-  expect(listBrokenRules(plate('8x8', 'blue', [0, 0, 0]), brick('1x1', 'red', [0, 0, 0]))).toEqual([
-    'color',
-    'overlap',
-    'connection',
-  ]);
+  expect(
+    listBrokenRules(createPlate('8x8', 'blue', [0, 0, 0]), createBrick('1x1', 'red', [0, 0, 0])),
+  ).toEqual(['color', 'overlap', 'connection']);
 });

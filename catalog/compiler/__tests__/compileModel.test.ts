@@ -1,4 +1,4 @@
-import { brick, repeatGroup, stage, step } from '../../authoring';
+import { createBrick, createStage, createStep, repeatGroup } from '../../authoring';
 import { compileCatalog } from '../compileCatalog';
 import { compileModel } from '../compileModel';
 import { estimateMinutes, getDifficulty } from '../modelMetrics';
@@ -7,7 +7,11 @@ import { createTestModel } from './createTestModel';
 
 function createTower(stepCount, piecesPerStep = 2) {
   const groups = Array.from({ length: stepCount }, (_, index) =>
-    repeatGroup(brick('2x2', 'red', [0, index * piecesPerStep * 3, 0]), piecesPerStep, [0, 3, 0]),
+    repeatGroup(
+      createBrick('2x2', 'red', [0, index * piecesPerStep * 3, 0]),
+      piecesPerStep,
+      [0, 3, 0],
+    ),
   );
   return createTestModel(...groups);
 }
@@ -42,7 +46,7 @@ describe('records', () => {
     const [first, ...rest] = tower.stages[0].steps;
     const { geometry } = compileModel({
       ...tower,
-      stages: [stage('Base', first), stage('Top', rest)],
+      stages: [createStage('Base', first), createStage('Top', rest)],
     });
     expect(geometry.stages).toEqual([
       { name: 'Base', firstStepIndex: 1, lastStepIndex: 1 },
@@ -87,8 +91,8 @@ describe('instructions', () => {
 
   it('rejects a repeated sentence', () => {
     const tower = createTower(2);
-    const steps = tower.stages[0].steps.map(({ pieces }) => step('Stack them.', pieces));
-    expect(listMessages({ ...tower, stages: [stage('Tower', steps)] })).toEqual([
+    const steps = tower.stages[0].steps.map(({ pieces }) => createStep('Stack them.', pieces));
+    expect(listMessages({ ...tower, stages: [createStage('Tower', steps)] })).toEqual([
       'repeats the text of step 1: "Stack them."',
     ]);
   });

@@ -1,32 +1,32 @@
 import {
   addMirrorX,
   addMirrorZ,
-  brick,
   type Color,
-  cone,
-  cornerSlope,
+  createBrick,
+  createCone,
+  createCornerSlope,
+  createInvertedSlope,
+  createJumper,
+  createPlate,
+  createRoundBrick,
+  createRoundPlate,
+  createSlope,
+  createStage,
+  createStep,
+  createTile,
+  createWindowFrame,
   fillHipRoof,
   fillRing,
   fillSlopeRow,
-  invertedSlope,
-  jumper,
   mirrorZ,
   type ModelSource,
   type Piece,
-  plate,
   repeatAround,
   repeatGroup,
-  roundBrick,
-  roundPlate,
   selectLevels,
-  slope,
   splitSteps,
-  stage,
-  step,
   type StepSource,
-  tile,
   translateGroup,
-  windowFrame,
 } from '../../authoring';
 
 const ISLAND_Y = 5;
@@ -36,47 +36,47 @@ const GALLERY_Y = 36;
 const HOUSE_ROOF_Y = 17;
 const TOWER_CENTER = [-3, -1] as const;
 
-const rocks = stage(
+const rocks = createStage(
   'Sea and rocks',
-  step(
+  createStep(
     'Push four plates together to make the sea.',
-    addMirrorX(addMirrorZ(plate('8x6', 'blue', [0, 0, 0]))),
+    addMirrorX(addMirrorZ(createPlate('8x6', 'blue', [0, 0, 0]))),
   ),
-  step(
+  createStep(
     'Line up jagged rocks near the back edge, across the seam.',
-    addMirrorX(cornerSlope('darkGray', [-7, 1, -5], 'backLeft')),
-    repeatGroup(slope('2x3', 'lightGray', [-5, 1, -6], 'back'), 2, [6, 0, 0]),
-    slope('4x2', 'darkGray', [-3, 1, -5], 'back'),
-    slope('2x2', 'darkGray', [3, 1, -5], 'back'),
+    addMirrorX(createCornerSlope('darkGray', [-7, 1, -5], 'backLeft')),
+    repeatGroup(createSlope('2x3', 'lightGray', [-5, 1, -6], 'back'), 2, [6, 0, 0]),
+    createSlope('4x2', 'darkGray', [-3, 1, -5], 'back'),
+    createSlope('2x2', 'darkGray', [3, 1, -5], 'back'),
   ),
-  step(
+  createStep(
     'Bring the rocks forward on both sides, one steep and one shallow.',
-    slope('2x2', 'lightGray', [-7, 1, -3], 'left'),
-    slope('3x2', 'darkGray', [-8, 1, -1], 'left'),
-    slope('3x2', 'darkGray', [5, 1, -3], 'right'),
-    slope('2x2', 'lightGray', [5, 1, -1], 'right'),
+    createSlope('2x2', 'lightGray', [-7, 1, -3], 'left'),
+    createSlope('3x2', 'darkGray', [-8, 1, -1], 'left'),
+    createSlope('3x2', 'darkGray', [5, 1, -3], 'right'),
+    createSlope('2x2', 'lightGray', [5, 1, -1], 'right'),
   ),
-  step(
+  createStep(
     'Turn the front left corner, and run the shore to the middle.',
-    cornerSlope('darkGray', [-7, 1, 1], 'frontLeft'),
-    slope('2x3', 'lightGray', [-5, 1, 1], 'front'),
-    slope('4x2', 'darkGray', [-3, 1, 1], 'front'),
+    createCornerSlope('darkGray', [-7, 1, 1], 'frontLeft'),
+    createSlope('2x3', 'lightGray', [-5, 1, 1], 'front'),
+    createSlope('4x2', 'darkGray', [-3, 1, 1], 'front'),
   ),
-  step(
+  createStep(
     'Close the ring, with a flat landing stone between the last rocks.',
-    slope('1x3', 'lightGray', [1, 1, 1], 'front'),
-    brick('3x2', 'darkGray', [2, 1, 1]),
-    cornerSlope('darkGray', [5, 1, 1], 'frontRight'),
+    createSlope('1x3', 'lightGray', [1, 1, 1], 'front'),
+    createBrick('3x2', 'darkGray', [2, 1, 1]),
+    createCornerSlope('darkGray', [5, 1, 1], 'frontRight'),
   ),
-  step(
+  createStep(
     'Cover the island: bare rock on the left and grass on the right.',
-    plate('6x6', 'darkGray', [-6, 4, -4]),
-    plate('6x6', 'green', [0, 4, -4]),
+    createPlate('6x6', 'darkGray', [-6, 4, -4]),
+    createPlate('6x6', 'green', [0, 4, -4]),
   ),
 );
 
 function createRoundCorners(color: Color, y: number): Piece[] {
-  return repeatAround(roundBrick('1x1', color, [-5, y, -3]), TOWER_CENTER);
+  return repeatAround(createRoundBrick('1x1', color, [-5, y, -3]), TOWER_CENTER);
 }
 
 /** Two courses whose long bricks cross. The short bricks of the lower course take `windowColor`. */
@@ -88,16 +88,16 @@ function createStripeSteps(
 ): StepSource[] {
   const y = SHAFT_Y + stripeIndex * STRIPE_HEIGHT_PLATES;
   return [
-    step(
+    createStep(
       lowerText,
-      brick('4x2', color, [-5, y, -2]),
-      addMirrorZ(brick('2x1', windowColor, [-4, y, -3]), -1),
+      createBrick('4x2', color, [-5, y, -2]),
+      addMirrorZ(createBrick('2x1', windowColor, [-4, y, -3]), -1),
       createRoundCorners(color, y),
     ),
-    step(
+    createStep(
       upperText,
-      brick('2x4', color, [-4, y + 3, -3]),
-      addMirrorX(brick('1x2', color, [-5, y + 3, -2]), -3),
+      createBrick('2x4', color, [-4, y + 3, -3]),
+      addMirrorX(createBrick('1x2', color, [-5, y + 3, -2]), -3),
       createRoundCorners(color, y + 3),
     ),
   ];
@@ -105,13 +105,13 @@ function createStripeSteps(
 
 const towerFoot = fillHipRoof('6x6', 'white', [-6, ISLAND_Y, -4], { courseCount: 1 });
 
-const tower = stage(
+const tower = createStage(
   'Tower',
-  step(
+  createStep(
     "Start the tower's sloping foot along the back of the bare rock.",
     towerFoot.filter(({ z }) => z === -4),
   ),
-  step(
+  createStep(
     'Carry the foot around both sides and the front.',
     towerFoot.filter(({ z }) => z > -4),
   ),
@@ -131,64 +131,67 @@ const tower = stage(
     'Go back to white, with two more windows above the first pair.',
     'Complete the top white stripe.',
   ]),
-  step(
+  createStep(
     'Lean a red support out from each side, with round corners between them.',
-    repeatAround(invertedSlope('2x2', 'red', [-4, GALLERY_Y - 4, 0], 'front'), TOWER_CENTER),
+    repeatAround(createInvertedSlope('2x2', 'red', [-4, GALLERY_Y - 4, 0], 'front'), TOWER_CENTER),
     createRoundCorners('red', GALLERY_Y - 4),
   ),
 );
 
-const lenses = repeatAround(roundBrick('2x2', 'transYellow', [-5, GALLERY_Y, -3]), TOWER_CENTER);
-const backCapSlopes = addMirrorX(cornerSlope('red', [-5, GALLERY_Y + 7, -3], 'backLeft'), -3);
+const lenses = repeatAround(
+  createRoundBrick('2x2', 'transYellow', [-5, GALLERY_Y, -3]),
+  TOWER_CENTER,
+);
+const backCapSlopes = addMirrorX(createCornerSlope('red', [-5, GALLERY_Y + 7, -3], 'backLeft'), -3);
 
-const lantern = stage(
+const lantern = createStage(
   'Lantern',
-  step(
+  createStep(
     'Lay the balcony on the supports, with four glowing lights in the middle.',
-    plate('6x6', 'darkGray', [-6, GALLERY_Y - 1, -4]),
+    createPlate('6x6', 'darkGray', [-6, GALLERY_Y - 1, -4]),
     lenses,
   ),
-  step(
+  createStep(
     'Put two short railing posts on each edge of the balcony.',
     repeatAround(
-      [-5, -2].map((x) => roundPlate('1x1', 'white', [x, GALLERY_Y, 1])),
+      [-5, -2].map((x) => createRoundPlate('1x1', 'white', [x, GALLERY_Y, 1])),
       TOWER_CENTER,
     ),
   ),
-  step(
+  createStep(
     'Join each pair of posts with a handrail.',
-    repeatAround(tile('4x1', 'white', [-5, GALLERY_Y + 1, 1]), TOWER_CENTER),
+    repeatAround(createTile('4x1', 'white', [-5, GALLERY_Y + 1, 1]), TOWER_CENTER),
   ),
-  step(
+  createStep(
     'Stack four more lights on the first four, so that ships can see them from far away.',
     translateGroup(lenses, [0, 3, 0]),
   ),
-  step(
+  createStep(
     'Join the lights with a ceiling, and start the cap with its two back corners.',
-    plate('4x4', 'red', [-5, GALLERY_Y + 6, -3]),
+    createPlate('4x4', 'red', [-5, GALLERY_Y + 6, -3]),
     backCapSlopes,
   ),
-  step(
+  createStep(
     'Close the cap, and top it with a lightning rod.',
     mirrorZ(backCapSlopes, -1),
-    jumper('2x2', 'red', [-4, GALLERY_Y + 10, -2]),
-    cone('1x1', 'black', [-3.5, GALLERY_Y + 11, -1.5]),
+    createJumper('2x2', 'red', [-4, GALLERY_Y + 10, -2]),
+    createCone('1x1', 'black', [-3.5, GALLERY_Y + 11, -1.5]),
   ),
 );
 
 const fittings = [
-  repeatGroup(brick('2x1', 'red', [3, ISLAND_Y, -1]), 3, [0, 3, 0]),
-  windowFrame('1x2', 'white', [5, ISLAND_Y + 3, -3], 'right'),
-  windowFrame('2x1', 'white', [2, ISLAND_Y + 3, -4], 'back'),
+  repeatGroup(createBrick('2x1', 'red', [3, ISLAND_Y, -1]), 3, [0, 3, 0]),
+  createWindowFrame('1x2', 'white', [5, ISLAND_Y + 3, -3], 'right'),
+  createWindowFrame('2x1', 'white', [2, ISLAND_Y + 3, -4], 'back'),
 ];
 const houseWalls = [
   fittings,
   fillRing('brick', '6x4', 'tan', [0, ISLAND_Y, -4], { courseCount: 4, around: fittings }),
 ];
 
-const house = stage(
+const house = createStage(
   "Keeper's house",
-  step(
+  createStep(
     "Outline the keeper's house at the back of the grass, with a red door in front.",
     selectLevels(houseWalls, ISLAND_Y),
   ),
@@ -199,41 +202,41 @@ const house = stage(
     ],
     selectLevels(houseWalls, ISLAND_Y + 3),
   ),
-  step(
+  createStep(
     'Raise the walls and the door to the tops of the windows.',
     selectLevels(houseWalls, ISLAND_Y + 6),
   ),
-  step(
+  createStep(
     'Tie the walls together with one full ring of bricks.',
     selectLevels(houseWalls, ISLAND_Y + 9),
   ),
-  step(
+  createStep(
     'Slope the roof down to the front and the back.',
     addMirrorZ(fillSlopeRow('6x2', 'darkBlue', [0, HOUSE_ROOF_Y, -4], 'back'), -2),
   ),
-  step(
+  createStep(
     'Add the ridge, with a chimney at its right end.',
     fillSlopeRow('5x2', 'darkBlue', [0, HOUSE_ROOF_Y + 3, -3], 'front', { family: 'ridge' }),
-    brick('1x2', 'tan', [5, HOUSE_ROOF_Y + 3, -3]),
-    roundBrick('1x1', 'red', [5, HOUSE_ROOF_Y + 6, -3]),
+    createBrick('1x2', 'tan', [5, HOUSE_ROOF_Y + 3, -3]),
+    createRoundBrick('1x1', 'red', [5, HOUSE_ROOF_Y + 6, -3]),
   ),
-  step(
+  createStep(
     'Lay a path from the door to the landing, and two beams on the water below it.',
-    tile('2x2', 'tan', [3, ISLAND_Y, 0]),
-    tile('3x1', 'tan', [2, 4, 2]),
-    repeatGroup(plate('2x1', 'brown', [3, 1, 3]), 2, [0, 0, 2]),
+    createTile('2x2', 'tan', [3, ISLAND_Y, 0]),
+    createTile('3x1', 'tan', [2, 4, 2]),
+    repeatGroup(createPlate('2x1', 'brown', [3, 1, 3]), 2, [0, 0, 2]),
   ),
-  step(
+  createStep(
     'Lay two boards over the beams to make the dock.',
-    repeatGroup(tile('1x3', 'nougat', [3, 2, 3]), 2, [1, 0, 0]),
+    repeatGroup(createTile('1x3', 'nougat', [3, 2, 3]), 2, [1, 0, 0]),
   ),
-  step(
+  createStep(
     'Roll three white waves toward the rocks, and float a red marker to warn the boats.',
-    slope('2x1', 'white', [-2, 1, 3], 'front'),
-    slope('2x1', 'white', [-4, 1, 5], 'front'),
-    slope('1x2', 'white', [7, 1, -1], 'right'),
-    roundPlate('1x1', 'white', [-7, 1, 4]),
-    cone('1x1', 'red', [-7, 2, 4]),
+    createSlope('2x1', 'white', [-2, 1, 3], 'front'),
+    createSlope('2x1', 'white', [-4, 1, 5], 'front'),
+    createSlope('1x2', 'white', [7, 1, -1], 'right'),
+    createRoundPlate('1x1', 'white', [-7, 1, 4]),
+    createCone('1x1', 'red', [-7, 2, 4]),
   ),
 );
 

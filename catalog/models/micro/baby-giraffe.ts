@@ -1,13 +1,13 @@
 import {
   addMirrorX,
-  brick,
-  type ModelSource,
+  createBrick,
+  createPlate,
+  createSlope,
+  createStage,
+  createStep,
   mirrorX,
-  plate,
+  type ModelSource,
   repeatGroup,
-  slope,
-  stage,
-  step,
 } from '../../authoring';
 
 const CENTER_X = 0.5;
@@ -19,84 +19,84 @@ const EYE_Y = 30;
 const EAR_Y = 34;
 
 const backLeftLeg = [
-  plate('1x1', 'brown', [-1, 0, -4]),
-  repeatGroup(brick('1x1', 'yellow', [-1, 1, -4]), 2, [0, 3, 0]),
+  createPlate('1x1', 'brown', [-1, 0, -4]),
+  repeatGroup(createBrick('1x1', 'yellow', [-1, 1, -4]), 2, [0, 3, 0]),
 ];
 const leftLegs = [
   repeatGroup(backLeftLeg, 2, [0, 0, 5]),
-  plate('1x6', 'yellow', [-1, BELLY_Y, -4]),
+  createPlate('1x6', 'yellow', [-1, BELLY_Y, -4]),
 ];
 
-const body = stage(
+const body = createStage(
   'Legs and body',
-  step(
+  createStep(
     'Stack two legs on their brown hooves, and join them with a long plate.',
     mirrorX(leftLegs, CENTER_X),
   ),
-  step(
+  createStep(
     'Make a second pair just like the first, and stand it alongside with a gap of one stud.',
     leftLegs,
   ),
-  step(
+  createStep(
     'Start the body across the back legs, with a brown patch in the middle.',
-    brick('3x1', 'yellow', [-1, BODY_Y, -4]),
-    brick('3x1', 'brown', [-1, BODY_Y, -3]),
-    brick('3x1', 'yellow', [-1, BODY_Y, -2]),
+    createBrick('3x1', 'yellow', [-1, BODY_Y, -4]),
+    createBrick('3x1', 'brown', [-1, BODY_Y, -3]),
+    createBrick('3x1', 'yellow', [-1, BODY_Y, -2]),
   ),
-  step(
+  createStep(
     'Add a second patch, then the chest over the front legs.',
-    brick('3x1', 'brown', [-1, BODY_Y, -1]),
-    brick('3x2', 'yellow', [-1, BODY_Y, 0]),
+    createBrick('3x1', 'brown', [-1, BODY_Y, -1]),
+    createBrick('3x2', 'yellow', [-1, BODY_Y, 0]),
   ),
-  step(
+  createStep(
     'Hang the tail off the end, and slope the back up toward the shoulders.',
-    slope('1x2', 'brown', [0, NECK_Y, -5], 'back'),
-    slope('1x2', 'yellow', [0, NECK_Y, -2], 'back'),
+    createSlope('1x2', 'brown', [0, NECK_Y, -5], 'back'),
+    createSlope('1x2', 'yellow', [0, NECK_Y, -2], 'back'),
   ),
 );
 
-const neck = stage(
+const neck = createStage(
   'Neck',
-  step(
+  createStep(
     'Start the neck in the middle of the chest, with a spot at the front.',
-    brick('1x2', 'yellow', [0, NECK_Y, 0]),
-    brick('1x1', 'yellow', [0, NECK_Y + 3, 0]),
-    brick('1x1', 'brown', [0, NECK_Y + 3, 1]),
+    createBrick('1x2', 'yellow', [0, NECK_Y, 0]),
+    createBrick('1x1', 'yellow', [0, NECK_Y + 3, 0]),
+    createBrick('1x1', 'brown', [0, NECK_Y + 3, 1]),
   ),
-  step(
+  createStep(
     'Keep going up. This time the spot goes at the back.',
-    brick('1x2', 'yellow', [0, NECK_Y + 6, 0]),
-    brick('1x1', 'brown', [0, NECK_Y + 9, 0]),
-    brick('1x1', 'yellow', [0, NECK_Y + 9, 1]),
+    createBrick('1x2', 'yellow', [0, NECK_Y + 6, 0]),
+    createBrick('1x1', 'brown', [0, NECK_Y + 9, 0]),
+    createBrick('1x1', 'yellow', [0, NECK_Y + 9, 1]),
   ),
-  step(
+  createStep(
     'Finish the neck, and let the chin stick out in front.',
-    brick('1x2', 'yellow', [0, NECK_Y + 12, 0]),
-    plate('1x3', 'yellow', [0, JAW_Y, 0]),
+    createBrick('1x2', 'yellow', [0, NECK_Y + 12, 0]),
+    createPlate('1x3', 'yellow', [0, JAW_Y, 0]),
   ),
 );
 
-const head = stage(
+const head = createStage(
   'Head',
-  step(
+  createStep(
     'Center the head on the neck, and rest the tan snout on the chin.',
-    brick('3x2', 'yellow', [-1, JAW_Y + 1, 0]),
-    slope('3x2', 'tan', [-1, JAW_Y + 1, 2], 'front'),
+    createBrick('3x2', 'yellow', [-1, JAW_Y + 1, 0]),
+    createSlope('3x2', 'tan', [-1, JAW_Y + 1, 2], 'front'),
   ),
-  step(
+  createStep(
     'Raise the back of the head. In front of it go two big eyes, with the nose between them.',
-    brick('3x1', 'yellow', [-1, EYE_Y, 0]),
-    addMirrorX(brick('1x1', 'black', [-1, EYE_Y, 1]), CENTER_X),
-    slope('1x2', 'yellow', [0, EYE_Y, 1], 'front'),
+    createBrick('3x1', 'yellow', [-1, EYE_Y, 0]),
+    addMirrorX(createBrick('1x1', 'black', [-1, EYE_Y, 1]), CENTER_X),
+    createSlope('1x2', 'yellow', [0, EYE_Y, 1], 'front'),
   ),
-  step(
+  createStep(
     'Cover the head, and stick an ear out on each side at the back.',
-    plate('3x2', 'yellow', [-1, EAR_Y - 1, 0]),
-    addMirrorX(plate('2x1', 'yellow', [-2, EAR_Y, 0]), CENTER_X),
+    createPlate('3x2', 'yellow', [-1, EAR_Y - 1, 0]),
+    addMirrorX(createPlate('2x1', 'yellow', [-2, EAR_Y, 0]), CENTER_X),
   ),
-  step(
+  createStep(
     'Stand a little horn on the inner end of each ear. Now it can reach the treetops!',
-    addMirrorX(brick('1x1', 'brown', [-1, EAR_Y + 1, 0]), CENTER_X),
+    addMirrorX(createBrick('1x1', 'brown', [-1, EAR_Y + 1, 0]), CENTER_X),
   ),
 );
 

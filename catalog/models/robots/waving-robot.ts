@@ -1,13 +1,13 @@
 import {
   addMirrorX,
   addMirrorZ,
-  brick,
+  createBrick,
+  createPlate,
+  createSlope,
+  createStage,
+  createStep,
   type ModelSource,
-  plate,
   repeatGroup,
-  slope,
-  stage,
-  step,
 } from '../../authoring';
 
 const HIP_Y = 9;
@@ -16,95 +16,101 @@ const CHIN_Y = 22;
 const EYE_Y = 26;
 const WRIST_Y = 24;
 
-const body = stage(
+const body = createStage(
   'Body',
-  step(
+  createStep(
     'Set out two blue feet, two studs apart, with the slopes as toes.',
-    addMirrorX([brick('2x2', 'blue', [1, 0, -2]), slope('2x2', 'blue', [1, 0, 0], 'front')]),
+    addMirrorX([
+      createBrick('2x2', 'blue', [1, 0, -2]),
+      createSlope('2x2', 'blue', [1, 0, 0], 'front'),
+    ]),
   ),
-  step(
+  createStep(
     'Join each heel to its toe with a gray leg, two bricks high.',
-    addMirrorX(repeatGroup(brick('2x2', 'lightGray', [1, 3, -1]), 2, [0, 3, 0])),
+    addMirrorX(repeatGroup(createBrick('2x2', 'lightGray', [1, 3, -1]), 2, [0, 3, 0])),
   ),
-  step(
+  createStep(
     'Lay two long blue bricks across the legs for the hips.',
-    addMirrorZ(brick('6x2', 'blue', [-3, HIP_Y, -2])),
+    addMirrorZ(createBrick('6x2', 'blue', [-3, HIP_Y, -2])),
   ),
-  step(
+  createStep(
     'Lay three bricks side by side for the tummy. The red one in the middle is the power button.',
-    addMirrorX(brick('2x4', 'yellow', [1, HIP_Y + 3, -2])),
-    brick('2x4', 'red', [-1, HIP_Y + 3, -2]),
+    addMirrorX(createBrick('2x4', 'yellow', [1, HIP_Y + 3, -2])),
+    createBrick('2x4', 'red', [-1, HIP_Y + 3, -2]),
   ),
-  step(
+  createStep(
     'Stick a gray shoulder out on each side, the longer on the left, between the back and the chest.',
-    brick('6x1', 'yellow', [-3, SHOULDER_Y, -2]),
-    brick('8x2', 'lightGray', [-8, SHOULDER_Y, -1]),
-    brick('6x2', 'lightGray', [0, SHOULDER_Y, -1]),
-    brick('6x1', 'yellow', [-3, SHOULDER_Y, 1]),
+    createBrick('6x1', 'yellow', [-3, SHOULDER_Y, -2]),
+    createBrick('8x2', 'lightGray', [-8, SHOULDER_Y, -1]),
+    createBrick('6x2', 'lightGray', [0, SHOULDER_Y, -1]),
+    createBrick('6x1', 'yellow', [-3, SHOULDER_Y, 1]),
   ),
-  step(
+  createStep(
     'Lock the shoulders in with a yellow plate, and center the neck on it.',
-    plate('6x4', 'yellow', [-3, SHOULDER_Y + 3, -2]),
-    brick('2x2', 'lightGray', [-1, SHOULDER_Y + 4, -1]),
+    createPlate('6x4', 'yellow', [-3, SHOULDER_Y + 3, -2]),
+    createBrick('2x2', 'lightGray', [-1, SHOULDER_Y + 4, -1]),
   ),
 );
 
-const head = stage(
+const head = createStage(
   'Head',
-  step(
+  createStep(
     'Center the chin on the neck, and put the back of the head on it, leaving the front row free.',
-    plate('6x4', 'yellow', [-3, CHIN_Y, -2]),
-    brick('6x1', 'yellow', [-3, CHIN_Y + 1, -2]),
-    brick('6x2', 'yellow', [-3, CHIN_Y + 1, -1]),
+    createPlate('6x4', 'yellow', [-3, CHIN_Y, -2]),
+    createBrick('6x1', 'yellow', [-3, CHIN_Y + 1, -2]),
+    createBrick('6x2', 'yellow', [-3, CHIN_Y + 1, -1]),
   ),
-  step(
+  createStep(
     'Start the grin on that row, with a long black plate between two yellow ones.',
-    plate('4x1', 'black', [-2, CHIN_Y + 1, 1]),
-    addMirrorX(plate('1x1', 'yellow', [2, CHIN_Y + 1, 1])),
+    createPlate('4x1', 'black', [-2, CHIN_Y + 1, 1]),
+    addMirrorX(createPlate('1x1', 'yellow', [2, CHIN_Y + 1, 1])),
   ),
-  step(
+  createStep(
     'Swap the colors to turn up the corners of the grin, then cover the row.',
-    plate('4x1', 'yellow', [-2, CHIN_Y + 2, 1]),
-    addMirrorX(plate('1x1', 'black', [2, CHIN_Y + 2, 1])),
-    plate('6x1', 'yellow', [-3, CHIN_Y + 3, 1]),
+    createPlate('4x1', 'yellow', [-2, CHIN_Y + 2, 1]),
+    addMirrorX(createPlate('1x1', 'black', [2, CHIN_Y + 2, 1])),
+    createPlate('6x1', 'yellow', [-3, CHIN_Y + 3, 1]),
   ),
-  step(
+  createStep(
     'Go once around the head, with two black eyes at the front.',
-    brick('4x1', 'yellow', [-2, EYE_Y, -2]),
-    brick('2x1', 'yellow', [-1, EYE_Y, 1]),
-    addMirrorX([brick('1x1', 'black', [1, EYE_Y, 1]), brick('1x4', 'yellow', [2, EYE_Y, -2])]),
-  ),
-  step(
-    'Close the head, and stand two red-tipped antennas on it.',
-    plate('6x4', 'yellow', [-3, EYE_Y + 3, -2]),
+    createBrick('4x1', 'yellow', [-2, EYE_Y, -2]),
+    createBrick('2x1', 'yellow', [-1, EYE_Y, 1]),
     addMirrorX([
-      brick('1x1', 'lightGray', [1, EYE_Y + 4, -1]),
-      plate('1x1', 'red', [1, EYE_Y + 7, -1]),
+      createBrick('1x1', 'black', [1, EYE_Y, 1]),
+      createBrick('1x4', 'yellow', [2, EYE_Y, -2]),
+    ]),
+  ),
+  createStep(
+    'Close the head, and stand two red-tipped antennas on it.',
+    createPlate('6x4', 'yellow', [-3, EYE_Y + 3, -2]),
+    addMirrorX([
+      createBrick('1x1', 'lightGray', [1, EYE_Y + 4, -1]),
+      createPlate('1x1', 'red', [1, EYE_Y + 7, -1]),
     ]),
   ),
 );
 
-const arms = stage(
+const arms = createStage(
   'Arms',
-  step(
+  createStep(
     'Hang the resting arm and its blue hand under the shoulder on the right, and slope the top.',
-    brick('2x2', 'lightGray', [4, SHOULDER_Y - 3, -1]),
-    brick('2x2', 'blue', [4, SHOULDER_Y - 6, -1]),
-    slope('2x2', 'yellow', [4, SHOULDER_Y + 3, -1], 'right'),
+    createBrick('2x2', 'lightGray', [4, SHOULDER_Y - 3, -1]),
+    createBrick('2x2', 'blue', [4, SHOULDER_Y - 6, -1]),
+    createSlope('2x2', 'yellow', [4, SHOULDER_Y + 3, -1], 'right'),
   ),
-  step(
+  createStep(
     'Raise the other arm from the tip of the long shoulder.',
-    repeatGroup(brick('2x2', 'lightGray', [-8, SHOULDER_Y + 3, -1]), 2, [0, 3, 0]),
+    repeatGroup(createBrick('2x2', 'lightGray', [-8, SHOULDER_Y + 3, -1]), 2, [0, 3, 0]),
   ),
-  step(
+  createStep(
     'Put the palm on it, sticking out to the left, with the thumb on the side nearest the head.',
-    brick('4x2', 'blue', [-10, WRIST_Y, -1]),
-    slope('2x1', 'blue', [-7, WRIST_Y + 3, 0], 'left'),
+    createBrick('4x2', 'blue', [-10, WRIST_Y, -1]),
+    createSlope('2x1', 'blue', [-7, WRIST_Y + 3, 0], 'left'),
   ),
-  step(
+  createStep(
     'Add the knuckles beside the thumb, and three fingers on top. Wave back!',
-    brick('3x1', 'blue', [-10, WRIST_Y + 3, 0]),
-    repeatGroup(brick('1x1', 'blue', [-10, WRIST_Y + 6, 0]), 3, [1, 0, 0]),
+    createBrick('3x1', 'blue', [-10, WRIST_Y + 3, 0]),
+    repeatGroup(createBrick('1x1', 'blue', [-10, WRIST_Y + 6, 0]), 3, [1, 0, 0]),
   ),
 );
 

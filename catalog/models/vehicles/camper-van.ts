@@ -1,24 +1,24 @@
 import {
   addMirrorX,
   addMirrorZ,
-  brick,
-  cornerBrick,
+  createBrick,
+  createCornerBrick,
+  createGrille,
+  createHoledBrick,
+  createJumper,
+  createPlate,
+  createRoundBrick,
+  createRoundTile,
+  createSlope,
+  createStage,
+  createStep,
+  createTile,
+  createWheelHolder,
+  createWheels,
   fillSlopeRow,
-  grille,
-  holedBrick,
-  jumper,
   mirrorX,
   type ModelSource,
-  plate,
   repeatGroup,
-  roundBrick,
-  roundTile,
-  slope,
-  stage,
-  step,
-  tile,
-  wheels,
-  wheelHolder,
 } from '../../authoring';
 
 const CENTER_Z = 1;
@@ -32,172 +32,183 @@ const ROOF_Y = 15;
 const RACK_Y = 16;
 const BOARD_Y = 19;
 
-const holders = [-4, 5].map((z) => wheelHolder('4x1', 'black', [-2, 0, z], 'x'));
+const holders = [-4, 5].map((z) => createWheelHolder('4x1', 'black', [-2, 0, z], 'x'));
 
 const leftWindows = [
-  repeatGroup(brick('1x2', 'white', [-3, WINDOW_Y, -7]), 2, [0, 0, 4]),
-  brick('1x1', 'white', [-3, WINDOW_Y, 1]),
-  [-5, -1, 2].map((z) => repeatGroup(brick('1x1', 'transBlue', [-3, WINDOW_Y, z]), 2, [0, 0, 1])),
+  repeatGroup(createBrick('1x2', 'white', [-3, WINDOW_Y, -7]), 2, [0, 0, 4]),
+  createBrick('1x1', 'white', [-3, WINDOW_Y, 1]),
+  [-5, -1, 2].map((z) =>
+    repeatGroup(createBrick('1x1', 'transBlue', [-3, WINDOW_Y, z]), 2, [0, 0, 1]),
+  ),
 ];
 const leftRoofEdge = fillSlopeRow('1x10', 'white', [-3, RACK_Y, -7], 'left');
 
-const chassis = stage(
+const chassis = createStage(
   'Frame and wheels',
-  step(
+  createStep(
     'Lay a wheel holder one stud from each end of the floor, and a bumper two studs beyond it.',
-    addMirrorZ(plate('6x2', 'lightGray', [-3, 0, 8]), CENTER_Z),
+    addMirrorZ(createPlate('6x2', 'lightGray', [-3, 0, 8]), CENTER_Z),
     holders,
-    plate('6x6', 'azure', [-3, 0, -2]),
+    createPlate('6x6', 'azure', [-3, 0, -2]),
   ),
-  step(
+  createStep(
     'Join the whole row with two beams down the middle.',
-    addMirrorZ(brick('2x6', 'azure', [-1, SKIRT_Y, 3]), CENTER_Z),
+    addMirrorZ(createBrick('2x6', 'azure', [-1, SKIRT_Y, 3]), CENTER_Z),
   ),
-  step(
+  createStep(
     'Click two white wheels onto the left side, each with its tire.',
-    wheels('wide', 'white', holders, 'left'),
+    createWheels('wide', 'white', holders, 'left'),
   ),
-  step('Add the two wheels and tires on the right.', wheels('wide', 'white', holders, 'right')),
-  step(
+  createStep(
+    'Add the two wheels and tires on the right.',
+    createWheels('wide', 'white', holders, 'right'),
+  ),
+  createStep(
     'Wrap all four corners, and stand a low wall between the wheels on each side.',
     addMirrorX([
-      addMirrorZ(cornerBrick('azure', [-3, SKIRT_Y, 7], 'frontLeft'), CENTER_Z),
-      brick('1x6', 'azure', [-3, SKIRT_Y, -2]),
+      addMirrorZ(createCornerBrick('azure', [-3, SKIRT_Y, 7], 'frontLeft'), CENTER_Z),
+      createBrick('1x6', 'azure', [-3, SKIRT_Y, -2]),
     ]),
   ),
-  step(
+  createStep(
     'Cover everything so far with the cabin floor.',
-    addMirrorZ(plate('6x8', 'azure', [-3, FLOOR_Y, -7]), CENTER_Z),
+    addMirrorZ(createPlate('6x8', 'azure', [-3, FLOOR_Y, -7]), CENTER_Z),
   ),
 );
 
-const cabin = stage(
+const cabin = createStage(
   'Cabin',
-  step(
+  createStep(
     'Build the left wall, then the back door between two red lights.',
-    repeatGroup(brick('1x6', 'azure', [-3, WALL_Y, -6]), 2, [0, 0, 6]),
-    brick('4x1', 'azure', [-2, WALL_Y, -7]),
-    addMirrorX(roundBrick('1x1', 'transRed', [-3, WALL_Y, -7])),
+    repeatGroup(createBrick('1x6', 'azure', [-3, WALL_Y, -6]), 2, [0, 0, 6]),
+    createBrick('4x1', 'azure', [-2, WALL_Y, -7]),
+    addMirrorX(createRoundBrick('1x1', 'transRed', [-3, WALL_Y, -7])),
   ),
-  step(
+  createStep(
     'Make the bed in the back, with two pillows and an orange blanket.',
-    slope('2x1', 'white', [-2, WALL_Y, -6], 'front'),
-    slope('2x1', 'yellow', [0, WALL_Y, -6], 'front'),
-    addMirrorX(tile('2x4', 'orange', [-2, WALL_Y, -5])),
+    createSlope('2x1', 'white', [-2, WALL_Y, -6], 'front'),
+    createSlope('2x1', 'yellow', [0, WALL_Y, -6], 'front'),
+    addMirrorX(createTile('2x4', 'orange', [-2, WALL_Y, -5])),
   ),
-  step(
+  createStep(
     'Put a little cabinet against the wall, and the front seat ahead of it.',
-    brick('1x2', 'tan', [-2, WALL_Y, -1]),
-    slope('4x2', 'orange', [-2, WALL_Y, 1], 'front'),
+    createBrick('1x2', 'tan', [-2, WALL_Y, -1]),
+    createSlope('4x2', 'orange', [-2, WALL_Y, 1], 'front'),
   ),
-  step('Close the right side.', repeatGroup(brick('1x6', 'azure', [2, WALL_Y, -6]), 2, [0, 0, 6])),
-  step(
+  createStep(
+    'Close the right side.',
+    repeatGroup(createBrick('1x6', 'azure', [2, WALL_Y, -6]), 2, [0, 0, 6]),
+  ),
+  createStep(
     'Lay a wide brick across the floor ahead of the cabin, to start the nose.',
-    brick('6x2', 'azure', [-3, WALL_Y, 6]),
+    createBrick('6x2', 'azure', [-3, WALL_Y, 6]),
   ),
-  step(
+  createStep(
     'Close the front with the gray radiator, between two glowing headlights.',
-    holedBrick('4x1', 'lightGray', [-2, WALL_Y, 8], 'z'),
-    addMirrorX(roundBrick('1x1', 'transYellow', [-3, WALL_Y, 8])),
+    createHoledBrick('4x1', 'lightGray', [-2, WALL_Y, 8], 'z'),
+    addMirrorX(createRoundBrick('1x1', 'transYellow', [-3, WALL_Y, 8])),
   ),
-  step(
+  createStep(
     'Run an orange stripe around the top of the cabin, with a black dashboard at the front.',
-    plate('6x1', 'orange', [-3, BELT_Y, -7]),
+    createPlate('6x1', 'orange', [-3, BELT_Y, -7]),
     addMirrorX([
-      plate('1x4', 'orange', [-3, BELT_Y, -6]),
-      plate('1x6', 'orange', [-3, BELT_Y, -2]),
+      createPlate('1x4', 'orange', [-3, BELT_Y, -6]),
+      createPlate('1x6', 'orange', [-3, BELT_Y, -2]),
     ]),
-    plate('6x2', 'black', [-3, BELT_Y, 4]),
+    createPlate('6x2', 'black', [-3, BELT_Y, 4]),
   ),
-  step(
+  createStep(
     'Cover the nose with a smooth hood, with two air vents in the middle.',
     addMirrorX([
-      tile('2x2', 'azure', [-3, BELT_Y, 6]),
-      grille('1x2', 'lightGray', [-1, BELT_Y, 6]),
+      createTile('2x2', 'azure', [-3, BELT_Y, 6]),
+      createGrille('1x2', 'lightGray', [-1, BELT_Y, 6]),
     ]),
-    tile('6x1', 'azure', [-3, BELT_Y, 8]),
+    createTile('6x1', 'azure', [-3, BELT_Y, 8]),
   ),
 );
 
-const roof = stage(
+const roof = createStage(
   'Windows and roof',
-  step('Line the left side with three windows, each with a white post behind it.', leftWindows),
-  step(
+  createStep(
+    'Line the left side with three windows, each with a white post behind it.',
+    leftWindows,
+  ),
+  createStep(
     'Put the clear window over the back door.',
-    addMirrorX(brick('2x1', 'transClear', [-2, WINDOW_Y, -7])),
+    addMirrorX(createBrick('2x1', 'transClear', [-2, WINDOW_Y, -7])),
   ),
-  step('Match the windows and posts on the right.', mirrorX(leftWindows)),
-  step(
+  createStep('Match the windows and posts on the right.', mirrorX(leftWindows)),
+  createStep(
     'Lean the wide windshield across the whole dashboard.',
-    repeatGroup(slope('2x2', 'transBlue', [-3, WINDOW_Y, 4], 'front'), 3, [2, 0, 0]),
+    repeatGroup(createSlope('2x2', 'transBlue', [-3, WINDOW_Y, 4], 'front'), 3, [2, 0, 0]),
   ),
-  step(
+  createStep(
     'Raise the back and both sides for standing room, with three air holes in each side.',
-    brick('6x1', 'white', [-3, LOFT_Y, -7]),
+    createBrick('6x1', 'white', [-3, LOFT_Y, -7]),
     addMirrorX([
-      brick('1x2', 'white', [-3, LOFT_Y, -6]),
-      holedBrick('1x4', 'white', [-3, LOFT_Y, -4], 'x'),
-      brick('1x3', 'white', [-3, LOFT_Y, 0]),
+      createBrick('1x2', 'white', [-3, LOFT_Y, -6]),
+      createHoledBrick('1x4', 'white', [-3, LOFT_Y, -4], 'x'),
+      createBrick('1x3', 'white', [-3, LOFT_Y, 0]),
     ]),
   ),
-  step(
+  createStep(
     'Slope the front down to meet the windshield.',
-    addMirrorX(slope('3x2', 'white', [-3, LOFT_Y, 3], 'front')),
+    addMirrorX(createSlope('3x2', 'white', [-3, LOFT_Y, 3], 'front')),
   ),
-  step(
+  createStep(
     'Lock the walls together with the roof.',
-    plate('6x4', 'white', [-3, ROOF_Y, -7]),
-    plate('6x1', 'white', [-3, ROOF_Y, -3]),
-    plate('6x6', 'white', [-3, ROOF_Y, -2]),
+    createPlate('6x4', 'white', [-3, ROOF_Y, -7]),
+    createPlate('6x1', 'white', [-3, ROOF_Y, -3]),
+    createPlate('6x6', 'white', [-3, ROOF_Y, -2]),
   ),
-  step(
+  createStep(
     'Round off the left and rear edges of the roof.',
     leftRoofEdge,
     fillSlopeRow('4x1', 'white', [-2, RACK_Y, -7], 'back'),
   ),
-  step('Carry the curve along the right edge.', mirrorX(leftRoofEdge)),
-  step(
+  createStep('Carry the curve along the right edge.', mirrorX(leftRoofEdge)),
+  createStep(
     'Finish the edge over the windshield, with a yellow lamp at each end.',
     fillSlopeRow('4x1', 'white', [-2, RACK_Y, 3], 'front'),
-    addMirrorX(slope('1x1', 'transYellow', [-3, RACK_Y, 3], 'front')),
+    addMirrorX(createSlope('1x1', 'transYellow', [-3, RACK_Y, 3], 'front')),
   ),
 );
 
-const surfboard = stage(
+const surfboard = createStage(
   'Surfboard',
-  step(
+  createStep(
     'Lay two wooden bars across the roof for the surfboard rack, with two mounts on each.',
     repeatGroup(
       [
-        plate('4x1', 'brown', [-2, RACK_Y, -4]),
-        addMirrorX(jumper('2x1', 'brown', [-2, RACK_Y + 1, -4])),
+        createPlate('4x1', 'brown', [-2, RACK_Y, -4]),
+        addMirrorX(createJumper('2x1', 'brown', [-2, RACK_Y + 1, -4])),
       ],
       2,
       [0, 0, 5],
     ),
   ),
-  step(
+  createStep(
     'Center a pad on each bar, and lay the long spine of the surfboard across them.',
-    repeatGroup(plate('3x1', 'brown', [-1.5, BOARD_Y - 1, -4]), 2, [0, 0, 5]),
-    plate('1x3', 'orange', [-0.5, BOARD_Y, -6]),
-    plate('1x8', 'orange', [-0.5, BOARD_Y, -3]),
+    repeatGroup(createPlate('3x1', 'brown', [-1.5, BOARD_Y - 1, -4]), 2, [0, 0, 5]),
+    createPlate('1x3', 'orange', [-0.5, BOARD_Y, -6]),
+    createPlate('1x8', 'orange', [-0.5, BOARD_Y, -3]),
   ),
-  step(
+  createStep(
     'Widen the board with a shorter strip on each side.',
-    addMirrorX(plate('1x8', 'orange', [-1.5, BOARD_Y, -4])),
+    addMirrorX(createPlate('1x8', 'orange', [-1.5, BOARD_Y, -4])),
   ),
-  step(
+  createStep(
     'Smooth both side strips, rounding their ends.',
     addMirrorX([
-      repeatGroup(roundTile('1x1', 'orange', [-1.5, BOARD_Y + 1, -4]), 2, [0, 0, 7]),
-      tile('1x6', 'orange', [-1.5, BOARD_Y + 1, -3]),
+      repeatGroup(createRoundTile('1x1', 'orange', [-1.5, BOARD_Y + 1, -4]), 2, [0, 0, 7]),
+      createTile('1x6', 'orange', [-1.5, BOARD_Y + 1, -3]),
     ]),
   ),
-  step(
+  createStep(
     'Stand the fin on the tail, run a yellow stripe up to the nose, and head for the beach.',
-    slope('1x2', 'red', [-0.5, BOARD_Y + 1, -6], 'front'),
-    repeatGroup(tile('1x4', 'yellow', [-0.5, BOARD_Y + 1, -4]), 2, [0, 0, 4]),
-    roundTile('1x1', 'yellow', [-0.5, BOARD_Y + 1, 4]),
+    createSlope('1x2', 'red', [-0.5, BOARD_Y + 1, -6], 'front'),
+    repeatGroup(createTile('1x4', 'yellow', [-0.5, BOARD_Y + 1, -4]), 2, [0, 0, 4]),
+    createRoundTile('1x1', 'yellow', [-0.5, BOARD_Y + 1, 4]),
   ),
 );
 

@@ -1,25 +1,25 @@
 import {
   addMirrorX,
   addMirrorZ,
-  brick,
-  cone,
-  cornerPlate,
-  cornerSlope,
+  createBrick,
+  createCone,
+  createCornerPlate,
+  createCornerSlope,
+  createPlate,
+  createRoundBrick,
+  createRoundPlate,
+  createStage,
+  createStep,
+  createWindowFrame,
   fillArea,
   fillRing,
   fillSlopeRow,
   type Group,
   mirrorZ,
   type Piece,
-  plate,
   repeatAround,
   repeatGroup,
   rotateGroup,
-  roundBrick,
-  roundPlate,
-  stage,
-  step,
-  windowFrame,
 } from '../../../authoring';
 
 type Room = Record<
@@ -37,21 +37,21 @@ const WALL_HEIGHT_PLATES = 9;
 
 function createPosts(width: number, y: number): Piece[] {
   return addMirrorX(
-    repeatGroup(roundBrick('1x1', 'red', [-width / 2, y, -width / 2]), 3, [0, 3, 0]),
+    repeatGroup(createRoundBrick('1x1', 'red', [-width / 2, y, -width / 2]), 3, [0, 3, 0]),
   );
 }
 
 /** The back wall between two posts: a window flanked by plaster, under a red beam. */
 function createWall(width: number, y: number): Group {
   const edge = -width / 2;
-  const frame = windowFrame('2x1', 'red', [-1, y, edge], 'back');
+  const frame = createWindowFrame('2x1', 'red', [-1, y, edge], 'back');
   return [
     frame,
     fillArea('brick', `${width - 2}x1`, 'white', [edge + 1, y, edge], {
       courseCount: 2,
       around: frame,
     }),
-    brick(`${width - 2}x1`, 'red', [edge + 1, y + 6, edge]),
+    createBrick(`${width - 2}x1`, 'red', [edge + 1, y + 6, edge]),
   ];
 }
 
@@ -73,9 +73,12 @@ function createSmallRoom(y: number): SmallRoom {
   const backPosts = createPosts(4, y);
   return {
     backPosts,
-    windows: repeatAround(windowFrame('2x1', 'white', [-1, y, 1], 'front')),
-    beamsAndFrontPosts: [repeatAround(brick('2x1', 'red', [-1, y + 6, 1])), mirrorZ(backPosts)],
-    eaves: plate('8x8', 'red', [-4, y + WALL_HEIGHT_PLATES, -4]),
+    windows: repeatAround(createWindowFrame('2x1', 'white', [-1, y, 1], 'front')),
+    beamsAndFrontPosts: [
+      repeatAround(createBrick('2x1', 'red', [-1, y + 6, 1])),
+      mirrorZ(backPosts),
+    ],
+    eaves: createPlate('8x8', 'red', [-4, y + WALL_HEIGHT_PLATES, -4]),
   };
 }
 
@@ -84,12 +87,12 @@ function createRoof(width: number, roomY: number): Roof {
   const edge = -width / 2;
   const y = roomY + WALL_HEIGHT_PLATES + 1;
   const tip = [
-    cornerPlate('darkGray', [edge - 2, y, edge - 2], 'backLeft'),
-    cone('1x1', 'yellow', [edge - 2, y + 1, edge - 2]),
+    createCornerPlate('darkGray', [edge - 2, y, edge - 2], 'backLeft'),
+    createCone('1x1', 'yellow', [edge - 2, y + 1, edge - 2]),
   ];
   return {
     tips: repeatAround(tip),
-    corners: repeatAround(cornerSlope('darkGray', [edge - 1, y, edge - 1], 'backLeft')),
+    corners: repeatAround(createCornerSlope('darkGray', [edge - 1, y, edge - 1], 'backLeft')),
     sides: repeatAround(
       fillSlopeRow(`${width - 2}x3`, 'darkGray', [edge + 1, y, edge - 2], 'back'),
     ),
@@ -99,31 +102,34 @@ function createRoof(width: number, roomY: number): Roof {
 const hallRoom = createRoom(8, HALL_Y);
 const hallRoof = createRoof(8, HALL_Y);
 
-export const hall = stage(
+export const hall = createStage(
   'Hall',
-  step(
+  createStep(
     'Start the hall with a red post near each back corner of the platform, one stud in.',
     hallRoom.backPosts,
   ),
-  step(
+  createStep(
     'Between the posts, build a white wall with a red window, and lay a beam on top.',
     hallRoom.backWall,
   ),
-  step('Build the same wall down the left side.', hallRoom.leftWall),
-  step('Make a third one on the right, facing it.', hallRoom.rightWall),
-  step('Close the hall with a fourth wall across the front.', hallRoom.frontWall),
-  step('Stack a post in each of the two empty corners.', hallRoom.frontPosts),
-  step(
+  createStep('Build the same wall down the left side.', hallRoom.leftWall),
+  createStep('Make a third one on the right, facing it.', hallRoom.rightWall),
+  createStep('Close the hall with a fourth wall across the front.', hallRoom.frontWall),
+  createStep('Stack a post in each of the two empty corners.', hallRoom.frontPosts),
+  createStep(
     'Cover the hall with four red plates that stick out two studs past every wall.',
-    repeatAround(plate('6x6', 'red', [0, HALL_Y + WALL_HEIGHT_PLATES, 0])),
+    repeatAround(createPlate('6x6', 'red', [0, HALL_Y + WALL_HEIGHT_PLATES, 0])),
   ),
-  step(
+  createStep(
     'Join the four plates with a square of bricks in the middle.',
     fillRing('brick', '6x6', 'red', [-3, SECOND_TIER_Y - 3, -3]),
   ),
-  step("A pagoda's roof turns up at the corners. Give each corner a golden tip.", hallRoof.tips),
-  step('Tuck a corner slope just inside each tip.', hallRoof.corners),
-  step(
+  createStep(
+    "A pagoda's roof turns up at the corners. Give each corner a golden tip.",
+    hallRoof.tips,
+  ),
+  createStep('Tuck a corner slope just inside each tip.', hallRoof.corners),
+  createStep(
     "Fill in all four sides with long, low slopes. That's the first of four roofs.",
     hallRoof.sides,
   ),
@@ -132,77 +138,86 @@ export const hall = stage(
 const secondRoom = createRoom(6, SECOND_TIER_Y);
 const secondRoof = createRoof(6, SECOND_TIER_Y);
 
-export const secondTier = stage(
+export const secondTier = createStage(
   'Second floor',
-  step(
+  createStep(
     'The second floor stands on the red square. Stack a post on each of its back corners.',
     secondRoom.backPosts,
   ),
-  step('Fit a narrower wall between these posts, with its window and beam.', secondRoom.backWall),
-  step('Turn the corner and build the left wall.', secondRoom.leftWall),
-  step('Put the right wall straight across from it.', secondRoom.rightWall),
-  step('Add the front wall, so that a window looks out each way.', secondRoom.frontWall),
-  step('Finish this room with its two front posts.', secondRoom.frontPosts),
-  step(
+  createStep(
+    'Fit a narrower wall between these posts, with its window and beam.',
+    secondRoom.backWall,
+  ),
+  createStep('Turn the corner and build the left wall.', secondRoom.leftWall),
+  createStep('Put the right wall straight across from it.', secondRoom.rightWall),
+  createStep('Add the front wall, so that a window looks out each way.', secondRoom.frontWall),
+  createStep('Finish this room with its two front posts.', secondRoom.frontPosts),
+  createStep(
     'Lay the base of the next roof like a pinwheel, with a small hole in the middle.',
-    repeatAround(plate('6x4', 'red', [-5, SECOND_TIER_Y + WALL_HEIGHT_PLATES, 1])),
+    repeatAround(createPlate('6x4', 'red', [-5, SECOND_TIER_Y + WALL_HEIGHT_PLATES, 1])),
   ),
-  step(
+  createStep(
     'Cover the hole with two bricks that lock the pinwheel together.',
-    addMirrorZ(brick('4x2', 'red', [-2, THIRD_TIER_Y - 3, 0])),
+    addMirrorZ(createBrick('4x2', 'red', [-2, THIRD_TIER_Y - 3, 0])),
   ),
-  step('Put a golden tip on each corner of the pinwheel.', secondRoof.tips),
-  step('Nestle a corner slope against each of the new tips.', secondRoof.corners),
-  step('One wide slope on each side finishes the second roof.', secondRoof.sides),
+  createStep('Put a golden tip on each corner of the pinwheel.', secondRoof.tips),
+  createStep('Nestle a corner slope against each of the new tips.', secondRoof.corners),
+  createStep('One wide slope on each side finishes the second roof.', secondRoof.sides),
 );
 
 const thirdRoom = createSmallRoom(THIRD_TIER_Y);
 const thirdRoof = createRoof(4, THIRD_TIER_Y);
 
-export const thirdTier = stage(
+export const thirdTier = createStage(
   'Third floor',
-  step('The third floor is smaller still. Begin with its two back posts.', thirdRoom.backPosts),
-  step('Up here the walls are all window. Stand a white one on each side.', thirdRoom.windows),
-  step(
+  createStep(
+    'The third floor is smaller still. Begin with its two back posts.',
+    thirdRoom.backPosts,
+  ),
+  createStep(
+    'Up here the walls are all window. Stand a white one on each side.',
+    thirdRoom.windows,
+  ),
+  createStep(
     'Put a short beam on each window, and stack the two front posts.',
     thirdRoom.beamsAndFrontPosts,
   ),
-  step('Center one big plate on the room to carry the third roof.', thirdRoom.eaves),
-  step('Tip its four corners in gold, like the roofs below.', thirdRoof.tips),
-  step('Set the corner slopes next, each running down toward a tip.', thirdRoof.corners),
-  step('Slip a narrow slope into each gap between them.', thirdRoof.sides),
+  createStep('Center one big plate on the room to carry the third roof.', thirdRoom.eaves),
+  createStep('Tip its four corners in gold, like the roofs below.', thirdRoof.tips),
+  createStep('Set the corner slopes next, each running down toward a tip.', thirdRoof.corners),
+  createStep('Slip a narrow slope into each gap between them.', thirdRoof.sides),
 );
 
 const topRoom = createSmallRoom(TOP_TIER_Y);
 const topRoof = createRoof(4, TOP_TIER_Y);
 const PEAK_Y = TOP_TIER_Y + WALL_HEIGHT_PLATES + 4;
-const backPeak = addMirrorX(cornerSlope('darkGray', [-2, PEAK_Y, -2], 'backLeft'));
+const backPeak = addMirrorX(createCornerSlope('darkGray', [-2, PEAK_Y, -2], 'backLeft'));
 
-export const topTier = stage(
+export const topTier = createStage(
   'Top floor',
-  step('One floor to go! Stack its back posts on top of the slopes.', topRoom.backPosts),
-  step(
+  createStep('One floor to go! Stack its back posts on top of the slopes.', topRoom.backPosts),
+  createStep(
     'Stand the last four windows, one facing each way. They have the best view.',
     topRoom.windows,
   ),
-  step(
+  createStep(
     'Top these windows with beams, and fill the front corners with posts.',
     topRoom.beamsAndFrontPosts,
   ),
-  step('Cover the top room with the other big red plate.', topRoom.eaves),
-  step('The last four golden tips go on its corners.', topRoof.tips),
-  step('Back each one with a corner slope, just as you did below.', topRoof.corners),
-  step('Close the gap in each side of the top roof.', topRoof.sides),
-  step('Start the peak with two corner slopes at the back.', backPeak),
-  step(
+  createStep('Cover the top room with the other big red plate.', topRoom.eaves),
+  createStep('The last four golden tips go on its corners.', topRoof.tips),
+  createStep('Back each one with a corner slope, just as you did below.', topRoof.corners),
+  createStep('Close the gap in each side of the top roof.', topRoof.sides),
+  createStep('Start the peak with two corner slopes at the back.', backPeak),
+  createStep(
     'Close the peak, and join it with a golden disk.',
     mirrorZ(backPeak),
-    roundPlate('2x2', 'yellow', [-1, PEAK_Y + 3, -1]),
+    createRoundPlate('2x2', 'yellow', [-1, PEAK_Y + 3, -1]),
   ),
-  step(
+  createStep(
     'Raise the tall golden point on the very top.',
-    cone('2x2', 'yellow', [-1, PEAK_Y + 4, -1]),
-    repeatGroup(roundPlate('1x1', 'yellow', [-0.5, PEAK_Y + 10, -0.5]), 2, [0, 1, 0]),
-    cone('1x1', 'yellow', [-0.5, PEAK_Y + 12, -0.5]),
+    createCone('2x2', 'yellow', [-1, PEAK_Y + 4, -1]),
+    repeatGroup(createRoundPlate('1x1', 'yellow', [-0.5, PEAK_Y + 10, -0.5]), 2, [0, 1, 0]),
+    createCone('1x1', 'yellow', [-0.5, PEAK_Y + 12, -0.5]),
   ),
 );

@@ -1,8 +1,16 @@
-import { addMirrorX, brick, plate, ridge, slope, stage, step } from '../../../authoring';
+import {
+  addMirrorX,
+  createBrick,
+  createPlate,
+  createRidge,
+  createSlope,
+  createStage,
+  createStep,
+} from '../../../authoring';
 import { atticWindow, createHoist, GABLE_Z } from './gableParts';
 import { createHouseSteps } from './houseParts';
 
-export const blueHouse = stage(
+export const blueHouse = createStage(
   'Blue house',
   createHouseSteps(
     {
@@ -44,33 +52,33 @@ export const blueHouse = stage(
       },
     },
     [
-      step(
+      createStep(
         'Start the fancy front with an attic window. On each side go a blue brick and a white slope.',
         atticWindow,
         addMirrorX([
-          brick('1x1', 'blue', [1, 0, GABLE_Z]),
-          slope('2x1', 'white', [2, 0, GABLE_Z], 'right'),
+          createBrick('1x1', 'blue', [1, 0, GABLE_Z]),
+          createSlope('2x1', 'white', [2, 0, GABLE_Z], 'right'),
         ]),
       ),
-      step(
+      createStep(
         'Build up beside the window, add a small white slope on each side, and bridge the top.',
         addMirrorX([
-          brick('1x1', 'blue', [1, 3, GABLE_Z]),
-          slope('1x1', 'white', [2, 3, GABLE_Z], 'right'),
+          createBrick('1x1', 'blue', [1, 3, GABLE_Z]),
+          createSlope('1x1', 'white', [2, 3, GABLE_Z], 'right'),
         ]),
-        brick('4x1', 'blue', [-2, 6, GABLE_Z]),
+        createBrick('4x1', 'blue', [-2, 6, GABLE_Z]),
       ),
-      step(
+      createStep(
         'Add a layer with a pin sticking out. Movers hang a rope from it to lift furniture upstairs.',
         createHoist('blue', 9),
-        addMirrorX(brick('1x1', 'blue', [1, 9, GABLE_Z])),
+        addMirrorX(createBrick('1x1', 'blue', [1, 9, GABLE_Z])),
       ),
-      step(
+      createStep(
         'Crown the front with a little white peak.',
-        plate('4x1', 'white', [-2, 12, GABLE_Z]),
-        addMirrorX(slope('1x1', 'white', [1, 13, GABLE_Z], 'right')),
-        plate('2x1', 'white', [-1, 13, GABLE_Z]),
-        ridge('2x1', 'white', [-1, 14, GABLE_Z], 'z'),
+        createPlate('4x1', 'white', [-2, 12, GABLE_Z]),
+        addMirrorX(createSlope('1x1', 'white', [1, 13, GABLE_Z], 'right')),
+        createPlate('2x1', 'white', [-1, 13, GABLE_Z]),
+        createRidge('2x1', 'white', [-1, 14, GABLE_Z], 'z'),
       ),
     ],
   ),

@@ -1,17 +1,17 @@
 import {
   addMirrorX,
-  brick,
-  cone,
-  jumper,
+  createBrick,
+  createCone,
+  createJumper,
+  createStage,
+  createStep,
+  createTile,
   repeatGroup,
-  stage,
-  step,
-  tile,
 } from '../../../authoring';
 import { atticWindow, createHoist, GABLE_Z } from './gableParts';
 import { createHouseSteps } from './houseParts';
 
-export const darkRedHouse = stage(
+export const darkRedHouse = createStage(
   'Dark red house',
   createHouseSteps(
     {
@@ -59,24 +59,24 @@ export const darkRedHouse = stage(
       },
     },
     [
-      step(
+      createStep(
         "This house's top looks like a staircase. Start with an attic window, and two steps on each side.",
         atticWindow,
         addMirrorX([
-          brick('3x1', 'darkRed', [1, 0, GABLE_Z]),
-          brick('2x1', 'darkRed', [1, 3, GABLE_Z]),
+          createBrick('3x1', 'darkRed', [1, 0, GABLE_Z]),
+          createBrick('2x1', 'darkRed', [1, 3, GABLE_Z]),
         ]),
       ),
-      step(
+      createStep(
         'Step in twice more, and push a lifting pin into the top brick.',
-        brick('4x1', 'darkRed', [-2, 6, GABLE_Z]),
+        createBrick('4x1', 'darkRed', [-2, 6, GABLE_Z]),
         createHoist('darkRed', 9),
       ),
-      step(
+      createStep(
         'Cap every step in white, with a little point on the very top.',
-        addMirrorX(repeatGroup(tile('1x1', 'white', [3, 3, GABLE_Z]), 3, [-1, 3, 0])),
-        jumper('2x1', 'white', [-1, 12, GABLE_Z]),
-        cone('1x1', 'white', [-0.5, 13, GABLE_Z]),
+        addMirrorX(repeatGroup(createTile('1x1', 'white', [3, 3, GABLE_Z]), 3, [-1, 3, 0])),
+        createJumper('2x1', 'white', [-1, 12, GABLE_Z]),
+        createCone('1x1', 'white', [-0.5, 13, GABLE_Z]),
       ),
     ],
   ),

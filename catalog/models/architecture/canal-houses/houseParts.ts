@@ -1,18 +1,18 @@
 import {
   addMirrorX,
   addMirrorZ,
-  brick,
   type Color,
+  createBrick,
+  createStep,
+  createWindowFrame,
   fillGableRoof,
   fillRing,
   type Group,
   repeatGroup,
   selectLevels,
   splitSteps,
-  step,
   type StepSource,
   translateSteps,
-  windowFrame,
 } from '../../../authoring';
 
 type GroundFloorTexts = Record<
@@ -51,18 +51,18 @@ function getFloorY(upperFloorIndex: number): number {
 
 function createUpperWindows({ sideWindowX }: House, y: number): Group {
   return [
-    addMirrorZ(addMirrorX(windowFrame('2x1', 'white', [1, y, 2], 'front'))),
+    addMirrorZ(addMirrorX(createWindowFrame('2x1', 'white', [1, y, 2], 'front'))),
     sideWindowX === undefined
       ? []
-      : windowFrame('1x2', 'white', [sideWindowX, y, -1], sideWindowX < 0 ? 'left' : 'right'),
+      : createWindowFrame('1x2', 'white', [sideWindowX, y, -1], sideWindowX < 0 ? 'left' : 'right'),
   ];
 }
 
 function createWallSteps(house: House): StepSource[] {
   const { wallColor, doorColor, groundFloorTexts, upperFloorTexts } = house;
-  const door = repeatGroup(brick('2x1', doorColor, [-3, 0, 2]), 3, [0, 3, 0]);
+  const door = repeatGroup(createBrick('2x1', doorColor, [-3, 0, 2]), 3, [0, 3, 0]);
   const windows = [
-    addMirrorZ(windowFrame('2x1', 'white', [1, 3, 2], 'front')),
+    addMirrorZ(createWindowFrame('2x1', 'white', [1, 3, 2], 'front')),
     upperFloorTexts.map((_, index) => createUpperWindows(house, getFloorY(index))),
   ];
   const walls = fillRing('brick', '8x6', wallColor, [-4, 0, -3], {
@@ -70,21 +70,21 @@ function createWallSteps(house: House): StepSource[] {
     around: [door, windows],
   });
   return [
-    step(groundFloorTexts.outline, selectLevels(walls, 0)),
-    step(groundFloorTexts.doorAndWindows, door, selectLevels(windows, 3)),
+    createStep(groundFloorTexts.outline, selectLevels(walls, 0)),
+    createStep(groundFloorTexts.doorAndWindows, door, selectLevels(windows, 3)),
     ...splitSteps(
       [groundFloorTexts.secondCourseBack, groundFloorTexts.secondCourseFront],
       selectLevels(walls, 3),
     ),
-    step(groundFloorTexts.thirdCourse, selectLevels(walls, 6)),
-    step(groundFloorTexts.topCourse, selectLevels(walls, 9)),
+    createStep(groundFloorTexts.thirdCourse, selectLevels(walls, 6)),
+    createStep(groundFloorTexts.topCourse, selectLevels(walls, 9)),
     ...upperFloorTexts.flatMap((texts, index) => {
       const y = getFloorY(index);
       return [
-        step(texts.windows, selectLevels(windows, y)),
-        step(texts.firstCourse, selectLevels(walls, y)),
-        step(texts.secondCourse, selectLevels(walls, y + 3)),
-        step(texts.topCourse, selectLevels(walls, y + 6)),
+        createStep(texts.windows, selectLevels(windows, y)),
+        createStep(texts.firstCourse, selectLevels(walls, y)),
+        createStep(texts.secondCourse, selectLevels(walls, y + 3)),
+        createStep(texts.topCourse, selectLevels(walls, y + 6)),
       ];
     }),
   ];
@@ -93,15 +93,15 @@ function createWallSteps(house: House): StepSource[] {
 /** Relative to the top of the walls. The front row stays free for the gable. */
 function createRoofSteps({ wallColor, roofColor, roofTexts }: House): StepSource[] {
   const roof = [
-    brick('4x1', wallColor, [-2, 0, -3]),
-    brick('2x1', wallColor, [-1, 3, -3]),
+    createBrick('4x1', wallColor, [-2, 0, -3]),
+    createBrick('2x1', wallColor, [-1, 3, -3]),
     fillGableRoof('8x5', roofColor, [-4, 0, -3], { ridgeAxis: 'z' }),
   ];
   return [
-    step(roofTexts.firstRow, selectLevels(roof, 0)),
-    step(roofTexts.secondRow, selectLevels(roof, 3)),
-    step(roofTexts.thirdRow, selectLevels(roof, 6)),
-    step(roofTexts.ridge, selectLevels(roof, 9)),
+    createStep(roofTexts.firstRow, selectLevels(roof, 0)),
+    createStep(roofTexts.secondRow, selectLevels(roof, 3)),
+    createStep(roofTexts.thirdRow, selectLevels(roof, 6)),
+    createStep(roofTexts.ridge, selectLevels(roof, 9)),
   ];
 }
 

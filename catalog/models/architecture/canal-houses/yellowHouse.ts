@@ -1,8 +1,16 @@
-import { addMirrorX, brick, plate, slope, stage, step, tile } from '../../../authoring';
+import {
+  addMirrorX,
+  createBrick,
+  createPlate,
+  createSlope,
+  createStage,
+  createStep,
+  createTile,
+} from '../../../authoring';
 import { atticWindow, createHoist, GABLE_Z } from './gableParts';
 import { createHouseSteps } from './houseParts';
 
-export const yellowHouse = stage(
+export const yellowHouse = createStage(
   'Yellow house',
   createHouseSteps(
     {
@@ -43,25 +51,25 @@ export const yellowHouse = stage(
       },
     },
     [
-      step(
+      createStep(
         "This house's top is shaped like a bell. Start with an attic window and a slope out to each corner.",
         atticWindow,
-        addMirrorX(slope('3x1', 'yellow', [1, 0, GABLE_Z], 'right')),
+        addMirrorX(createSlope('3x1', 'yellow', [1, 0, GABLE_Z], 'right')),
       ),
-      step(
+      createStep(
         'Raise the sides of the bell, and lay a white band above the window.',
-        addMirrorX(brick('1x1', 'yellow', [1, 3, GABLE_Z])),
-        plate('4x1', 'white', [-2, 6, GABLE_Z]),
+        addMirrorX(createBrick('1x1', 'yellow', [1, 3, GABLE_Z])),
+        createPlate('4x1', 'white', [-2, 6, GABLE_Z]),
       ),
-      step(
+      createStep(
         'Give this house its lifting pin too, in the middle of the next layer.',
         createHoist('yellow', 7),
-        addMirrorX(brick('1x1', 'yellow', [1, 7, GABLE_Z])),
+        addMirrorX(createBrick('1x1', 'yellow', [1, 7, GABLE_Z])),
       ),
-      step(
+      createStep(
         "Round the bell's shoulders, and cap it in white.",
-        addMirrorX(slope('2x1', 'yellow', [0, 10, GABLE_Z], 'right')),
-        tile('2x1', 'white', [-1, 13, GABLE_Z]),
+        addMirrorX(createSlope('2x1', 'yellow', [0, 10, GABLE_Z], 'right')),
+        createTile('2x1', 'white', [-1, 13, GABLE_Z]),
       ),
     ],
   ),

@@ -1,17 +1,17 @@
 import {
-  brick,
+  createBrick,
+  createInvertedSlope,
+  createSlope,
+  createStage,
+  createStep,
+  createTile,
   fillArea,
   type Group,
-  invertedSlope,
   mirrorX,
   repeatGroup,
   rotateGroup,
   selectLevels,
-  slope,
   splitSteps,
-  stage,
-  step,
-  tile,
   translateGroup,
 } from '../../../authoring';
 import { GROUND_Y, paintStone } from './masonry';
@@ -22,20 +22,20 @@ const WALK_Y = GROUND_Y + 12;
 const CAP_Y = WALK_Y + 4;
 
 const merlon = [
-  brick('1x1', 'lightGray', [1, WALK_Y + 1, 1]),
-  slope('1x1', 'darkGray', [1, CAP_Y, 1], 'front'),
+  createBrick('1x1', 'lightGray', [1, WALK_Y + 1, 1]),
+  createSlope('1x1', 'darkGray', [1, CAP_Y, 1], 'front'),
 ];
 
 /** A wall from x = 0 that faces front. Each of `bannerXs` is the left edge of a two-stud banner. */
 function createWall(length: number, bannerXs: readonly number[]): Group {
   const corbels = repeatGroup(
-    invertedSlope('2x2', 'lightGray', [1, CORBEL_Y, 0], 'front'),
+    createInvertedSlope('2x2', 'lightGray', [1, CORBEL_Y, 0], 'front'),
     length / 4,
     [4, 0, 0],
   );
   const banners = bannerXs.map((x) => [
-    brick('2x1', 'yellow', [x, GROUND_Y + 3, 0]),
-    repeatGroup(brick('2x1', 'orange', [x, GROUND_Y + 6, 0]), 2, [0, 3, 0]),
+    createBrick('2x1', 'yellow', [x, GROUND_Y + 3, 0]),
+    repeatGroup(createBrick('2x1', 'orange', [x, GROUND_Y + 6, 0]), 2, [0, 3, 0]),
   ]);
   const stones = fillArea('brick', `${length}x1`, paintStone, [0, GROUND_Y, 0], {
     courseCount: 4,
@@ -56,21 +56,21 @@ const rightWall = translateGroup(rotateGroup(createWall(20, [3, 15]), 1), [10, 0
 const frontLeftWall = translateGroup(createWall(4, []), [-9, 0, 8]);
 const frontRightWall = mirrorX(frontLeftWall);
 
-export const leftRampart = stage(
+export const leftRampart = createStage(
   'Left wall',
-  step(
+  createStep(
     "Before the wall goes up, plant two rose bushes near the island's left edge.",
     [-6, 0].map((z) => createRoseBush([-13, GROUND_Y, z])),
   ),
-  step(
+  createStep(
     'Start a wall with a dark row that runs forward from the keep, down the left side of the island.',
     selectLevels(leftWall, GROUND_Y),
   ),
-  step(
+  createStep(
     'Lay the next row, with two yellow bricks for the fringes of the banners.',
     selectLevels(leftWall, GROUND_Y + 3),
   ),
-  step(
+  createStep(
     'Go along again, with orange over each yellow fringe.',
     selectLevels(leftWall, GROUND_Y + 6),
   ),
@@ -81,52 +81,55 @@ export const leftRampart = stage(
     ],
     selectLevels(leftWall, CORBEL_Y),
   ),
-  step("Lay the guards' walkway over the supports.", selectLevels(leftWall, WALK_Y)),
-  step(
+  createStep("Lay the guards' walkway over the supports.", selectLevels(leftWall, WALK_Y)),
+  createStep(
     'Pave the inner half of the walkway.',
-    repeatGroup(tile('1x4', 'tan', [-11, WALK_Y + 1, -9]), 4, [0, 0, 4]),
+    repeatGroup(createTile('1x4', 'tan', [-11, WALK_Y + 1, -9]), 4, [0, 0, 4]),
   ),
-  step('Line its outer edge with battlements, a stud apart.', selectLevels(leftWall, WALK_Y + 1)),
-  step(
+  createStep(
+    'Line its outer edge with battlements, a stud apart.',
+    selectLevels(leftWall, WALK_Y + 1),
+  ),
+  createStep(
     'Cap every battlement with a dark stone that slopes toward the moat.',
     selectLevels(leftWall, CAP_Y),
   ),
 );
 
 export const frontLeftWallSteps = [
-  step(
+  createStep(
     'Stack a short wall that runs right from the watchtower.',
     selectLevels(frontLeftWall, GROUND_Y, CORBEL_Y),
   ),
-  step(
+  createStep(
     'Lean a support forward from it, with a small brick on either side.',
     selectLevels(frontLeftWall, CORBEL_Y),
   ),
-  step(
+  createStep(
     'Give it a walkway and two capped battlements.',
     selectLevels(frontLeftWall, WALK_Y, CAP_Y + 1),
   ),
 ];
 
-export const rightRampart = stage(
+export const rightRampart = createStage(
   'Right wall',
-  step(
+  createStep(
     'Stack a matching short wall on the right of the gatehouse.',
     selectLevels(frontRightWall, GROUND_Y, CORBEL_Y),
   ),
-  step(
+  createStep(
     'Lean its support toward the moat, between two small bricks.',
     selectLevels(frontRightWall, CORBEL_Y),
   ),
-  step(
+  createStep(
     'Top it with a walkway and a pair of capped battlements.',
     selectLevels(frontRightWall, WALK_Y, CAP_Y + 1),
   ),
-  step(
+  createStep(
     "Run the right wall's dark bottom row forward from the star tower.",
     selectLevels(rightWall, GROUND_Y),
   ),
-  step(
+  createStep(
     'Add a light gray row, with yellow fringes for two more banners.',
     selectLevels(rightWall, GROUND_Y + 3),
   ),
@@ -146,11 +149,14 @@ export const rightRampart = stage(
     ],
     selectLevels(rightWall, CORBEL_Y),
   ),
-  step('Top the right wall with its walkway.', selectLevels(rightWall, WALK_Y)),
-  step(
+  createStep('Top the right wall with its walkway.', selectLevels(rightWall, WALK_Y)),
+  createStep(
     'Pave the side that faces the courtyard.',
-    repeatGroup(tile('1x4', 'tan', [10, WALK_Y + 1, -13]), 5, [0, 0, 4]),
+    repeatGroup(createTile('1x4', 'tan', [10, WALK_Y + 1, -13]), 5, [0, 0, 4]),
   ),
-  step('Space ten battlements along the edge over the moat.', selectLevels(rightWall, WALK_Y + 1)),
-  step('Give all ten their sloping caps.', selectLevels(rightWall, CAP_Y)),
+  createStep(
+    'Space ten battlements along the edge over the moat.',
+    selectLevels(rightWall, WALK_Y + 1),
+  ),
+  createStep('Give all ten their sloping caps.', selectLevels(rightWall, CAP_Y)),
 );

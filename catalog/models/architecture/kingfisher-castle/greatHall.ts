@@ -1,30 +1,30 @@
 import {
   addMirrorX,
   addMirrorZ,
-  brick,
-  cone,
+  createBrick,
+  createCone,
+  createOpening,
+  createPlate,
+  createRidge,
+  createRoundBrick,
+  createRoundPlate,
+  createSlope,
+  createStage,
+  createStep,
+  createTallArch,
+  createTallWindowFrame,
+  createTile,
+  createWindowFrame,
   fillRing,
   fillSlopeRow,
   mirrorZ,
-  opening,
   type Piece,
-  plate,
   type Position,
   repeatGroup,
-  ridge,
-  roundBrick,
-  roundPlate,
   selectLevels,
-  slope,
   splitSteps,
-  stage,
-  step,
-  tallArch,
-  tallWindowFrame,
-  tile,
   translateGroup,
   translateSteps,
-  windowFrame,
 } from '../../../authoring';
 import { GROUND_Y } from './masonry';
 
@@ -35,10 +35,10 @@ const ROOF_Y = 23;
 const RIDGE_Y = 35;
 
 const fittings = [
-  addMirrorX(tallWindowFrame('2x1', 'brown', [-5, 3, 3], 'front')),
-  repeatGroup(tallWindowFrame('2x1', 'brown', [-5, 3, -4], 'back'), 3, [4, 0, 0]),
-  tallWindowFrame('1x4', 'brown', [5, 3, -2], 'right'),
-  tallArch('4x1', 'white', [-2, 6, 3]),
+  addMirrorX(createTallWindowFrame('2x1', 'brown', [-5, 3, 3], 'front')),
+  repeatGroup(createTallWindowFrame('2x1', 'brown', [-5, 3, -4], 'back'), 3, [4, 0, 0]),
+  createTallWindowFrame('1x4', 'brown', [5, 3, -2], 'right'),
+  createTallArch('4x1', 'white', [-2, 6, 3]),
 ];
 const walls = fillRing(
   'brick',
@@ -48,13 +48,15 @@ const walls = fillRing(
   {
     courseCount: 4,
     around: fittings,
-    openings: [opening('2x1', [-1, 0, 3], 6)],
+    openings: [createOpening('2x1', [-1, 0, 3], 6)],
   },
 );
 
 const galleryWindows = [
-  addMirrorZ(repeatGroup(windowFrame('2x1', 'brown', [-5, GALLERY_Y, 3], 'front'), 3, [4, 0, 0])),
-  addMirrorZ(windowFrame('1x2', 'brown', [5, GALLERY_Y, 1], 'right')),
+  addMirrorZ(
+    repeatGroup(createWindowFrame('2x1', 'brown', [-5, GALLERY_Y, 3], 'front'), 3, [4, 0, 0]),
+  ),
+  addMirrorZ(createWindowFrame('1x2', 'brown', [5, GALLERY_Y, 1], 'right')),
 ];
 const galleryWalls = fillRing('brick', '12x8', 'white', [-6, GALLERY_Y, -4], {
   courseCount: 3,
@@ -70,30 +72,30 @@ function createFrontRoofRow(rowIndex: number): Piece[] {
 /** A front row with a gap for each dormer. */
 function createDormerRoofRow(rowIndex: number): Piece[] {
   const row = [
-    addMirrorX(slope('2x2', 'red', [-6, 0, 0], 'front')),
-    slope('4x2', 'red', [-2, 0, 0], 'front'),
+    addMirrorX(createSlope('2x2', 'red', [-6, 0, 0], 'front')),
+    createSlope('4x2', 'red', [-2, 0, 0], 'front'),
   ];
   return translateGroup(row, [0, ROOF_Y + 3 * rowIndex, 3 - rowIndex]);
 }
 
-export const greatHall = stage(
+export const greatHall = createStage(
   'Great hall',
   translateSteps(
     [
-      step(
+      createStep(
         'Outline the great hall against the right side of the keep, with a doorway at the front.',
         selectLevels(walls, 0),
       ),
-      step(
+      createStep(
         'Inside, set two round legs for the feast table, and roll a red carpet in from the door.',
-        addMirrorX(roundPlate('2x2', 'brown', [-3, 0, -2])),
-        tile('2x4', 'red', [-1, 0, 0]),
+        addMirrorX(createRoundPlate('2x2', 'brown', [-3, 0, -2])),
+        createTile('2x4', 'red', [-1, 0, 0]),
       ),
-      step(
+      createStep(
         'Add the tabletop and lay a white cloth on it, with a candle at each end.',
-        plate('6x2', 'brown', [-3, 1, -2]),
-        tile('4x2', 'white', [-2, 2, -2]),
-        addMirrorX(cone('1x1', 'yellow', [-3, 2, -2])),
+        createPlate('6x2', 'brown', [-3, 1, -2]),
+        createTile('4x2', 'white', [-2, 2, -2]),
+        addMirrorX(createCone('1x1', 'yellow', [-3, 2, -2])),
       ),
       ...splitSteps(
         [
@@ -117,13 +119,13 @@ export const greatHall = stage(
         ],
         selectLevels(walls, 9),
       ),
-      step(
+      createStep(
         'Cover the hall with a wooden floor. The middle sticks out over the door as a balcony.',
-        addMirrorX(plate('4x8', 'brown', [-6, GALLERY_Y - 1, -4])),
-        plate('4x4', 'brown', [-2, GALLERY_Y - 1, -4]),
-        plate('4x6', 'brown', [-2, GALLERY_Y - 1, 0]),
+        addMirrorX(createPlate('4x8', 'brown', [-6, GALLERY_Y - 1, -4])),
+        createPlate('4x4', 'brown', [-2, GALLERY_Y - 1, -4]),
+        createPlate('4x6', 'brown', [-2, GALLERY_Y - 1, 0]),
       ),
-      step(
+      createStep(
         'Stand the upstairs windows around the floor: three at the back, two on the right, three in front.',
         galleryWindows,
       ),
@@ -138,67 +140,67 @@ export const greatHall = stage(
         ],
         galleryWalls,
       ),
-      step(
+      createStep(
         'Edge the balcony with a low golden rail.',
-        addMirrorX(roundPlate('1x1', 'yellow', [-2, GALLERY_Y, 5])),
-        tile('4x1', 'yellow', [-2, GALLERY_Y + 1, 5]),
+        addMirrorX(createRoundPlate('1x1', 'yellow', [-2, GALLERY_Y, 5])),
+        createTile('4x1', 'yellow', [-2, GALLERY_Y + 1, 5]),
       ),
     ],
     HALL_CENTER,
   ),
 );
 
-export const hallRoof = stage(
+export const hallRoof = createStage(
   'Hall roof',
   translateSteps(
     [
-      step(
+      createStep(
         'Cover the upstairs room with the attic floor.',
-        addMirrorX(plate('6x8', 'brown', [-6, ROOF_Y - 1, -4])),
+        addMirrorX(createPlate('6x8', 'brown', [-6, ROOF_Y - 1, -4])),
       ),
-      step(
+      createStep(
         'Hang the red roof one stud over the back wall, and start a white wall at each end.',
         mirrorZ(createFrontRoofRow(0)),
-        addMirrorX(brick('1x6', 'white', [-6, ROOF_Y, -3])),
+        addMirrorX(createBrick('1x6', 'white', [-6, ROOF_Y, -3])),
       ),
-      step(
+      createStep(
         'Step the back of the roof and both end walls up a row.',
         mirrorZ(createFrontRoofRow(1)),
-        addMirrorX(brick('1x4', 'white', [-6, ROOF_Y + 3, -2])),
+        addMirrorX(createBrick('1x4', 'white', [-6, ROOF_Y + 3, -2])),
       ),
-      step(
+      createStep(
         'Add a third row at the back, and the tip of each end wall.',
         mirrorZ(createFrontRoofRow(2)),
-        addMirrorX(brick('1x2', 'white', [-6, ROOF_Y + 6, -1])),
+        addMirrorX(createBrick('1x2', 'white', [-6, ROOF_Y + 6, -1])),
       ),
-      step(
+      createStep(
         'Near the front, stack two brown posts. The attic windows will stand against them.',
-        addMirrorX(repeatGroup(brick('2x1', 'brown', [-4, ROOF_Y, 2]), 3, [0, 3, 0])),
+        addMirrorX(repeatGroup(createBrick('2x1', 'brown', [-4, ROOF_Y, 2]), 3, [0, 3, 0])),
       ),
-      step(
+      createStep(
         'Hang the front edge of the roof, and stand an attic window on it in front of each post.',
         createFrontRoofRow(0),
-        addMirrorX(windowFrame('2x1', 'white', [-4, ROOF_Y + 3, 3], 'front')),
+        addMirrorX(createWindowFrame('2x1', 'white', [-4, ROOF_Y + 3, 3], 'front')),
       ),
-      step(
+      createStep(
         'Add two rows of roof beside and between the attic windows.',
         createDormerRoofRow(1),
         createDormerRoofRow(2),
       ),
-      step('Bring the two sides of the roof together.', addMirrorZ(createFrontRoofRow(3))),
-      step(
+      createStep('Bring the two sides of the roof together.', addMirrorZ(createFrontRoofRow(3))),
+      createStep(
         'Seal the top with the ridge, leaving the right end open.',
         fillSlopeRow('10x2', 'red', [-6, RIDGE_Y, -1], 'front', { family: 'ridge' }),
       ),
-      step(
+      createStep(
         'Stand the chimney there, with two pipes on top.',
-        brick('2x2', 'tan', [4, RIDGE_Y, -1]),
-        plate('2x2', 'darkGray', [4, RIDGE_Y + 3, -1]),
-        repeatGroup(roundBrick('1x1', 'brown', [4, RIDGE_Y + 4, 0]), 2, [1, 0, -1]),
+        createBrick('2x2', 'tan', [4, RIDGE_Y, -1]),
+        createPlate('2x2', 'darkGray', [4, RIDGE_Y + 3, -1]),
+        repeatGroup(createRoundBrick('1x1', 'brown', [4, RIDGE_Y + 4, 0]), 2, [1, 0, -1]),
       ),
-      step(
+      createStep(
         'Give each attic window a little pointed roof.',
-        addMirrorX(ridge('2x2', 'red', [-4, ROOF_Y + 9, 2], 'z')),
+        addMirrorX(createRidge('2x2', 'red', [-4, ROOF_Y + 9, 2], 'z')),
       ),
     ],
     HALL_CENTER,

@@ -1,20 +1,20 @@
 import {
   addMirrorX,
-  arch,
+  createArch,
+  createOpening,
+  createSlope,
+  createStage,
+  createStep,
+  createWindowFrame,
   fillArea,
   fillRing,
-  opening,
   type Piece,
   type Position,
   rotateGroup,
   selectLevels,
-  slope,
   splitSteps,
-  stage,
-  step,
   type StepSource,
   translateSteps,
-  windowFrame,
 } from '../../../authoring';
 import { GROUND_Y, paintStone } from './masonry';
 
@@ -29,16 +29,16 @@ const ARMORY_Y = 13;
 const LIBRARY_Y = 26;
 const BEDROOM_Y = 39;
 
-const doorArch = arch('4x1', 'tan', [-1, 9, 3]);
+const doorArch = createArch('4x1', 'tan', [-1, 9, 3]);
 const backButtresses = addMirrorX([
   fillArea('brick', '1x1', paintStone, [-3, 0, -5], { courseCount: 4 }),
-  slope('1x1', 'darkGray', [-3, 12, -5], 'back'),
+  createSlope('1x1', 'darkGray', [-3, 12, -5], 'back'),
 ]);
 const cellar = fillRing('brick', '8x8', paintStone, [-4, 0, -4], {
   courseCount: 4,
   maxLength: 4,
   around: doorArch,
-  openings: [opening('2x1', [0, 0, 3], 9)],
+  openings: [createOpening('2x1', [0, 0, 3], 9)],
 });
 
 /** Quarter turns from the front. The hall covers the right side of the lower stories. */
@@ -52,8 +52,8 @@ function createStorySteps(
   texts: StoryTexts,
 ): StepSource[] {
   const frontWindow = [
-    windowFrame('2x1', 'brown', [-1, y + 3, 3], 'front'),
-    arch('4x1', 'tan', [-2, y + 9, 3]),
+    createWindowFrame('2x1', 'brown', [-1, y + 3, 3], 'front'),
+    createArch('4x1', 'tan', [-2, y + 9, 3]),
   ];
   const windows = turnCounts.map((turnCount) => rotateGroup(frontWindow, turnCount));
   const walls = fillRing('brick', '8x8', 'lightGray', [-4, y, -4], {
@@ -62,11 +62,11 @@ function createStorySteps(
     around: windows,
   });
   return [
-    step(texts.base, selectLevels(walls, y)),
+    createStep(texts.base, selectLevels(walls, y)),
     ...splitSteps([texts.backWindows, texts.frontWindows], selectLevels([walls, windows], y + 3)),
     ...splitSteps([texts.backWalls, texts.frontWalls], selectLevels(walls, y + 6)),
-    step(texts.arches, selectLevels(windows, y + 9)),
-    step(texts.betweenArches, selectLevels(walls, y + 9)),
+    createStep(texts.arches, selectLevels(windows, y + 9)),
+    createStep(texts.betweenArches, selectLevels(walls, y + 9)),
   ];
 }
 
@@ -74,27 +74,27 @@ function createBand(y: number): Piece[] {
   return fillRing('plate', '8x8', 'darkGray', [-4, y, -4]);
 }
 
-export const keep = stage(
+export const keep = createStage(
   'Keep',
   translateSteps(
     [
-      step(
+      createStep(
         "Near the island's back left corner, stack two stone posts on the back edge to prop up a wall.",
         backButtresses,
       ),
-      step(
+      createStep(
         'Stack two more on the left edge, also sloping toward the moat.',
         rotateGroup(backButtresses, 1),
       ),
-      step(
+      createStep(
         "The keep is the castle's biggest tower. Lay its dark base against the posts, with a door gap in front.",
         selectLevels(cellar, 0),
       ),
-      step(
+      createStep(
         'Go around again in light stone, crossing the seams of the base.',
         selectLevels(cellar, 3),
       ),
-      step('Add a third layer, still keeping the doorway clear.', selectLevels(cellar, 6)),
+      createStep('Add a third layer, still keeping the doorway clear.', selectLevels(cellar, 6)),
       ...splitSteps(
         [
           'Bring the back half up to where the posts begin to slope.',
@@ -103,7 +103,7 @@ export const keep = stage(
         selectLevels(cellar, 9),
         doorArch,
       ),
-      step('Finish the ground floor with a thin dark band.', createBand(ARMORY_Y - 1)),
+      createStep('Finish the ground floor with a thin dark band.', createBand(ARMORY_Y - 1)),
       ...createStorySteps(ARMORY_Y, EXPOSED_TURN_COUNTS, {
         base: 'The knights store their armor on the next floor. Start it with a ring of stone on the band.',
         backWindows: 'Stand a window at the back and one on the left, and fill the back corners.',
@@ -114,7 +114,10 @@ export const keep = stage(
         arches: 'Bridge each of the three windows with a tan arch.',
         betweenArches: 'Fill in the wall between the arches.',
       }),
-      step('Run a second dark band around the top of the armor room.', createBand(LIBRARY_Y - 1)),
+      createStep(
+        'Run a second dark band around the top of the armor room.',
+        createBand(LIBRARY_Y - 1),
+      ),
       ...createStorySteps(LIBRARY_Y, EXPOSED_TURN_COUNTS, {
         base: 'Next comes the library. Go once around the band in light gray.',
         backWindows:
@@ -125,7 +128,7 @@ export const keep = stage(
         arches: 'Give these three windows their arches too.',
         betweenArches: 'Pack stone between the arches to finish the library.',
       }),
-      step('Band the top of the library too. One floor to go.', createBand(BEDROOM_Y - 1)),
+      createStep('Band the top of the library too. One floor to go.', createBand(BEDROOM_Y - 1)),
       ...createStorySteps(BEDROOM_Y, ALL_TURN_COUNTS, {
         base: 'The royal bedroom is at the top. Lay its first ring of stone.',
         backWindows:

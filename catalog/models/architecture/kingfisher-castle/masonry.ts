@@ -1,10 +1,10 @@
 import {
   type Color,
-  cone,
+  createCone,
+  createRoundBrick,
   type Piece,
   type Position,
   repeatGroup,
-  roundBrick,
 } from '../../../authoring';
 
 export const GROUND_Y = 2;
@@ -16,7 +16,11 @@ export function paintStone({ courseIndex }: { courseIndex: number }): Color {
 
 export function createTurret(brickCount: number, [x, y, z]: Position): Piece[] {
   return [
-    ...repeatGroup(roundBrick('2x2', 'white', [x, y, z]), brickCount, [0, COURSE_HEIGHT_PLATES, 0]),
-    cone('2x2', 'blue', [x, y + brickCount * COURSE_HEIGHT_PLATES, z]),
+    ...repeatGroup(createRoundBrick('2x2', 'white', [x, y, z]), brickCount, [
+      0,
+      COURSE_HEIGHT_PLATES,
+      0,
+    ]),
+    createCone('2x2', 'blue', [x, y + brickCount * COURSE_HEIGHT_PLATES, z]),
   ];
 }

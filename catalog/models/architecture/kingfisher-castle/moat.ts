@@ -1,17 +1,17 @@
 import {
   addMirrorX,
+  createPlate,
+  createRoundBrick,
+  createRoundPlate,
+  createSlope,
+  createStage,
+  createStep,
+  createTile,
   fillArea,
   mirrorX,
   mirrorZ,
-  plate,
   repeatGroup,
-  roundBrick,
-  roundPlate,
-  slope,
   splitSteps,
-  stage,
-  step,
-  tile,
 } from '../../../authoring';
 
 const bed = fillArea('plate', '32x40', 'azure', [-16, 0, -20]);
@@ -19,43 +19,52 @@ const bed = fillArea('plate', '32x40', 'azure', [-16, 0, -20]);
 // The island is offset from the bed's 8 × 8 grid, so that its plates join the bed's plates.
 const ISLAND_CENTER_Z = -4;
 const backLeftLawn = [
-  plate('2x6', 'green', [-14, 1, -18]),
-  plate('8x6', 'green', [-12, 1, -18]),
-  plate('2x8', 'green', [-14, 1, -12]),
-  plate('8x8', 'green', [-12, 1, -12]),
+  createPlate('2x6', 'green', [-14, 1, -18]),
+  createPlate('8x6', 'green', [-12, 1, -18]),
+  createPlate('2x8', 'green', [-14, 1, -12]),
+  createPlate('8x8', 'green', [-12, 1, -12]),
 ];
-const backMiddleLawn = [plate('8x6', 'green', [-4, 1, -18]), plate('8x8', 'green', [-4, 1, -12])];
+const backMiddleLawn = [
+  createPlate('8x6', 'green', [-4, 1, -18]),
+  createPlate('8x8', 'green', [-4, 1, -12]),
+];
 const frontLeftLawn = mirrorZ(backLeftLawn, ISLAND_CENTER_Z);
-const leftShore = [plate('8x2', 'green', [-14, 1, 10]), plate('6x4', 'green', [-6, 1, 10])];
+const leftShore = [
+  createPlate('8x2', 'green', [-14, 1, 10]),
+  createPlate('6x4', 'green', [-6, 1, 10]),
+];
 const outerBank = [
-  plate('4x2', 'tan', [-2, 1, 18]),
-  addMirrorX(plate('4x2', 'green', [-6, 1, 18])),
+  createPlate('4x2', 'tan', [-2, 1, 18]),
+  addMirrorX(createPlate('4x2', 'green', [-6, 1, 18])),
 ];
 
 const backWater = [
-  addMirrorX(tile('2x2', 'azure', [-16, 1, -20])),
-  repeatGroup(tile('4x2', 'azure', [-14, 1, -20]), 7, [4, 0, 0]),
+  addMirrorX(createTile('2x2', 'azure', [-16, 1, -20])),
+  repeatGroup(createTile('4x2', 'azure', [-14, 1, -20]), 7, [4, 0, 0]),
 ];
 const leftWater = [
-  repeatGroup(tile('2x4', 'azure', [-16, 1, -18]), 9, [0, 0, 4]),
-  tile('2x2', 'azure', [-16, 1, 18]),
+  repeatGroup(createTile('2x4', 'azure', [-16, 1, -18]), 9, [0, 0, 4]),
+  createTile('2x2', 'azure', [-16, 1, 18]),
 ];
-const lilyPad = [roundPlate('2x2', 'lime', [-14, 1, 14]), roundPlate('1x1', 'white', [-14, 2, 14])];
+const lilyPad = [
+  createRoundPlate('2x2', 'lime', [-14, 1, 14]),
+  createRoundPlate('1x1', 'white', [-14, 2, 14]),
+];
 const swanBody = [
-  plate('3x1', 'white', [-11, 1, 17]),
-  slope('1x1', 'white', [-11, 2, 17], 'right'),
+  createPlate('3x1', 'white', [-11, 1, 17]),
+  createSlope('1x1', 'white', [-11, 2, 17], 'right'),
 ];
 const swanHead = [
-  roundBrick('1x1', 'white', [-9, 2, 17]),
-  plate('2x1', 'orange', [-9, 5, 17]),
-  slope('1x1', 'white', [-9, 6, 17], 'right'),
+  createRoundBrick('1x1', 'white', [-9, 2, 17]),
+  createPlate('2x1', 'orange', [-9, 5, 17]),
+  createSlope('1x1', 'white', [-9, 6, 17], 'right'),
 ];
 const frontLeftWater = fillArea('tile', '8x8', 'azure', [-14, 1, 12], {
   around: [lilyPad, swanBody],
 });
-const channel = repeatGroup(tile('2x4', 'azure', [-6, 1, 14]), 6, [2, 0, 0]);
+const channel = repeatGroup(createTile('2x4', 'azure', [-6, 1, 14]), 6, [2, 0, 0]);
 
-export const moat = stage(
+export const moat = createStage(
   'Moat and island',
   splitSteps(
     [
@@ -72,27 +81,30 @@ export const moat = stage(
     ],
     bed,
   ),
-  step(
+  createStep(
     'Start the island two studs in from the back and the left, across the seams below.',
     backLeftLawn,
   ),
-  step('Grow the grass to the right, over the middle seam.', backMiddleLawn),
-  step(
+  createStep('Grow the grass to the right, over the middle seam.', backMiddleLawn),
+  createStep(
     'Finish the back half of the island, two studs short of the right edge.',
     mirrorX(backLeftLawn),
   ),
-  step('Bring the left side forward, with the deeper plates first.', frontLeftLawn),
-  step(
+  createStep('Bring the left side forward, with the deeper plates first.', frontLeftLawn),
+  createStep(
     'Fill in the middle, where the courtyard will be.',
     mirrorZ(backMiddleLawn, ISLAND_CENTER_Z),
   ),
-  step('Square off the island at the front right.', mirrorX(frontLeftLawn)),
-  step(
+  createStep('Square off the island at the front right.', mirrorX(frontLeftLawn)),
+  createStep(
     'Shape the left half of the front shore, which sticks out in the middle for the gate.',
     leftShore,
   ),
-  step('Match it with the right half of the shore.', mirrorX(leftShore)),
-  step('Put the far bank on the very front edge, with a sandy road in the middle.', outerBank),
+  createStep('Match it with the right half of the shore.', mirrorX(leftShore)),
+  createStep(
+    'Put the far bank on the very front edge, with a sandy road in the middle.',
+    outerBank,
+  ),
   splitSteps(
     [
       'Pour smooth water into the moat behind the island, starting in the left corner.',
@@ -108,8 +120,8 @@ export const moat = stage(
     ['Flood the back half of the right side.', 'Bring that water to the front edge too.'],
     mirrorX(leftWater),
   ),
-  step('Carry the water through the gap between the island and the bank.', channel),
-  step(
+  createStep('Carry the water through the gap between the island and the bank.', channel),
+  createStep(
     'In the front left corner, float a lily pad and the body of a swan, tail outward.',
     lilyPad,
     swanBody,
@@ -118,12 +130,15 @@ export const moat = stage(
     ['Pour water around the lily pad on the left.', 'Fill the rest of that pool, around the swan.'],
     frontLeftWater,
   ),
-  step('Float a second lily pad and swan in the front right corner.', mirrorX([lilyPad, swanBody])),
+  createStep(
+    'Float a second lily pad and swan in the front right corner.',
+    mirrorX([lilyPad, swanBody]),
+  ),
   splitSteps(
     ['Surround the lily pad on the right with water.', 'Close the moat around the second swan.'],
     mirrorX(frontLeftWater),
   ),
-  step(
+  createStep(
     'Give both swans a neck, an orange beak and a head, facing each other.',
     addMirrorX(swanHead),
   ),

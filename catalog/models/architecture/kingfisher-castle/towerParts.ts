@@ -1,16 +1,16 @@
 import {
   addMirrorX,
-  brick,
-  cone,
-  cornerBrick,
-  cornerSlope,
+  createBrick,
+  createCone,
+  createCornerBrick,
+  createCornerSlope,
+  createInvertedSlope,
+  createPlate,
+  createWindowFrame,
   fillHipRoof,
-  invertedSlope,
   mirrorZ,
-  plate,
   repeatAround,
   repeatGroup,
-  windowFrame,
 } from '../../../authoring';
 import { createFlag } from './ornaments';
 
@@ -18,25 +18,25 @@ import { createFlag } from './ornaments';
 
 /** Widens the shaft to take a 6 × 6 floor at y = 3. */
 export const shaftCorbels = repeatAround([
-  invertedSlope('2x2', 'lightGray', [-1, 0, 1], 'front'),
-  brick('1x1', 'lightGray', [1, 0, 1]),
+  createInvertedSlope('2x2', 'lightGray', [-1, 0, 1], 'front'),
+  createBrick('1x1', 'lightGray', [1, 0, 1]),
 ]);
 
-const roomCorner = repeatGroup(cornerBrick('white', [-3, 4, -3], 'backLeft'), 2, [0, 3, 0]);
-const roomWindows = repeatAround(windowFrame('2x1', 'brown', [-1, 4, 2], 'front'));
+const roomCorner = repeatGroup(createCornerBrick('white', [-3, 4, -3], 'backLeft'), 2, [0, 3, 0]);
+const roomWindows = repeatAround(createWindowFrame('2x1', 'brown', [-1, 4, 2], 'front'));
 const roof = fillHipRoof('6x6', 'blue', [-3, 11, -3], { courseCount: 1 });
-const backPeak = addMirrorX(cornerSlope('blue', [-2, 14, -2], 'backLeft'));
+const backPeak = addMirrorX(createCornerSlope('blue', [-2, 14, -2], 'backLeft'));
 
 /** An overhanging white room under a blue spire, in build order. */
 export const spire = {
   corbels: shaftCorbels,
-  floorAndWindows: [plate('6x6', 'brown', [-3, 3, -3]), roomWindows],
+  floorAndWindows: [createPlate('6x6', 'brown', [-3, 3, -3]), roomWindows],
   backCorners: addMirrorX(roomCorner),
   frontCorners: mirrorZ(addMirrorX(roomCorner)),
-  ceiling: plate('6x6', 'brown', [-3, 10, -3]),
+  ceiling: createPlate('6x6', 'brown', [-3, 10, -3]),
   backEaves: roof.filter(({ z }) => z === -3),
   frontEaves: roof.filter(({ z }) => z > -3),
   backPeak,
-  frontPeak: [mirrorZ(backPeak), cone('2x2', 'blue', [-1, 17, -1])],
+  frontPeak: [mirrorZ(backPeak), createCone('2x2', 'blue', [-1, 17, -1])],
   flag: createFlag([-0.5, 23, -0.5]),
 };

@@ -1,33 +1,33 @@
 import {
   addMirrorX,
   addMirrorZ,
-  cone,
-  cornerBrick,
+  createCone,
+  createCornerBrick,
+  createPlate,
+  createRoundBrick,
+  createSlope,
+  createStage,
+  createStep,
+  createWindowFrame,
   fillArea,
   fillRing,
   type Group,
   type Piece,
-  plate,
   type Position,
   repeatAround,
   repeatGroup,
-  roundBrick,
   selectLevels,
-  slope,
-  stage,
-  step,
   type StepSource,
   translateGroup,
   translateSteps,
-  windowFrame,
 } from '../../../authoring';
 import { COURSE_HEIGHT_PLATES, GROUND_Y, paintStone } from './masonry';
 import { shaftCorbels, spire } from './towerParts';
 
-const lowerWindows = addMirrorZ(windowFrame('2x1', 'brown', [-1, 6, 1], 'front'));
+const lowerWindows = addMirrorZ(createWindowFrame('2x1', 'brown', [-1, 6, 1], 'front'));
 
 function createSideWindows(y: number): Piece[] {
-  return addMirrorX(windowFrame('1x2', 'brown', [1, y, -1], 'right'));
+  return addMirrorX(createWindowFrame('1x2', 'brown', [1, y, -1], 'right'));
 }
 
 /** A 4 × 4 shaft with one course, and one step, for each of `texts`. */
@@ -41,17 +41,17 @@ function createShaftSteps(
     around: windows,
   });
   const steps = texts.map((text, index) =>
-    step(text, selectLevels([walls, windows], index * COURSE_HEIGHT_PLATES)),
+    createStep(text, selectLevels([walls, windows], index * COURSE_HEIGHT_PLATES)),
   );
   return translateSteps(steps, center);
 }
 
-export const starTower = stage(
+export const starTower = createStage(
   'Star tower',
-  step(
+  createStep(
     "Stack a short piece of wall against the hall's back right corner.",
     fillArea('brick', '2x1', paintStone, [7, GROUND_Y, -16], { courseCount: 4 }),
-    slope('2x1', 'darkGray', [7, GROUND_Y + 12, -16], 'back'),
+    createSlope('2x1', 'darkGray', [7, GROUND_Y + 12, -16], 'back'),
   ),
   createShaftSteps(
     [
@@ -74,31 +74,31 @@ export const starTower = stage(
   ),
   translateSteps(
     [
-      step(
+      createStep(
         'Widen the top with four leaning supports and a small brick on each corner.',
         spire.corbels,
       ),
-      step(
+      createStep(
         "Lay the floor of the stargazer's room, with a window facing each part of the sky.",
         spire.floorAndWindows,
       ),
-      step('Stack white corners on both sides of the back window.', spire.backCorners),
-      step('Two more white corners close the room at the front.', spire.frontCorners),
-      step('Give the stargazer a wooden ceiling.', spire.ceiling),
-      step('Line the back of the ceiling with blue slopes.', spire.backEaves),
-      step('Keep the slopes going until they make a full ring.', spire.frontEaves),
-      step('Set two corner slopes on the back of that ring.', spire.backPeak),
-      step(
+      createStep('Stack white corners on both sides of the back window.', spire.backCorners),
+      createStep('Two more white corners close the room at the front.', spire.frontCorners),
+      createStep('Give the stargazer a wooden ceiling.', spire.ceiling),
+      createStep('Line the back of the ceiling with blue slopes.', spire.backEaves),
+      createStep('Keep the slopes going until they make a full ring.', spire.frontEaves),
+      createStep('Set two corner slopes on the back of that ring.', spire.backPeak),
+      createStep(
         'Close the roof at the front, and press the pointed top onto the middle.',
         spire.frontPeak,
       ),
-      step("Raise the star tower's flag on a white pole.", spire.flag),
+      createStep("Raise the star tower's flag on a white pole.", spire.flag),
     ],
     [11, GROUND_Y + 13 * COURSE_HEIGHT_PLATES, -15],
   ),
 );
 
-export const watchtower = stage(
+export const watchtower = createStage(
   'Watchtower',
   createShaftSteps(
     [
@@ -117,28 +117,34 @@ export const watchtower = stage(
   ),
   translateSteps(
     [
-      step(
+      createStep(
         'The lookout room is wider than the tower, so lean four supports out and fill the corners.',
         spire.corbels,
       ),
-      step(
+      createStep(
         "Put the lookout's floor on top, with a window on every side to watch for visitors.",
         spire.floorAndWindows,
       ),
-      step('Fill both back corners with white, two bricks high.', spire.backCorners),
-      step('Wall in the front corners, and the lookout is out of the wind.', spire.frontCorners),
-      step('Press a brown ceiling over the walls and windows.', spire.ceiling),
-      step('Begin one more blue roof, back edge first.', spire.backEaves),
-      step('Slope the other three edges to match.', spire.frontEaves),
-      step('Start the narrow part of the roof with its two back corners.', spire.backPeak),
-      step('Fit the front pair, and hold all four together with the blue cone.', spire.frontPeak),
-      step('Run the third flag up, blowing the same way as the other two.', spire.flag),
+      createStep('Fill both back corners with white, two bricks high.', spire.backCorners),
+      createStep(
+        'Wall in the front corners, and the lookout is out of the wind.',
+        spire.frontCorners,
+      ),
+      createStep('Press a brown ceiling over the walls and windows.', spire.ceiling),
+      createStep('Begin one more blue roof, back edge first.', spire.backEaves),
+      createStep('Slope the other three edges to match.', spire.frontEaves),
+      createStep('Start the narrow part of the roof with its two back corners.', spire.backPeak),
+      createStep(
+        'Fit the front pair, and hold all four together with the blue cone.',
+        spire.frontPeak,
+      ),
+      createStep('Run the third flag up, blowing the same way as the other two.', spire.flag),
     ],
     [-11, GROUND_Y + 9 * COURSE_HEIGHT_PLATES, 9],
   ),
 );
 
-export const beaconTower = stage(
+export const beaconTower = createStage(
   'Signal tower',
   createShaftSteps(
     [
@@ -153,20 +159,20 @@ export const beaconTower = stage(
   ),
   translateSteps(
     [
-      step(
+      createStep(
         'This tower stays short. Spread its top with four supports, and fill in the corners.',
         shaftCorbels,
       ),
-      step(
+      createStep(
         'Lay the open platform, and put a battlement on each corner and an iron basket in the middle.',
-        plate('6x6', 'tan', [-3, 3, -3]),
-        repeatAround(cornerBrick('lightGray', [-3, 4, -3], 'backLeft')),
-        roundBrick('2x2', 'black', [-1, 4, -1]),
+        createPlate('6x6', 'tan', [-3, 3, -3]),
+        repeatAround(createCornerBrick('lightGray', [-3, 4, -3], 'backLeft')),
+        createRoundBrick('2x2', 'black', [-1, 4, -1]),
       ),
-      step(
+      createStep(
         'Light the signal fire with four flames.',
-        repeatGroup(cone('1x1', 'orange', [-1, 7, -1]), 2, [1, 0, 1]),
-        repeatGroup(cone('1x1', 'yellow', [0, 7, -1]), 2, [-1, 0, 1]),
+        repeatGroup(createCone('1x1', 'orange', [-1, 7, -1]), 2, [1, 0, 1]),
+        repeatGroup(createCone('1x1', 'yellow', [0, 7, -1]), 2, [-1, 0, 1]),
       ),
     ],
     [11, GROUND_Y + 5 * COURSE_HEIGHT_PLATES, 9],

@@ -1,19 +1,19 @@
 import {
   addMirrorX,
-  arch,
+  createArch,
+  createOpening,
+  createPlate,
+  createRoundPlate,
+  createStage,
+  createStep,
+  createTile,
+  createWindowFrame,
   fillHipRoof,
   fillRing,
-  opening,
-  plate,
   repeatAround,
   rotateGroup,
-  roundPlate,
   selectLevels,
   splitSteps,
-  stage,
-  step,
-  tile,
-  windowFrame,
 } from '../../../authoring';
 
 const DECK_Y = 14;
@@ -23,9 +23,9 @@ const NECK_Y = 32;
 export const CAP_Y = 42;
 
 const storeFittings = [
-  arch('4x1', 'white', [-2, 10, 3]),
+  createArch('4x1', 'white', [-2, 10, 3]),
   [1, 2, 3].map((turnCount) =>
-    rotateGroup(windowFrame('2x1', 'white', [-1, 4, 3], 'front'), turnCount),
+    rotateGroup(createWindowFrame('2x1', 'white', [-1, 4, 3], 'front'), turnCount),
   ),
 ];
 const store = [
@@ -33,17 +33,17 @@ const store = [
   fillRing('brick', '8x8', 'tan', [-4, 1, -4], {
     courseCount: 4,
     around: storeFittings,
-    openings: [opening('2x1', [-1, 1, 3], 9)],
+    openings: [createOpening('2x1', [-1, 1, 3], 9)],
   }),
 ];
 
-export const flourStore = stage(
+export const flourStore = createStage(
   'Flour room',
-  step(
+  createStep(
     'Push four plates together for the field.',
-    repeatAround(plate('8x8', 'green', [3, 0, 3]), [3, 3]),
+    repeatAround(createPlate('8x8', 'green', [3, 0, 3]), [3, 3]),
   ),
-  step(
+  createStep(
     'Outline the flour room a stud in from the back left corner, with a doorway in front.',
     selectLevels(store, 1),
   ),
@@ -54,23 +54,29 @@ export const flourStore = stage(
     ],
     selectLevels(store, 4),
   ),
-  step('Raise the walls to the tops of the windows.', selectLevels(store, 7)),
-  step('Put an arch over the doorway, and run the wall over the windows.', selectLevels(store, 10)),
-  step(
+  createStep('Raise the walls to the tops of the windows.', selectLevels(store, 7)),
+  createStep(
+    'Put an arch over the doorway, and run the wall over the windows.',
+    selectLevels(store, 10),
+  ),
+  createStep(
     'Lay the wooden deck like a pinwheel, one stud over every wall.',
-    repeatAround(plate('6x4', 'brown', [-5, DECK_Y - 1, 1])),
+    repeatAround(createPlate('6x4', 'brown', [-5, DECK_Y - 1, 1])),
   ),
-  step(
+  createStep(
     'Put two short posts on each edge of the deck.',
-    repeatAround(addMirrorX(roundPlate('1x1', 'white', [2, DECK_Y, 4]))),
+    repeatAround(addMirrorX(createRoundPlate('1x1', 'white', [2, DECK_Y, 4]))),
   ),
-  step('Join each pair with a rail.', repeatAround(tile('6x1', 'white', [-3, DECK_Y + 1, 4]))),
+  createStep(
+    'Join each pair with a rail.',
+    repeatAround(createTile('6x1', 'white', [-3, DECK_Y + 1, 4])),
+  ),
 );
 
 const skirt = fillHipRoof('8x8', 'red', [-4, DECK_Y, -4], { courseCount: 1 });
 const millWindows = [
-  windowFrame('2x1', 'white', [-1, MILL_FLOOR_Y + 3, -3], 'back'),
-  windowFrame('1x2', 'white', [-3, MILL_FLOOR_Y + 3, -1], 'left'),
+  createWindowFrame('2x1', 'white', [-1, MILL_FLOOR_Y + 3, -3], 'back'),
+  createWindowFrame('1x2', 'white', [-3, MILL_FLOOR_Y + 3, -1], 'left'),
 ];
 const millFloor = fillRing('brick', '6x6', 'red', [-3, MILL_FLOOR_Y, -3], {
   courseCount: 4,
@@ -80,18 +86,18 @@ const millFloor = fillRing('brick', '6x6', 'red', [-3, MILL_FLOOR_Y, -3], {
 const shoulder = fillHipRoof('6x6', 'red', [-3, SHOULDER_Y, -3], { courseCount: 1 });
 const neck = fillRing('brick', '4x4', 'red', [-2, NECK_Y, -2], { courseCount: 3 });
 
-export const tower = stage(
+export const tower = createStage(
   'Tower',
-  step(
+  createStep(
     "Start the tower's sloping base just inside the back rail.",
     skirt.filter(({ z }) => z === -4),
   ),
-  step(
+  createStep(
     'Carry the slopes around the sides and the front.',
     skirt.filter(({ z }) => z > -4),
   ),
-  step('Join the slopes with a square of bricks.', selectLevels(millFloor, MILL_FLOOR_Y)),
-  step('Center a window at the back and on the left, away from the sails.', millWindows),
+  createStep('Join the slopes with a square of bricks.', selectLevels(millFloor, MILL_FLOOR_Y)),
+  createStep('Center a window at the back and on the left, away from the sails.', millWindows),
   splitSteps(
     [
       'Fill in the back corners, on both sides of the window.',
@@ -99,13 +105,16 @@ export const tower = stage(
     ],
     selectLevels(millFloor, MILL_FLOOR_Y + 3),
   ),
-  step('Build up level with both frames.', selectLevels(millFloor, MILL_FLOOR_Y + 6)),
-  step('Lock the frames in with a full ring of red.', selectLevels(millFloor, MILL_FLOOR_Y + 9)),
-  step(
+  createStep('Build up level with both frames.', selectLevels(millFloor, MILL_FLOOR_Y + 6)),
+  createStep(
+    'Lock the frames in with a full ring of red.',
+    selectLevels(millFloor, MILL_FLOOR_Y + 9),
+  ),
+  createStep(
     'Narrow the tower again, starting with slopes along the back.',
     shoulder.filter(({ z }) => z === -3),
   ),
-  step(
+  createStep(
     'Complete that ring of slopes.',
     shoulder.filter(({ z }) => z > -3),
   ),

@@ -1,19 +1,19 @@
 import {
   addMirrorX,
   addMirrorZ,
-  brick,
-  cone,
+  createBrick,
+  createCone,
+  createHoledBrick,
+  createPlate,
+  createRoundBrick,
+  createSlope,
+  createStage,
+  createStep,
+  createTile,
   fillHipRoof,
   fillSlopeRow,
-  holedBrick,
   type Piece,
-  plate,
   repeatGroup,
-  roundBrick,
-  slope,
-  stage,
-  step,
-  tile,
 } from '../../../authoring';
 import { FACE_Y, NECK_Y } from './levels';
 
@@ -24,7 +24,7 @@ const HELMET_Y = VISOR_Y + 7;
 
 const helmetSlopes = fillHipRoof('10x6', 'orange', [-5, HELMET_Y, -3], { courseCount: 1 });
 
-function createEyeRow(createPart: typeof brick, y: number): Piece[] {
+function createEyeRow(createPart: typeof createBrick, y: number): Piece[] {
   return [
     createPart('2x1', 'black', [-1, y, FACE_Z]),
     ...addMirrorX([
@@ -34,81 +34,81 @@ function createEyeRow(createPart: typeof brick, y: number): Piece[] {
   ];
 }
 
-export const head = stage(
+export const head = createStage(
   'Head',
-  step(
+  createStep(
     'Build the neck in the middle of the shoulders.',
-    addMirrorZ(brick('4x2', 'darkGray', [-2, NECK_Y, 0])),
+    addMirrorZ(createBrick('4x2', 'darkGray', [-2, NECK_Y, 0])),
   ),
-  step(
+  createStep(
     'Cross the neck with a second layer.',
-    addMirrorX(brick('2x4', 'darkGray', [0, NECK_Y + 3, -2])),
+    addMirrorX(createBrick('2x4', 'darkGray', [0, NECK_Y + 3, -2])),
   ),
-  step(
+  createStep(
     'Center the white jaw on the neck, with a row of air holes along its back edge.',
-    plate('8x6', 'white', [-4, FACE_Y - 1, -3]),
-    holedBrick('6x1', 'white', [-3, FACE_Y, -3], 'z'),
+    createPlate('8x6', 'white', [-4, FACE_Y - 1, -3]),
+    createHoledBrick('6x1', 'white', [-3, FACE_Y, -3], 'z'),
   ),
-  step(
+  createStep(
     'Lean both sides of the jaw outward.',
     addMirrorX(fillSlopeRow('2x6', 'white', [3, FACE_Y, -3], 'right', { family: 'invertedSlope' })),
   ),
-  step(
+  createStep(
     'Close the front with the mouth, a black loudspeaker between two white bricks.',
-    holedBrick('4x1', 'black', [-2, FACE_Y, FACE_Z], 'z'),
-    addMirrorX(brick('1x1', 'white', [2, FACE_Y, FACE_Z])),
+    createHoledBrick('4x1', 'black', [-2, FACE_Y, FACE_Z], 'z'),
+    addMirrorX(createBrick('1x1', 'white', [2, FACE_Y, FACE_Z])),
   ),
-  step(
+  createStep(
     'Go once around the head for the cheeks.',
-    addMirrorZ(brick('8x1', 'white', [-4, CHEEK_Y, FACE_Z])),
-    addMirrorX(brick('1x6', 'white', [4, CHEEK_Y, -3])),
+    addMirrorZ(createBrick('8x1', 'white', [-4, CHEEK_Y, FACE_Z])),
+    addMirrorX(createBrick('1x6', 'white', [4, CHEEK_Y, -3])),
   ),
-  step(
+  createStep(
     'Raise the back and the sides, with an orange ear in the middle of each side.',
-    brick('8x1', 'white', [-4, VISOR_Y, -3]),
+    createBrick('8x1', 'white', [-4, VISOR_Y, -3]),
     addMirrorX([
-      addMirrorZ(brick('1x2', 'white', [4, VISOR_Y, 1])),
-      holedBrick('1x2', 'orange', [4, VISOR_Y, -1], 'x'),
+      addMirrorZ(createBrick('1x2', 'white', [4, VISOR_Y, 1])),
+      createHoledBrick('1x2', 'orange', [4, VISOR_Y, -1], 'x'),
     ]),
   ),
-  step(
+  createStep(
     'Make those three walls one brick taller.',
-    brick('8x1', 'white', [-4, VISOR_Y + 3, -3]),
-    addMirrorX(brick('1x6', 'white', [4, VISOR_Y + 3, -3])),
+    createBrick('8x1', 'white', [-4, VISOR_Y + 3, -3]),
+    addMirrorX(createBrick('1x6', 'white', [4, VISOR_Y + 3, -3])),
   ),
-  step(
+  createStep(
     'Lay the bottom of the black visor across the front, and light two yellow eyes on it.',
-    plate('8x1', 'black', [-4, VISOR_Y, FACE_Z]),
-    createEyeRow(brick, VISOR_Y + 1),
+    createPlate('8x1', 'black', [-4, VISOR_Y, FACE_Z]),
+    createEyeRow(createBrick, VISOR_Y + 1),
   ),
-  step(
+  createStep(
     'Open the eyes wider with a row of plates in the same colors.',
-    createEyeRow(plate, VISOR_Y + 4),
+    createEyeRow(createPlate, VISOR_Y + 4),
   ),
-  step(
+  createStep(
     'Top the visor in black, then close the head. The two middle plates stick out over the ears.',
-    plate('8x1', 'black', [-4, VISOR_Y + 5, FACE_Z]),
-    addMirrorZ(plate('10x2', 'white', [-5, HELMET_Y - 1, 1])),
-    addMirrorX(plate('6x2', 'white', [0, HELMET_Y - 1, -1])),
+    createPlate('8x1', 'black', [-4, VISOR_Y + 5, FACE_Z]),
+    addMirrorZ(createPlate('10x2', 'white', [-5, HELMET_Y - 1, 1])),
+    addMirrorX(createPlate('6x2', 'white', [0, HELMET_Y - 1, -1])),
   ),
-  step(
+  createStep(
     'Raise an antenna over each ear.',
     addMirrorX([
-      slope('1x2', 'white', [5, HELMET_Y, -1], 'front'),
-      roundBrick('1x1', 'white', [5, HELMET_Y + 3, -1]),
-      cone('1x1', 'orange', [5, HELMET_Y + 6, -1]),
+      createSlope('1x2', 'white', [5, HELMET_Y, -1], 'front'),
+      createRoundBrick('1x1', 'white', [5, HELMET_Y + 3, -1]),
+      createCone('1x1', 'orange', [5, HELMET_Y + 6, -1]),
     ]),
   ),
-  step(
+  createStep(
     'Slope the back of the orange helmet.',
     helmetSlopes.filter(({ z }) => z === -3),
   ),
-  step(
+  createStep(
     'Carry the helmet around the sides and over the visor.',
     helmetSlopes.filter(({ z }) => z > -3),
   ),
-  step(
+  createStep(
     'Smooth the top of the helmet.',
-    repeatGroup(tile('2x4', 'orange', [-4, HELMET_Y + 3, -2]), 4, [2, 0, 0]),
+    repeatGroup(createTile('2x4', 'orange', [-4, HELMET_Y + 3, -2]), 4, [2, 0, 0]),
   ),
 );

@@ -1,63 +1,63 @@
 import {
   addMirrorX,
   addMirrorZ,
-  brick,
-  cornerBrick,
-  cornerSlope,
+  createBrick,
+  createCornerBrick,
+  createCornerSlope,
+  createHoledBrick,
+  createInvertedSlope,
+  createJumper,
+  createPlate,
+  createRoundBrick,
+  createRoundPlate,
+  createRoundTile,
+  createSlope,
+  createStage,
+  createStep,
   fillSlopeRow,
-  holedBrick,
-  invertedSlope,
-  jumper,
   mirrorZ,
   type Piece,
-  plate,
   repeatGroup,
-  roundBrick,
-  roundPlate,
-  roundTile,
-  slope,
-  stage,
-  step,
 } from '../../../authoring';
 import { CHEST_Y, COCKPIT_Y, HIP_Y, SHOULDER_Y, SKIRT_Y, WAIST_Y } from './levels';
 
 const skirtFront = [
   addMirrorX([
-    cornerSlope('blue', [4, SKIRT_Y, 1], 'frontRight'),
-    slope('2x2', 'blue', [2, SKIRT_Y, 1], 'front'),
+    createCornerSlope('blue', [4, SKIRT_Y, 1], 'frontRight'),
+    createSlope('2x2', 'blue', [2, SKIRT_Y, 1], 'front'),
   ]),
-  slope('4x2', 'blue', [-2, SKIRT_Y, 1], 'front'),
+  createSlope('4x2', 'blue', [-2, SKIRT_Y, 1], 'front'),
 ];
 
-export const hips = stage(
+export const hips = createStage(
   'Hips',
-  step(
+  createStep(
     'Lay a hip plate on each thigh, and hang a blue guard under the front of their seam.',
-    addMirrorX(plate('6x6', 'darkGray', [0, HIP_Y, -3])),
-    invertedSlope('2x2', 'blue', [-1, HIP_Y - 3, 1], 'front'),
+    addMirrorX(createPlate('6x6', 'darkGray', [0, HIP_Y, -3])),
+    createInvertedSlope('2x2', 'blue', [-1, HIP_Y - 3, 1], 'front'),
   ),
-  step(
+  createStep(
     'Tie the hips together, with a brace sticking out on each side to carry an arm.',
-    plate('8x6', 'darkGray', [-4, HIP_Y + 1, -3]),
-    addMirrorX(plate('6x4', 'darkGray', [4, HIP_Y + 1, -2])),
-    addMirrorX(addMirrorZ(plate('2x1', 'darkGray', [4, HIP_Y + 1, 2]))),
+    createPlate('8x6', 'darkGray', [-4, HIP_Y + 1, -3]),
+    addMirrorX(createPlate('6x4', 'darkGray', [4, HIP_Y + 1, -2])),
+    addMirrorX(addMirrorZ(createPlate('2x1', 'darkGray', [4, HIP_Y + 1, 2]))),
   ),
-  step('Slope the hip armor along the back.', mirrorZ(skirtFront)),
-  step(
+  createStep('Slope the hip armor along the back.', mirrorZ(skirtFront)),
+  createStep(
     'Carry the armor around the sides and the front.',
-    addMirrorX(slope('2x2', 'blue', [4, SKIRT_Y, -1], 'right')),
+    addMirrorX(createSlope('2x2', 'blue', [4, SKIRT_Y, -1], 'right')),
     skirtFront,
   ),
-  step(
+  createStep(
     'Cover the hips with the belt, and wall in the back and sides of the waist.',
-    addMirrorZ(plate('10x2', 'darkGray', [-5, WAIST_Y - 1, 0])),
-    brick('8x1', 'darkGray', [-4, WAIST_Y, -2]),
-    addMirrorX(brick('2x2', 'darkGray', [2, WAIST_Y, -1])),
+    addMirrorZ(createPlate('10x2', 'darkGray', [-5, WAIST_Y - 1, 0])),
+    createBrick('8x1', 'darkGray', [-4, WAIST_Y, -2]),
+    addMirrorX(createBrick('2x2', 'darkGray', [2, WAIST_Y, -1])),
   ),
-  step(
+  createStep(
     'Close the front of the waist with a dark buckle between two pairs of pistons.',
-    holedBrick('4x1', 'darkGray', [-2, WAIST_Y, 1], 'z'),
-    addMirrorX(repeatGroup(roundBrick('1x1', 'lightGray', [2, WAIST_Y, 1]), 2, [1, 0, 0])),
+    createHoledBrick('4x1', 'darkGray', [-2, WAIST_Y, 1], 'z'),
+    addMirrorX(repeatGroup(createRoundBrick('1x1', 'lightGray', [2, WAIST_Y, 1]), 2, [1, 0, 0])),
   ),
 );
 
@@ -67,98 +67,98 @@ function createRibs(innerX: number, y: number): Piece[] {
   );
 }
 
-export const chest = stage(
+export const chest = createStage(
   'Chest',
-  step(
+  createStep(
     'Center a wide plate on the waist, and put a wall on its back edge.',
-    plate('8x6', 'blue', [-4, CHEST_Y - 1, -3]),
-    brick('6x1', 'blue', [-3, CHEST_Y, -3]),
+    createPlate('8x6', 'blue', [-4, CHEST_Y - 1, -3]),
+    createBrick('6x1', 'blue', [-3, CHEST_Y, -3]),
   ),
-  step(
+  createStep(
     'Spread the ribs out to both sides and to the front.',
     createRibs(3, CHEST_Y),
     fillSlopeRow('6x2', 'blue', [-3, CHEST_Y, 2], 'front', { family: 'invertedSlope' }),
   ),
-  step(
+  createStep(
     'Raise the back wall, and widen the sides by one more stud.',
-    brick('8x1', 'blue', [-4, CHEST_Y + 3, -3]),
+    createBrick('8x1', 'blue', [-4, CHEST_Y + 3, -3]),
     createRibs(4, CHEST_Y + 3),
   ),
-  step(
+  createStep(
     'Push the orange nose of the cockpit out between two blue bricks. The pilot will sit above it.',
     addMirrorX([
-      brick('2x2', 'blue', [2, CHEST_Y + 3, 2]),
-      invertedSlope('2x2', 'orange', [0, CHEST_Y + 3, 3], 'front'),
+      createBrick('2x2', 'blue', [2, CHEST_Y + 3, 2]),
+      createInvertedSlope('2x2', 'orange', [0, CHEST_Y + 3, 3], 'front'),
     ]),
   ),
-  step(
+  createStep(
     'Lay the cockpit floor and the plates beside it. Two gray shelves stick out behind for the jet pack.',
-    plate('4x8', 'darkGray', [-2, COCKPIT_Y - 1, -3]),
+    createPlate('4x8', 'darkGray', [-2, COCKPIT_Y - 1, -3]),
     addMirrorX([
-      plate('4x8', 'darkGray', [2, COCKPIT_Y - 1, -8]),
-      plate('4x4', 'blue', [2, COCKPIT_Y - 1, 0]),
+      createPlate('4x8', 'darkGray', [2, COCKPIT_Y - 1, -8]),
+      createPlate('4x4', 'blue', [2, COCKPIT_Y - 1, 0]),
     ]),
   ),
 );
 
-export const cockpit = stage(
+export const cockpit = createStage(
   'Cockpit',
-  step(
+  createStep(
     'Wall in the back and the sides of the chest.',
     addMirrorX([
-      brick('6x1', 'blue', [0, COCKPIT_Y, -3]),
-      brick('1x4', 'blue', [5, COCKPIT_Y, -2]),
+      createBrick('6x1', 'blue', [0, COCKPIT_Y, -3]),
+      createBrick('1x4', 'blue', [5, COCKPIT_Y, -2]),
     ]),
   ),
-  step(
+  createStep(
     'Add a second row, crossing the seams of the first.',
-    brick('8x1', 'blue', [-4, COCKPIT_Y + 3, -3]),
+    createBrick('8x1', 'blue', [-4, COCKPIT_Y + 3, -3]),
     addMirrorX([
-      cornerBrick('blue', [4, COCKPIT_Y + 3, -3], 'backRight'),
-      brick('1x3', 'blue', [5, COCKPIT_Y + 3, -1]),
+      createCornerBrick('blue', [4, COCKPIT_Y + 3, -3], 'backRight'),
+      createBrick('1x3', 'blue', [5, COCKPIT_Y + 3, -1]),
     ]),
   ),
-  step(
+  createStep(
     'Bring those walls up to shoulder height.',
     addMirrorX([
-      brick('6x1', 'blue', [0, SHOULDER_Y, -3]),
-      brick('1x4', 'blue', [5, SHOULDER_Y, -2]),
+      createBrick('6x1', 'blue', [0, SHOULDER_Y, -3]),
+      createBrick('1x4', 'blue', [5, SHOULDER_Y, -2]),
     ]),
   ),
-  step(
+  createStep(
     'Stack the tall black back of the seat across the floor.',
-    repeatGroup(brick('4x1', 'black', [-2, COCKPIT_Y, 1]), 3, [0, 3, 0]),
+    repeatGroup(createBrick('4x1', 'black', [-2, COCKPIT_Y, 1]), 3, [0, 3, 0]),
   ),
-  step(
+  createStep(
     'Seat the pilot, in an orange suit and a white helmet.',
-    brick('2x1', 'orange', [-1, COCKPIT_Y, 2]),
-    jumper('2x1', 'orange', [-1, COCKPIT_Y + 3, 2]),
-    roundPlate('1x1', 'yellow', [-0.5, COCKPIT_Y + 4, 2]),
-    roundTile('1x1', 'white', [-0.5, COCKPIT_Y + 5, 2]),
+    createBrick('2x1', 'orange', [-1, COCKPIT_Y, 2]),
+    createJumper('2x1', 'orange', [-1, COCKPIT_Y + 3, 2]),
+    createRoundPlate('1x1', 'yellow', [-0.5, COCKPIT_Y + 4, 2]),
+    createRoundTile('1x1', 'white', [-0.5, COCKPIT_Y + 5, 2]),
   ),
-  step(
+  createStep(
     'On each side of the pilot, set an air vent in front of a black brick.',
     addMirrorX([
-      brick('4x1', 'black', [2, COCKPIT_Y, 2]),
-      holedBrick('4x1', 'blue', [2, COCKPIT_Y, 3], 'z'),
+      createBrick('4x1', 'black', [2, COCKPIT_Y, 2]),
+      createHoledBrick('4x1', 'blue', [2, COCKPIT_Y, 3], 'z'),
     ]),
   ),
-  step(
+  createStep(
     'Build the blue chest armor over both vents, sloping back at the top.',
     addMirrorX([
-      brick('4x2', 'blue', [2, COCKPIT_Y + 3, 2]),
-      slope('4x2', 'blue', [2, SHOULDER_Y, 2], 'front'),
+      createBrick('4x2', 'blue', [2, COCKPIT_Y + 3, 2]),
+      createSlope('4x2', 'blue', [2, SHOULDER_Y, 2], 'front'),
     ]),
   ),
-  step(
+  createStep(
     'Line the front of the cockpit with glass, and add one more piece on each side.',
-    addMirrorX(brick('1x1', 'transBlue', [1, COCKPIT_Y, 3])),
-    repeatGroup(brick('1x1', 'transBlue', [-2, COCKPIT_Y, 4]), 4, [1, 0, 0]),
+    addMirrorX(createBrick('1x1', 'transBlue', [1, COCKPIT_Y, 3])),
+    repeatGroup(createBrick('1x1', 'transBlue', [-2, COCKPIT_Y, 4]), 4, [1, 0, 0]),
   ),
-  step(
+  createStep(
     'Slope the glass roof up over the pilot in two rows.',
     repeatGroup(
-      addMirrorX(slope('2x2', 'transBlue', [0, COCKPIT_Y + 3, 3], 'front')),
+      addMirrorX(createSlope('2x2', 'transBlue', [0, COCKPIT_Y + 3, 3], 'front')),
       2,
       [0, 3, -1],
     ),

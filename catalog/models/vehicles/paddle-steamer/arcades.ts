@@ -1,19 +1,19 @@
 import {
-  arch,
   type Color,
+  createArch,
+  createHoledBrick,
+  createPlate,
+  createRoundBrick,
+  createRoundPlate,
+  createStep,
+  createTile,
   type Group,
-  holedBrick,
   type Piece,
-  plate,
   type Position,
   repeatGroup,
   rotateGroup,
-  roundBrick,
-  roundPlate,
   splitSteps,
-  step,
   type StepSource,
-  tile,
   translateGroup,
 } from '../../../authoring';
 import { BAY_LENGTH_STUDS, getBayZ, LEFT_EDGE_X, STERN_Z } from './layout';
@@ -32,10 +32,13 @@ function repeatAtBayEnds(group: Group): Piece[] {
 
 /** One bay of an arcade, along z from the origin. */
 export const bay = {
-  railing: [holedBrick('1x4', 'white', [0, 0, 1], 'x'), tile('1x4', 'darkBlue', [0, 3, 1])],
-  columns: stackTwoCourses(repeatAtBayEnds(roundBrick('1x1', 'white', [0, 0, 0]))),
-  capitals: repeatAtBayEnds(roundPlate('1x1', 'yellow', [0, CAPITAL_OFFSET_PLATES, 0])),
-  arch: arch('1x6', 'white', [0, ARCH_OFFSET_PLATES, 0]),
+  railing: [
+    createHoledBrick('1x4', 'white', [0, 0, 1], 'x'),
+    createTile('1x4', 'darkBlue', [0, 3, 1]),
+  ],
+  columns: stackTwoCourses(repeatAtBayEnds(createRoundBrick('1x1', 'white', [0, 0, 0]))),
+  capitals: repeatAtBayEnds(createRoundPlate('1x1', 'yellow', [0, CAPITAL_OFFSET_PLATES, 0])),
+  arch: createArch('1x6', 'white', [0, ARCH_OFFSET_PLATES, 0]),
 };
 
 /** Rotates parts of `bay` to run along x, centered on x = 0. */
@@ -67,7 +70,7 @@ export function createArcadeSteps({
     offsets.flatMap((offset) => translateGroup(group, offset));
   return [
     ...bayTexts.map((text, index) =>
-      step(text, translateGroup([bay.railing, bay.columns], offsets[index])),
+      createStep(text, translateGroup([bay.railing, bay.columns], offsets[index])),
     ),
     ...splitSteps(capitalTexts, repeatInBays(bay.capitals)),
     ...splitSteps(archTexts, repeatInBays(bay.arch)),
@@ -79,13 +82,16 @@ export function createDeckPlates(color: Color, floorY: number): Piece[] {
   const y = floorY - 1;
   return [
     ...repeatGroup(
-      [plate('6x8', color, [LEFT_EDGE_X, y, STERN_Z]), plate('4x8', color, [1, y, STERN_Z])],
+      [
+        createPlate('6x8', color, [LEFT_EDGE_X, y, STERN_Z]),
+        createPlate('4x8', color, [1, y, STERN_Z]),
+      ],
       2,
       [0, 0, 14],
     ),
-    plate('4x6', color, [LEFT_EDGE_X, y, -7]),
-    plate('6x6', color, [-1, y, -7]),
-    plate('4x8', color, [LEFT_EDGE_X, y, 7]),
-    plate('6x8', color, [-1, y, 7]),
+    createPlate('4x6', color, [LEFT_EDGE_X, y, -7]),
+    createPlate('6x6', color, [-1, y, -7]),
+    createPlate('4x8', color, [LEFT_EDGE_X, y, 7]),
+    createPlate('6x8', color, [-1, y, 7]),
   ];
 }

@@ -1,17 +1,17 @@
 import {
   addMirrorX,
   addMirrorZ,
-  axle,
-  brick,
+  createAxle,
+  createBrick,
+  createHoledBrick,
+  createInvertedSlope,
+  createPlate,
+  createSlope,
+  createStage,
+  createStep,
   type Group,
-  holedBrick,
-  invertedSlope,
   mirrorX,
   type Piece,
-  plate,
-  slope,
-  stage,
-  step,
   translateSteps,
 } from '../../../authoring';
 import { LEFT_EDGE_X, MAIN_DECK_Y } from './layout';
@@ -30,96 +30,96 @@ function repeatOnRims(group: Group): Piece[] {
 }
 
 function createPaddlePair(y: number, z: number): Piece[] {
-  return addOppositeHalf(plate('8x1', 'red', [RIM_X, y, z]));
+  return addOppositeHalf(createPlate('8x1', 'red', [RIM_X, y, z]));
 }
 
 function createVerticalSpokes(y: number): Piece[] {
-  return addMirrorX(brick('1x1', 'white', [RIM_X, y, 0]));
+  return addMirrorX(createBrick('1x1', 'white', [RIM_X, y, 0]));
 }
 
-const leftBearing = holedBrick('1x1', 'yellow', [LEFT_EDGE_X, HUB_Y, 0], 'x');
-const leftAxle = axle(4, 'black', leftBearing, 'right', { protrusionStuds: 2 });
+const leftBearing = createHoledBrick('1x1', 'yellow', [LEFT_EDGE_X, HUB_Y, 0], 'x');
+const leftAxle = createAxle(4, 'black', leftBearing, 'right', { protrusionStuds: 2 });
 const leftArm = [
-  brick('1x4', 'darkBlue', [LEFT_EDGE_X, 1, -2]),
-  plate('1x6', 'darkBlue', [LEFT_EDGE_X, MAIN_DECK_Y - 1, -2]),
+  createBrick('1x4', 'darkBlue', [LEFT_EDGE_X, 1, -2]),
+  createPlate('1x6', 'darkBlue', [LEFT_EDGE_X, MAIN_DECK_Y - 1, -2]),
 ];
 const leftPost = [
-  addOppositeHalf(slope('1x2', 'darkBlue', [LEFT_EDGE_X, MAIN_DECK_Y, 1], 'front')),
-  brick('1x1', 'darkBlue', [LEFT_EDGE_X, MAIN_DECK_Y, 0]),
-  plate('1x3', 'darkBlue', [LEFT_EDGE_X, HUB_Y - 1, -1]),
+  addOppositeHalf(createSlope('1x2', 'darkBlue', [LEFT_EDGE_X, MAIN_DECK_Y, 1], 'front')),
+  createBrick('1x1', 'darkBlue', [LEFT_EDGE_X, MAIN_DECK_Y, 0]),
+  createPlate('1x3', 'darkBlue', [LEFT_EDGE_X, HUB_Y - 1, -1]),
   leftBearing,
 ];
 
 const steps = [
-  step('Lengthen the left arm at the stern, and lock the joint with a plate.', leftArm),
-  step(
+  createStep('Lengthen the left arm at the stern, and lock the joint with a plate.', leftArm),
+  createStep(
     "Stand a post between two slopes on the arm. The yellow brick on top will hold the wheel's axle.",
     leftPost,
   ),
-  step(
+  createStep(
     'Lay the lowest paddle on the table, in line with the post, and start a rim on each end.',
-    plate('8x1', 'red', [RIM_X, HUB_Y - 9, 0]),
-    addMirrorX(plate('1x3', 'red', [RIM_X, HUB_Y - 8, -1])),
+    createPlate('8x1', 'red', [RIM_X, HUB_Y - 9, 0]),
+    addMirrorX(createPlate('1x3', 'red', [RIM_X, HUB_Y - 8, -1])),
   ),
-  step(
+  createStep(
     'Curve both rims upward, with a spoke in the middle of each.',
-    repeatOnRims(invertedSlope('1x3', 'red', [RIM_X, HUB_Y - 7, 1], 'front')),
+    repeatOnRims(createInvertedSlope('1x3', 'red', [RIM_X, HUB_Y - 7, 1], 'front')),
     createVerticalSpokes(HUB_Y - 7),
   ),
-  step(
+  createStep(
     'Join the rims with two more paddles, and the spokes with a brace.',
     createPaddlePair(HUB_Y - 4, 3),
-    plate('8x1', 'white', [RIM_X, HUB_Y - 4, 0]),
+    createPlate('8x1', 'white', [RIM_X, HUB_Y - 4, 0]),
   ),
-  step(
+  createStep(
     'Curve the rims out to their full width, and lengthen the spokes.',
-    repeatOnRims(invertedSlope('1x2', 'red', [RIM_X, HUB_Y - 3, 3], 'front')),
+    repeatOnRims(createInvertedSlope('1x2', 'red', [RIM_X, HUB_Y - 3, 3], 'front')),
     createVerticalSpokes(HUB_Y - 3),
   ),
-  step(
+  createStep(
     'Put a holed brick on each spoke. On the left, push an axle through the yellow brick and the white one.',
-    addMirrorX(holedBrick('1x1', 'white', [RIM_X, HUB_Y, 0], 'x')),
+    addMirrorX(createHoledBrick('1x1', 'white', [RIM_X, HUB_Y, 0], 'x')),
     leftAxle,
   ),
-  step(
+  createStep(
     'Run spokes forward and back from both holed bricks, ending each with a red piece of rim.',
     repeatOnRims([
-      brick('1x3', 'white', [RIM_X, HUB_Y, 1]),
-      brick('1x1', 'red', [RIM_X, HUB_Y, 4]),
+      createBrick('1x3', 'white', [RIM_X, HUB_Y, 1]),
+      createBrick('1x1', 'red', [RIM_X, HUB_Y, 4]),
     ]),
   ),
-  step(
+  createStep(
     'Lock the spokes together in the middle, then add a paddle at each end with two small plates inside it.',
-    addMirrorX(plate('1x3', 'white', [RIM_X, HUB_Y + 3, -1])),
+    addMirrorX(createPlate('1x3', 'white', [RIM_X, HUB_Y + 3, -1])),
     createPaddlePair(HUB_Y + 3, 4),
-    repeatOnRims(plate('1x1', 'red', [RIM_X, HUB_Y + 3, 3])),
+    repeatOnRims(createPlate('1x1', 'red', [RIM_X, HUB_Y + 3, 3])),
   ),
-  step(
+  createStep(
     'Start curving the rims back inward, with a spoke pointing up in the middle of each.',
-    repeatOnRims(slope('1x2', 'red', [RIM_X, HUB_Y + 4, 3], 'front')),
+    repeatOnRims(createSlope('1x2', 'red', [RIM_X, HUB_Y + 4, 3], 'front')),
     createVerticalSpokes(HUB_Y + 4),
   ),
-  step(
+  createStep(
     'Add the upper pair of paddles and a second brace.',
     createPaddlePair(HUB_Y + 7, 3),
-    plate('8x1', 'white', [RIM_X, HUB_Y + 7, 0]),
+    createPlate('8x1', 'white', [RIM_X, HUB_Y + 7, 0]),
   ),
-  step(
+  createStep(
     'Bring the rims in to meet the tops of the spokes.',
-    repeatOnRims(slope('1x3', 'red', [RIM_X, HUB_Y + 8, 1], 'front')),
+    repeatOnRims(createSlope('1x3', 'red', [RIM_X, HUB_Y + 8, 1], 'front')),
     createVerticalSpokes(HUB_Y + 8),
   ),
-  step(
+  createStep(
     'Close both rims, and bridge them with the last paddle.',
-    addMirrorX(plate('1x3', 'red', [RIM_X, HUB_Y + 11, -1])),
-    plate('8x1', 'red', [RIM_X, HUB_Y + 12, 0]),
+    addMirrorX(createPlate('1x3', 'red', [RIM_X, HUB_Y + 11, -1])),
+    createPlate('8x1', 'red', [RIM_X, HUB_Y + 12, 0]),
   ),
-  step('Lengthen the right arm to match the left.', mirrorX(leftArm)),
-  step('Give it the same post, slopes and yellow axle holder.', mirrorX(leftPost)),
-  step(
+  createStep('Lengthen the right arm to match the left.', mirrorX(leftArm)),
+  createStep('Give it the same post, slopes and yellow axle holder.', mirrorX(leftPost)),
+  createStep(
     'Push the second axle through the yellow brick and into the center of the wheel.',
     mirrorX(leftAxle),
   ),
 ];
 
-export const paddleWheel = stage('Paddle wheel', translateSteps(steps, [0, 0, HUB_Z]));
+export const paddleWheel = createStage('Paddle wheel', translateSteps(steps, [0, 0, HUB_Z]));

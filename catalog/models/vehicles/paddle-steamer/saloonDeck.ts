@@ -1,15 +1,15 @@
 import {
   addMirrorX,
   addMirrorZ,
-  brick,
+  createBrick,
+  createPlate,
+  createStage,
+  createStep,
+  createWindowFrame,
   mirrorX,
   mirrorZ,
-  plate,
   repeatGroup,
   splitSteps,
-  stage,
-  step,
-  windowFrame,
 } from '../../../authoring';
 import {
   ARCH_OFFSET_PLATES,
@@ -26,36 +26,36 @@ const LINTEL_Y = SALOON_DECK_Y + CAPITAL_OFFSET_PLATES;
 const TOP_COURSE_Y = SALOON_DECK_Y + ARCH_OFFSET_PLATES;
 
 const leftPiers = stackTwoCourses(
-  repeatGroup(brick('1x2', 'white', [-3, SALOON_DECK_Y, -10]), 4, [0, 0, BAY_LENGTH_STUDS]),
+  repeatGroup(createBrick('1x2', 'white', [-3, SALOON_DECK_Y, -10]), 4, [0, 0, BAY_LENGTH_STUDS]),
 );
 const leftWindows = [-8, -6].flatMap((z) =>
-  repeatGroup(windowFrame('1x2', 'darkBlue', [-3, SALOON_DECK_Y, z], 'left'), 3, [
+  repeatGroup(createWindowFrame('1x2', 'darkBlue', [-3, SALOON_DECK_Y, z], 'left'), 3, [
     0,
     0,
     BAY_LENGTH_STUDS,
   ]),
 );
 const rearWall = addMirrorX([
-  stackTwoCourses(brick('1x1', 'white', [-3, SALOON_DECK_Y, -11])),
-  windowFrame('2x1', 'darkBlue', [-2, SALOON_DECK_Y, -11], 'back'),
+  stackTwoCourses(createBrick('1x1', 'white', [-3, SALOON_DECK_Y, -11])),
+  createWindowFrame('2x1', 'darkBlue', [-2, SALOON_DECK_Y, -11], 'back'),
 ]);
 const frontWall = mirrorZ(rearWall);
 const lintels = [
   addMirrorZ([
-    plate('6x1', 'white', [-3, LINTEL_Y, -11]),
-    addMirrorX(plate('1x6', 'white', [-3, LINTEL_Y, -10])),
+    createPlate('6x1', 'white', [-3, LINTEL_Y, -11]),
+    addMirrorX(createPlate('1x6', 'white', [-3, LINTEL_Y, -10])),
   ]),
-  addMirrorX(plate('1x8', 'white', [-3, LINTEL_Y, -4])),
+  addMirrorX(createPlate('1x8', 'white', [-3, LINTEL_Y, -4])),
 ];
 const topCourse = [
   addMirrorZ([
-    brick('4x1', 'white', [-2, TOP_COURSE_Y, -11]),
-    addMirrorX(brick('1x8', 'white', [-3, TOP_COURSE_Y, -11])),
+    createBrick('4x1', 'white', [-2, TOP_COURSE_Y, -11]),
+    addMirrorX(createBrick('1x8', 'white', [-3, TOP_COURSE_Y, -11])),
   ]),
-  addMirrorX(brick('1x6', 'white', [-3, TOP_COURSE_Y, -3])),
+  addMirrorX(createBrick('1x6', 'white', [-3, TOP_COURSE_Y, -3])),
 ];
 
-export const saloonDeck = stage(
+export const saloonDeck = createStage(
   'Middle deck',
   splitSteps(
     [
@@ -84,26 +84,26 @@ export const saloonDeck = stage(
       'Two more arches finish the row.',
     ],
   }),
-  step(
+  createStep(
     'Put a railing and two columns across the stern, where people can watch the wheel.',
     createEndBay([bay.railing, bay.columns], SALOON_DECK_Y, STERN_Z),
   ),
-  step(
+  createStep(
     'Cap those two columns, and join them with an arch.',
     createEndBay([bay.capitals, bay.arch], SALOON_DECK_Y, STERN_Z),
   ),
-  step(
+  createStep(
     "Leave three rows of studs free, then stand the dining room's back windows between two posts.",
     rearWall,
   ),
-  step("Space four wide posts along the dining room's left side.", leftPiers),
-  step('Fill each gap with a pair of windows.', leftWindows),
-  step(
+  createStep("Space four wide posts along the dining room's left side.", leftPiers),
+  createStep('Fill each gap with a pair of windows.', leftWindows),
+  createStep(
     'Stand four more wide posts on the right, straight across from the first four.',
     mirrorX(leftPiers),
   ),
-  step('Give this side its six windows too.', mirrorX(leftWindows)),
-  step('Close the dining room with its front windows and their posts.', frontWall),
+  createStep('Give this side its six windows too.', mirrorX(leftWindows)),
+  createStep('Close the dining room with its front windows and their posts.', frontWall),
   splitSteps(
     [
       'Tie the windows and posts together with a thin white band, starting at the back.',
@@ -138,11 +138,11 @@ export const saloonDeck = stage(
       'Add the last two arches, to match the left side.',
     ],
   }),
-  step(
+  createStep(
     'Put one more railing and its columns across the front, above the entrance.',
     createEndBay([bay.railing, bay.columns], SALOON_DECK_Y, 14),
   ),
-  step(
+  createStep(
     'Finish it with two caps and the last arch.',
     createEndBay([bay.capitals, bay.arch], SALOON_DECK_Y, 14),
   ),

@@ -1,27 +1,27 @@
 import {
   addMirrorX,
-  brick,
-  cone,
-  cornerSlope,
+  createBrick,
+  createCone,
+  createCornerSlope,
+  createHoledBrick,
+  createInvertedSlope,
+  createJumper,
+  createPlate,
+  createRoundBrick,
+  createRoundPlate,
+  createSlope,
+  createStage,
+  createStep,
+  createTile,
+  createWindowFrame,
   fillRing,
   type Group,
-  holedBrick,
-  invertedSlope,
-  jumper,
   mirrorX,
   type Piece,
-  plate,
   repeatAround,
   repeatGroup,
-  roundBrick,
-  roundPlate,
-  slope,
   splitSteps,
-  stage,
-  step,
-  tile,
   translateGroup,
-  windowFrame,
 } from '../../../authoring';
 import { getBayZ, LEFT_EDGE_X, STERN_Z, TOP_DECK_Y } from './layout';
 
@@ -36,19 +36,19 @@ const FUNNEL_Z = 10;
 function createLeftRailing(bayIndex: number): Piece[] {
   const z = getBayZ(bayIndex);
   return [
-    ...repeatGroup(roundBrick('1x1', 'white', [LEFT_EDGE_X, TOP_DECK_Y, z]), 2, [0, 0, 5]),
-    ...repeatGroup(cone('1x1', 'white', [LEFT_EDGE_X, TOP_DECK_Y, z + 2]), 2, [0, 0, 1]),
-    tile('1x6', 'white', [LEFT_EDGE_X, HANDRAIL_Y, z]),
+    ...repeatGroup(createRoundBrick('1x1', 'white', [LEFT_EDGE_X, TOP_DECK_Y, z]), 2, [0, 0, 5]),
+    ...repeatGroup(createCone('1x1', 'white', [LEFT_EDGE_X, TOP_DECK_Y, z + 2]), 2, [0, 0, 1]),
+    createTile('1x6', 'white', [LEFT_EDGE_X, HANDRAIL_Y, z]),
   ];
 }
 
 function createEndRailing(z: number): Piece[] {
   return [
     ...addMirrorX([
-      roundBrick('1x1', 'white', [-3, TOP_DECK_Y, z]),
-      cone('1x1', 'white', [-1, TOP_DECK_Y, z]),
+      createRoundBrick('1x1', 'white', [-3, TOP_DECK_Y, z]),
+      createCone('1x1', 'white', [-1, TOP_DECK_Y, z]),
     ]),
-    tile('6x1', 'white', [-3, HANDRAIL_Y, z]),
+    createTile('6x1', 'white', [-3, HANDRAIL_Y, z]),
   ];
 }
 
@@ -58,120 +58,123 @@ function repeatInLifeboatBays(group: Group): Piece[] {
 }
 
 const leftLifeboatHulls = repeatInLifeboatBays([
-  invertedSlope('2x2', 'orange', [LEFT_EDGE_X, TOP_DECK_Y, 0], 'back'),
-  brick('2x2', 'orange', [LEFT_EDGE_X, TOP_DECK_Y, 2]),
-  invertedSlope('2x2', 'orange', [LEFT_EDGE_X, TOP_DECK_Y, 4], 'front'),
+  createInvertedSlope('2x2', 'orange', [LEFT_EDGE_X, TOP_DECK_Y, 0], 'back'),
+  createBrick('2x2', 'orange', [LEFT_EDGE_X, TOP_DECK_Y, 2]),
+  createInvertedSlope('2x2', 'orange', [LEFT_EDGE_X, TOP_DECK_Y, 4], 'front'),
 ]);
 const leftLifeboatCovers = repeatInLifeboatBays([
-  slope('2x1', 'orange', [LEFT_EDGE_X, HANDRAIL_Y, 0], 'front'),
-  tile('2x4', 'white', [LEFT_EDGE_X, HANDRAIL_Y, 1]),
-  slope('2x1', 'orange', [LEFT_EDGE_X, HANDRAIL_Y, 5], 'back'),
+  createSlope('2x1', 'orange', [LEFT_EDGE_X, HANDRAIL_Y, 0], 'front'),
+  createTile('2x4', 'white', [LEFT_EDGE_X, HANDRAIL_Y, 1]),
+  createSlope('2x1', 'orange', [LEFT_EDGE_X, HANDRAIL_Y, 5], 'back'),
 ]);
 
-export const topDeck = stage(
+export const topDeck = createStage(
   'Top deck',
-  step(
+  createStep(
     'Put up a railing at the back left corner: four posts and a handrail.',
     createLeftRailing(0),
   ),
-  step(
+  createStep(
     'Add two more along the left edge, leaving six studs before each.',
     [2, 4].map(createLeftRailing),
   ),
-  step('Build an orange lifeboat in each of the gaps.', leftLifeboatHulls),
-  step('Raise the ends of both boats, and stretch a white cover between them.', leftLifeboatCovers),
-  step('Run a railing across the stern.', createEndRailing(STERN_Z)),
-  step(
+  createStep('Build an orange lifeboat in each of the gaps.', leftLifeboatHulls),
+  createStep(
+    'Raise the ends of both boats, and stretch a white cover between them.',
+    leftLifeboatCovers,
+  ),
+  createStep('Run a railing across the stern.', createEndRailing(STERN_Z)),
+  createStep(
     'Set out two deck chairs, facing the stern railing.',
     addMirrorX([
-      tile('1x2', 'blue', [-2, TOP_DECK_Y, -13]),
-      slope('1x1', 'blue', [-2, TOP_DECK_Y, -11], 'back'),
+      createTile('1x2', 'blue', [-2, TOP_DECK_Y, -13]),
+      createSlope('1x1', 'blue', [-2, TOP_DECK_Y, -11], 'back'),
     ]),
   ),
-  step(
+  createStep(
     "Outline the crew's cabin down the middle of the deck.",
     fillRing('brick', '4x14', 'white', [-2, TOP_DECK_Y, -8]),
   ),
-  step(
+  createStep(
     'Add a row of little round windows all the way around it.',
-    repeatGroup(holedBrick('4x1', 'white', [-2, TOP_DECK_Y + 3, -8], 'z'), 2, [0, 0, 13]),
+    repeatGroup(createHoledBrick('4x1', 'white', [-2, TOP_DECK_Y + 3, -8], 'z'), 2, [0, 0, 13]),
     addMirrorX(
-      repeatGroup(holedBrick('1x6', 'white', [-2, TOP_DECK_Y + 3, -7], 'x'), 2, [0, 0, 6]),
+      repeatGroup(createHoledBrick('1x6', 'white', [-2, TOP_DECK_Y + 3, -7], 'x'), 2, [0, 0, 6]),
     ),
   ),
 );
 
-export const pilothouse = stage(
+export const pilothouse = createStage(
   "Pilot's room",
-  step(
+  createStep(
     "Roof the crew's cabin in red, with two skylights toward the back.",
-    plate('4x8', 'red', [-2, CABIN_ROOF_Y, -8]),
-    plate('4x6', 'red', [-2, CABIN_ROOF_Y, 0]),
-    repeatGroup(tile('2x2', 'white', [-1, PILOTHOUSE_Y, -7]), 2, [0, 0, 4]),
+    createPlate('4x8', 'red', [-2, CABIN_ROOF_Y, -8]),
+    createPlate('4x6', 'red', [-2, CABIN_ROOF_Y, 0]),
+    repeatGroup(createTile('2x2', 'white', [-1, PILOTHOUSE_Y, -7]), 2, [0, 0, 4]),
   ),
-  step(
+  createStep(
     "The pilot steers from the front of that roof. Stand the back and side windows of the pilot's room.",
     addMirrorX([
-      windowFrame('2x1', 'white', [-2, PILOTHOUSE_Y, 1], 'back'),
-      windowFrame('1x2', 'white', [-2, PILOTHOUSE_Y, 2], 'left'),
+      createWindowFrame('2x1', 'white', [-2, PILOTHOUSE_Y, 1], 'back'),
+      createWindowFrame('1x2', 'white', [-2, PILOTHOUSE_Y, 2], 'left'),
     ]),
   ),
-  step(
+  createStep(
     'Add the two front windows, and hold all six with the ceiling.',
-    addMirrorX(windowFrame('2x1', 'white', [-2, PILOTHOUSE_Y, 4], 'front')),
-    plate('4x4', 'red', [-2, PILOTHOUSE_ROOF_Y, 1]),
+    addMirrorX(createWindowFrame('2x1', 'white', [-2, PILOTHOUSE_Y, 4], 'front')),
+    createPlate('4x4', 'red', [-2, PILOTHOUSE_ROOF_Y, 1]),
   ),
   splitSteps(
     ['Slope the back of the roof down to both corners.', 'Complete the roof at the front.'],
-    repeatAround(cornerSlope('red', [0, PILOTHOUSE_ROOF_Y + 1, 3], 'frontRight'), [0, 3]),
+    repeatAround(createCornerSlope('red', [0, PILOTHOUSE_ROOF_Y + 1, 3], 'frontRight'), [0, 3]),
   ),
-  step(
+  createStep(
     'Top it with the yellow steam whistle.',
-    jumper('2x2', 'white', [-1, PILOTHOUSE_ROOF_Y + 4, 2]),
-    cone('1x1', 'yellow', [-0.5, PILOTHOUSE_ROOF_Y + 5, 2.5]),
+    createJumper('2x2', 'white', [-1, PILOTHOUSE_ROOF_Y + 4, 2]),
+    createCone('1x1', 'yellow', [-0.5, PILOTHOUSE_ROOF_Y + 5, 2.5]),
   ),
 );
 
 function createFunnelCourses(y: number, courseCount: number): Piece[] {
   return addMirrorX(
-    repeatGroup(roundBrick('2x2', 'black', [-4, y, FUNNEL_Z]), courseCount, [0, 3, 0]),
+    repeatGroup(createRoundBrick('2x2', 'black', [-4, y, FUNNEL_Z]), courseCount, [0, 3, 0]),
   );
 }
 
-export const funnels = stage(
+export const funnels = createStage(
   'Smokestacks',
-  step(
+  createStep(
     "Start two smokestacks ahead of the pilot's room, each on a red foot.",
-    addMirrorX(roundBrick('2x2', 'red', [-4, TOP_DECK_Y, FUNNEL_Z])),
+    addMirrorX(createRoundBrick('2x2', 'red', [-4, TOP_DECK_Y, FUNNEL_Z])),
     createFunnelCourses(TOP_DECK_Y + 3, 2),
   ),
-  step('Stack each one three bricks higher.', createFunnelCourses(TOP_DECK_Y + 9, 3)),
-  step(
+  createStep('Stack each one three bricks higher.', createFunnelCourses(TOP_DECK_Y + 9, 3)),
+  createStep(
     'Steady them with a yellow bar from one to the other.',
-    plate('8x1', 'yellow', [-4, BRACE_Y, FUNNEL_Z]),
-    addMirrorX(plate('2x1', 'yellow', [-4, BRACE_Y, FUNNEL_Z + 1])),
+    createPlate('8x1', 'yellow', [-4, BRACE_Y, FUNNEL_Z]),
+    addMirrorX(createPlate('2x1', 'yellow', [-4, BRACE_Y, FUNNEL_Z + 1])),
   ),
-  step(
+  createStep(
     'Build both smokestacks three more bricks above the bar.',
     createFunnelCourses(BRACE_Y + 1, 3),
   ),
-  step(
+  createStep(
     'Crown each smokestack with a yellow ring and four points.',
     addMirrorX([
-      roundPlate('2x2', 'yellow', [-4, CROWN_Y, FUNNEL_Z]),
-      repeatAround(cone('1x1', 'yellow', [-4, CROWN_Y + 1, FUNNEL_Z]), [-3, FUNNEL_Z + 1]),
+      createRoundPlate('2x2', 'yellow', [-4, CROWN_Y, FUNNEL_Z]),
+      repeatAround(createCone('1x1', 'yellow', [-4, CROWN_Y + 1, FUNNEL_Z]), [-3, FUNNEL_Z + 1]),
     ]),
   ),
 );
 
-export const railings = stage(
+export const railings = createStage(
   'Railings',
-  step('Start the right railing at the stern.', mirrorX(createLeftRailing(0))),
-  step(
+  createStep('Start the right railing at the stern.', mirrorX(createLeftRailing(0))),
+  createStep(
     'Add its other two lengths, opposite those on the left.',
     mirrorX([2, 4].map(createLeftRailing)),
   ),
-  step('Build two more lifeboats in these gaps.', mirrorX(leftLifeboatHulls)),
-  step('Give them their raised ends and covers.', mirrorX(leftLifeboatCovers)),
-  step('Close the front of the top deck with the last railing.', createEndRailing(14)),
+  createStep('Build two more lifeboats in these gaps.', mirrorX(leftLifeboatHulls)),
+  createStep('Give them their raised ends and covers.', mirrorX(leftLifeboatCovers)),
+  createStep('Close the front of the top deck with the last railing.', createEndRailing(14)),
 );

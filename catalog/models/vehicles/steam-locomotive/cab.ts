@@ -1,18 +1,18 @@
 import {
   addMirrorX,
-  brick,
+  createBrick,
+  createGrille,
+  createHeadlightBrick,
+  createPlate,
+  createRoundBrick,
+  createSlope,
+  createStage,
+  createStep,
+  createTile,
+  createWindowFrame,
   fillSlopeRow,
-  grille,
-  headlightBrick,
   mirrorX,
-  plate,
   repeatGroup,
-  roundBrick,
-  slope,
-  stage,
-  step,
-  tile,
-  windowFrame,
 } from '../../../authoring';
 import { BODY_Y } from './frames';
 
@@ -22,70 +22,70 @@ const LINTEL_Y = WINDOW_Y + 6;
 const ROOF_Y = LINTEL_Y + 1;
 
 const leftWindows = repeatGroup(
-  windowFrame('1x2', 'tan', [-3, WINDOW_Y, -4], 'left'),
+  createWindowFrame('1x2', 'tan', [-3, WINDOW_Y, -4], 'left'),
   2,
   [0, 0, 2],
 );
 
-export const cab = stage(
+export const cab = createStage(
   'Cab',
-  step(
+  createStep(
     "Near the back of the engine's deck, stand the cab's left wall and light the fire.",
-    brick('1x4', 'green', [-3, BODY_Y, -4]),
-    roundBrick('1x1', 'transRed', [-1, BODY_Y, -1]),
-    roundBrick('1x1', 'transYellow', [0, BODY_Y, -1]),
+    createBrick('1x4', 'green', [-3, BODY_Y, -4]),
+    createRoundBrick('1x1', 'transRed', [-1, BODY_Y, -1]),
+    createRoundBrick('1x1', 'transYellow', [0, BODY_Y, -1]),
   ),
-  step(
+  createStep(
     'Add the front and right walls, and a yellow post behind each side for the crew to hold.',
-    brick('6x1', 'green', [-3, BODY_Y, 0]),
-    brick('1x4', 'green', [2, BODY_Y, -4]),
-    addMirrorX(roundBrick('1x1', 'yellow', [-3, BODY_Y, -5])),
+    createBrick('6x1', 'green', [-3, BODY_Y, 0]),
+    createBrick('1x4', 'green', [2, BODY_Y, -4]),
+    addMirrorX(createRoundBrick('1x1', 'yellow', [-3, BODY_Y, -5])),
   ),
-  step(
+  createStep(
     'Tie the posts and walls together with a yellow stripe.',
-    addMirrorX(plate('1x6', 'yellow', [-3, STRIPE_Y, -5])),
-    plate('4x2', 'yellow', [-2, STRIPE_Y, -1]),
+    addMirrorX(createPlate('1x6', 'yellow', [-3, STRIPE_Y, -5])),
+    createPlate('4x2', 'yellow', [-2, STRIPE_Y, -1]),
   ),
-  step(
+  createStep(
     'Set two round dials above the fire, facing back toward the crew.',
-    addMirrorX(headlightBrick('1x1', 'white', [-1, STRIPE_Y + 1, -1], 'back')),
+    addMirrorX(createHeadlightBrick('1x1', 'white', [-1, STRIPE_Y + 1, -1], 'back')),
   ),
-  step(
+  createStep(
     'Raise the walls another layer, and slope them down over the posts.',
     addMirrorX([
-      brick('1x4', 'green', [-3, STRIPE_Y + 1, -4]),
-      slope('1x1', 'green', [-3, STRIPE_Y + 1, -5], 'back'),
+      createBrick('1x4', 'green', [-3, STRIPE_Y + 1, -4]),
+      createSlope('1x1', 'green', [-3, STRIPE_Y + 1, -5], 'back'),
     ]),
-    brick('6x1', 'green', [-3, STRIPE_Y + 1, 0]),
+    createBrick('6x1', 'green', [-3, STRIPE_Y + 1, 0]),
   ),
-  step('Stand two windows on the left wall.', leftWindows),
-  step(
+  createStep('Stand two windows on the left wall.', leftWindows),
+  createStep(
     'Put a lookout window at each end of the front wall, and fill in between them.',
-    addMirrorX(windowFrame('2x1', 'tan', [-3, WINDOW_Y, 0], 'front')),
-    repeatGroup(brick('2x1', 'green', [-1, WINDOW_Y, 0]), 2, [0, 3, 0]),
+    addMirrorX(createWindowFrame('2x1', 'tan', [-3, WINDOW_Y, 0], 'front')),
+    repeatGroup(createBrick('2x1', 'green', [-1, WINDOW_Y, 0]), 2, [0, 3, 0]),
   ),
-  step('Add the two windows on the right.', mirrorX(leftWindows)),
-  step(
+  createStep('Add the two windows on the right.', mirrorX(leftWindows)),
+  createStep(
     'Join the tops of the windows with green strips.',
-    addMirrorX(plate('1x6', 'green', [-3, LINTEL_Y, -5])),
-    plate('4x1', 'green', [-2, LINTEL_Y, 0]),
+    addMirrorX(createPlate('1x6', 'green', [-3, LINTEL_Y, -5])),
+    createPlate('4x1', 'green', [-2, LINTEL_Y, 0]),
   ),
-  step(
+  createStep(
     'Put on the roof, sticking out at the back to keep the crew dry, and raise its middle.',
-    plate('6x8', 'darkRed', [-3, ROOF_Y, -6]),
-    plate('4x8', 'darkRed', [-2, ROOF_Y + 1, -6]),
+    createPlate('6x8', 'darkRed', [-3, ROOF_Y, -6]),
+    createPlate('4x8', 'darkRed', [-2, ROOF_Y + 1, -6]),
   ),
-  step(
+  createStep(
     'Curve both edges of the roof.',
     addMirrorX(fillSlopeRow('1x8', 'darkRed', [-3, ROOF_Y + 1, -6], 'left')),
   ),
-  step(
+  createStep(
     'Smooth the top, with a pair of vents in the center.',
-    repeatGroup(tile('4x2', 'darkRed', [-2, ROOF_Y + 2, -6]), 2, [0, 0, 2]),
+    repeatGroup(createTile('4x2', 'darkRed', [-2, ROOF_Y + 2, -6]), 2, [0, 0, 2]),
     addMirrorX([
-      tile('1x2', 'darkRed', [-2, ROOF_Y + 2, -2]),
-      grille('1x2', 'darkGray', [-1, ROOF_Y + 2, -2]),
+      createTile('1x2', 'darkRed', [-2, ROOF_Y + 2, -2]),
+      createGrille('1x2', 'darkGray', [-1, ROOF_Y + 2, -2]),
     ]),
-    tile('4x2', 'darkRed', [-2, ROOF_Y + 2, 0]),
+    createTile('4x2', 'darkRed', [-2, ROOF_Y + 2, 0]),
   ),
 );
