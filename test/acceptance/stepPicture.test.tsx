@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { StepDiagram } from '@/components/diagram/StepDiagram';
@@ -262,5 +262,17 @@ describe('the step in words', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringContaining(nextDescriptions.join(' ')),
     );
+  });
+});
+
+describe('a missing photo', () => {
+  it('offers no zoom', async () => {
+    await openPhoto();
+
+    fireEvent(screen.getByLabelText('Step photo'), 'error', {
+      nativeEvent: { error: 'Not found' },
+    });
+
+    expect(screen.queryByRole('button', { name: 'Zoom in' })).toBeNull();
   });
 });

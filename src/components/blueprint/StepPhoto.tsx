@@ -19,6 +19,7 @@ interface StepPhotoProps {
   isZoomable?: boolean;
   /** Shown when the file is missing or unreadable. */
   placeholder?: ReactElement;
+  onMissing?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +29,7 @@ export function StepPhoto({
   contentFit,
   isZoomable = false,
   placeholder = <MissingPhoto />,
+  onMissing,
   style,
 }: StepPhotoProps): ReactElement {
   const { imageStore } = useDependencies();
@@ -47,7 +49,10 @@ export function StepPhoto({
           cachePolicy="memory"
           contentFit={contentFit}
           allowDownscaling={!isZoomable}
-          onError={() => setFailedImageUri(imageUri)}
+          onError={() => {
+            setFailedImageUri(imageUri);
+            onMissing?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
       )}

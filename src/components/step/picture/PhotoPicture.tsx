@@ -1,6 +1,6 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { StepPhoto } from '@/components/blueprint/StepPhoto';
@@ -21,6 +21,7 @@ export function PhotoPicture({
   camera,
   onCameraChange,
 }: PhotoPictureProps): ReactElement {
+  const [missingImageUri, setMissingImageUri] = useState<string>();
   const limits = getZoomLimits(size);
   const center = { x: size.width / 2, y: size.height / 2 };
   const isZoomedIn = camera.zoom.scale > 1;
@@ -36,15 +37,18 @@ export function PhotoPicture({
           imageUri={imageUri}
           contentFit="contain"
           isZoomable
+          onMissing={() => setMissingImageUri(imageUri)}
           style={StyleSheet.absoluteFill}
         />
       </ZoomView>
-      <IconButton
-        label={isZoomedIn ? 'Zoom out' : 'Zoom in'}
-        icon={isZoomedIn ? ZoomOut : ZoomIn}
-        onPress={() => changeZoom(toggleZoom(camera.zoom, center, limits))}
-        style={styles.zoomButton}
-      />
+      {imageUri === missingImageUri ? null : (
+        <IconButton
+          label={isZoomedIn ? 'Zoom out' : 'Zoom in'}
+          icon={isZoomedIn ? ZoomOut : ZoomIn}
+          onPress={() => changeZoom(toggleZoom(camera.zoom, center, limits))}
+          style={styles.zoomButton}
+        />
+      )}
     </>
   );
 }
