@@ -19,6 +19,10 @@ export function useEntranceProgress({
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
 
   useEffect(() => {
+    if (isMotionReduced) {
+      progress.setValue(1);
+      return;
+    }
     const animation = Animated.timing(progress, {
       toValue: 1,
       duration: durationMs,
@@ -28,7 +32,7 @@ export function useEntranceProgress({
     });
     animation.start();
     return () => animation.stop();
-  }, [progress, durationMs, delayMs, easing]);
+  }, [isMotionReduced, progress, durationMs, delayMs, easing]);
 
   return progress;
 }
