@@ -18,7 +18,7 @@ import { StepPreviewScreen } from '@/screens/StepPreview/StepPreviewScreen';
 import type { RootStackParamList } from '@/types/navigation';
 
 import { createNavigationTheme } from './navigationTheme';
-import { renderScreenLayout } from './ScreenStoreProvider';
+import { renderScreenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();

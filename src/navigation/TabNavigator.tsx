@@ -18,7 +18,7 @@ import { VaultScreen } from '@/screens/Vault/VaultScreen';
 import { fontFamilies } from '@/theme/typography';
 import type { TabParamList } from '@/types/navigation';
 
-import { renderScreenLayout } from './ScreenStoreProvider';
+import { renderScreenLayout } from './screenLayout';
 
 const TAB_BAR_HEIGHT_POINTS = 60;
 

@@ -32,7 +32,7 @@ export async function addPart(query: string) {
   await pressButton('Done');
 }
 
-export async function addStep(text: string) {
+async function addStep(text: string) {
   await pressButton('Add step');
   await typeText('Instruction', text);
   await pressButton('Done');

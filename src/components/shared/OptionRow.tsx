@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '@/hooks/useStyles';
@@ -10,20 +10,18 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface OptionRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+interface OptionRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   description?: string;
   icon?: LucideIcon;
   isDestructive?: boolean;
-  trailing?: ReactNode;
 }
 
-/** One action or choice in a sheet or card. */
+/** One action in a sheet. */
 export function OptionRow({
   label,
   description,
   icon,
   isDestructive = false,
-  trailing,
   ...touchableProps
 }: OptionRowProps): ReactElement {
   const { colors } = useTheme();
@@ -46,7 +44,6 @@ export function OptionRow({
           </AppText>
         ) : null}
       </View>
-      {trailing}
     </Touchable>
   );
 }

@@ -8,7 +8,13 @@ import { Toaster } from 'sonner-native';
 
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
-import { MIN_TARGET_POINTS, radii, spacing, type Theme } from '@/theme/theme';
+import {
+  MAX_CONTENT_WIDTH_POINTS,
+  MIN_TARGET_POINTS,
+  radii,
+  spacing,
+  type Theme,
+} from '@/theme/theme';
 import { MAX_FONT_SCALE, typography } from '@/theme/typography';
 
 /** Clears the tab bar and a screen's main button, so that a toast blocks neither. */
@@ -33,6 +39,7 @@ export function ToastHost(): ReactElement {
         error: <CircleAlert size={20} color={colors.onHero} />,
       }}
       toastOptions={{
+        toastContainerStyle: styles.container,
         style: styles.toast,
         toastContentStyle: styles.content,
         textContainerStyle: styles.textRow,
@@ -45,6 +52,7 @@ export function ToastHost(): ReactElement {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    container: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH_POINTS },
     toast: { paddingVertical: spacing.xs, borderRadius: radii.card, backgroundColor: colors.hero },
     content: { alignItems: 'center', gap: spacing.md, minHeight: MIN_TARGET_POINTS },
     textRow: { flexDirection: 'row', alignItems: 'center' },

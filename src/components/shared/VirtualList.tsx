@@ -36,7 +36,11 @@ function Cell({ index, onLayout, ...viewProps }: CellProps): ReactElement {
   );
 }
 
-export interface VirtualListProps<Item> extends FlashListProps<Item> {
+/**
+ * With a `keyExtractor`, FlashList can render a cell past the end of shrunken `data`, and throws:
+ * https://github.com/Shopify/flash-list/issues/2440
+ */
+export interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'keyExtractor'> {
   ref?: Ref<FlashListRef<Item>>;
 }
 

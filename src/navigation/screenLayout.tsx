@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import { ScreenStoreContext, useWorkshopStore } from '@/hooks/useWorkshop';
 
 /** Hidden screens stay mounted. With a replica that follows focus, they do no work meanwhile. */
-export function ScreenStoreProvider({ children }: { children: ReactNode }): ReactElement {
+function ScreenStoreProvider({ children }: { children: ReactNode }): ReactElement {
   const store = useWorkshopStore();
   const [screenStore] = useState(() => createStore(() => store.getState()));
   const isFocused = useIsFocused();
