@@ -6,11 +6,12 @@ import type { BundledCatalog } from '@/types/workshop';
 
 import { compileCatalog } from '../compiler/compileCatalog';
 import { compileModel } from '../compiler/compileModel';
-import { compilePartLibrary } from '../compiler/compilePartLibrary';
 import { formatAssetIndex } from '../compiler/formatAssetIndex';
 import { compileIllustrations } from '../illustrations/compileIllustrations';
 import { createModelSvg } from '../raster/diagramSvg';
+import { formatJson } from './formatJson';
 import { listModelFiles, loadModel } from './modelFiles';
+import { compilePartAssets } from './partAssets';
 import { ASSETS_DIRECTORY } from './paths';
 
 /** Both maps are keyed by the path within assets/catalog/. */
@@ -20,10 +21,6 @@ export interface CatalogAssets {
 }
 
 const THUMBNAIL_SIZE_PIXELS = 480;
-
-function formatJson(value: unknown): string {
-  return `${JSON.stringify(value)}\n`;
-}
 
 export function readAsset(assetPath: string): string | undefined {
   const filePath = path.join(ASSETS_DIRECTORY, assetPath);
@@ -59,7 +56,7 @@ export function compileAssets(): CatalogAssets {
   const textFiles = new Map<string, string>([
     ...models.map(({ id, geometry }) => [`geometry/${id}.json`, formatJson(geometry)] as const),
     ['catalog.json', formatJson(catalog)],
-    ['part-library.json', formatJson(compilePartLibrary())],
+    ...compilePartAssets(),
     ['image-hashes.json', formatJson(hashImages(imageSvgs))],
     ['index.ts', formatAssetIndex(models.map(({ id }) => id))],
   ]);

@@ -1,4 +1,4 @@
-import { getFaceBounds } from '@/services/diagram/bounds';
+import { getFaceBounds } from '@/services/diagram/partFaces';
 import { mergeBounds } from '@/services/diagram/rectangle';
 
 import { rasterizeFace, type FaceRaster, type Run } from './rasterizeFace';

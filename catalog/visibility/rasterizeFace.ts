@@ -1,5 +1,5 @@
 import type { FaceTemplate } from '@/services/diagram/faceTemplate';
-import type { PositionedFace } from '@/services/diagram/pieces';
+import type { PositionedFace } from '@/services/diagram/partFaces';
 import { enclosePoints } from '@/services/diagram/rectangle';
 import { calculateNormal, listEdges, type Facet } from '@/services/diagram/shapes/mesh';
 import {

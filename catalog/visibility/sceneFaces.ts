@@ -1,10 +1,6 @@
 import { isTransparentColor } from '@/services/diagram/paint';
-import {
-  getPieces,
-  isFrontFace,
-  listPieceFaces,
-  type PositionedFace,
-} from '@/services/diagram/pieces';
+import { isFrontFace, listPieceFaces, type PositionedFace } from '@/services/diagram/partFaces';
+import { getPieces } from '@/services/diagram/pieces';
 import type { Assembly, ViewIndex } from '@/types/geometry';
 
 export interface SceneFace extends PositionedFace {

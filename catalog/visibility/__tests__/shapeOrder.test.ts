@@ -1,6 +1,7 @@
 import { getModelViewBox } from '@/services/diagram/bounds';
+import { listPieceFaces } from '@/services/diagram/partFaces';
 import { formatFace } from '@/services/diagram/paths';
-import { getPieces, listPieceFaces } from '@/services/diagram/pieces';
+import { getPieces } from '@/services/diagram/pieces';
 import { LIBRARY_PARTS } from '@/services/partLibrary';
 import {
   createFrame,

@@ -2,7 +2,8 @@ import type { Assembly, ViewIndex } from '@/types/geometry';
 import type { LibraryPart } from '@/types/partLibrary';
 import { memoizeByReference } from '@/utils/collections';
 
-import { getPieces, isFrontFace, listPieceFaces, type Piece, type PositionedFace } from './pieces';
+import { getPartProjection } from './partProjection';
+import { getPieces, type Piece } from './pieces';
 import {
   hasIntersection,
   mergeBounds,
@@ -10,31 +11,22 @@ import {
   translateBounds,
   type Bounds,
 } from './rectangle';
-import { ORIGIN, projectVector } from './space';
+import { projectVector } from './space';
 
 export type { Bounds };
 
 /** Leaves room for the outline, half of which lies outside the bounds. */
 const OUTLINE_MARGIN_RATIO = 1.04;
 
-export function getFaceBounds({ template, position }: PositionedFace): Bounds {
-  return translateBounds(template.bounds, projectVector(position));
-}
-
-const getPartBoundsCache = memoizeByReference<LibraryPart, Bounds[]>(() => []);
-
 export function getPartBounds(part: LibraryPart, quarterTurnCount: number): Bounds {
-  const boundsByTurn = getPartBoundsCache(part);
-  boundsByTurn[quarterTurnCount] ??= mergeBounds(
-    listPieceFaces({ part, origin: ORIGIN, quarterTurnCount })
-      .filter(isFrontFace)
-      .map(getFaceBounds),
-  );
-  return boundsByTurn[quarterTurnCount];
+  return getPartProjection(part, quarterTurnCount).bounds;
 }
 
-const getPieceBounds = memoizeByReference((piece: Piece): Bounds =>
-  translateBounds(getPartBounds(piece.part, piece.quarterTurnCount), projectVector(piece.origin)),
+/** Indexed like `pieces`. */
+const getPieceBounds = memoizeByReference((pieces: readonly Piece[]): Bounds[] =>
+  pieces.map(({ part, quarterTurnCount, origin }) =>
+    translateBounds(getPartBounds(part, quarterTurnCount), projectVector(origin)),
+  ),
 );
 
 /** The bounds of the pieces up to and including `lastStepIndex`; by default, of all of them. */
@@ -43,8 +35,10 @@ export function getModelBounds(
   viewIndex: ViewIndex,
   lastStepIndex: number = Infinity,
 ): Bounds {
-  const pieces = getPieces(assembly, viewIndex).filter((piece) => piece.stepIndex <= lastStepIndex);
-  return mergeBounds(pieces.map(getPieceBounds));
+  const pieces = getPieces(assembly, viewIndex);
+  return mergeBounds(
+    getPieceBounds(pieces).filter((_, index) => pieces[index].stepIndex <= lastStepIndex),
+  );
 }
 
 /** The bounds of each piece that the step adds. */
@@ -53,8 +47,8 @@ export function listNewPieceBounds(
   viewIndex: ViewIndex,
   stepIndex: number,
 ): Bounds[] {
-  const pieces = getPieces(assembly, viewIndex).filter((piece) => piece.stepIndex === stepIndex);
-  return pieces.map(getPieceBounds);
+  const pieces = getPieces(assembly, viewIndex);
+  return getPieceBounds(pieces).filter((_, index) => pieces[index].stepIndex === stepIndex);
 }
 
 export function getStepBounds(assembly: Assembly, viewIndex: ViewIndex, stepIndex: number): Bounds {
@@ -64,7 +58,7 @@ export function getStepBounds(assembly: Assembly, viewIndex: ViewIndex, stepInde
 /** For each piece, whether it or its outline reaches into `bounds`. */
 export function testPieceIntersections(pieces: readonly Piece[], bounds: Bounds): boolean[] {
   const paddedBounds = scaleBounds(bounds, OUTLINE_MARGIN_RATIO);
-  return pieces.map((piece) => hasIntersection(getPieceBounds(piece), paddedBounds));
+  return getPieceBounds(pieces).map((pieceBounds) => hasIntersection(pieceBounds, paddedBounds));
 }
 
 export function getModelViewBox(

@@ -105,10 +105,27 @@ export function createSubpath(contour: Contour): Subpath {
   return { start: points[0], commands: commands.replace(/ -/g, '-') };
 }
 
+/** Converting a fraction to text is slow, and faces on the stud grid share most coordinates. */
+function createCoordinateFormatter(prefix: string): (value: number) => string {
+  const textByTenthCount = new Map<number, string>();
+  return (value) => {
+    const tenthCount = Math.round(value * 10);
+    let text = textByTenthCount.get(tenthCount);
+    if (!text) {
+      text = `${prefix}${tenthCount / 10}`;
+      textByTenthCount.set(tenthCount, text);
+    }
+    return text;
+  };
+}
+
+const formatStartX = createCoordinateFormatter('M');
+const formatStartY = createCoordinateFormatter(' ');
+
 export function formatSubpaths(subpaths: readonly Subpath[], position: Point): string {
   let pathData = '';
   for (const { start, commands } of subpaths) {
-    pathData += `M${roundCoordinate(position.x + start.x)} ${roundCoordinate(position.y + start.y)}${commands}`;
+    pathData += formatStartX(position.x + start.x) + formatStartY(position.y + start.y) + commands;
   }
   return pathData;
 }

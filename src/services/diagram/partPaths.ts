@@ -1,17 +1,18 @@
 import type { LibraryPart } from '@/types/partLibrary';
 import { memoizeByReference } from '@/utils/collections';
 
-import { getFaceBounds, getPartBounds } from './bounds';
+import { getPartBounds } from './bounds';
 import { isTransparentColor } from './paint';
-import { formatFace, mergeFacePaths, type DiagramPath, type RegionPath } from './paths';
+import { positionFace, type PartPose } from './partFaces';
+import { listProjectedFaces, type ProjectedFace } from './partProjection';
 import {
-  isFrontFace,
-  listPieceFaces,
-  positionFace,
-  type PartPose,
-  type PositionedFace,
-} from './pieces';
-import { hasIntersection, scaleBounds, type Bounds } from './rectangle';
+  formatFace,
+  formatProjectedFace,
+  mergeFacePaths,
+  type DiagramPath,
+  type RegionPath,
+} from './paths';
+import { hasIntersection, scaleBounds, translateBounds, type Bounds } from './rectangle';
 import { isCornerBlock } from './shapes/blocks';
 import { invertFace, Shade } from './shapes/mesh';
 import { getPartShape } from './shapes/partShape';
@@ -21,11 +22,11 @@ import { ORIGIN } from './space';
 const PICTURE_MARGIN_LDU = 8;
 
 /** A shape lists its faces back to front, so a layer ends where the next face could overlap it. */
-function splitIntoLayers(faces: readonly PositionedFace[]): PositionedFace[][] {
-  const layers: PositionedFace[][] = [[]];
+function splitIntoLayers(faces: readonly ProjectedFace[]): ProjectedFace[][] {
+  const layers: ProjectedFace[][] = [[]];
   let layerBounds: Bounds[] = [];
   for (const face of faces) {
-    const bounds = getFaceBounds(face);
+    const bounds = translateBounds(face.template.bounds, face.position);
     if (layerBounds.some((other) => hasIntersection(bounds, other))) {
       layers.push([]);
       layerBounds = [];
@@ -42,8 +43,8 @@ function getPicturePose(part: LibraryPart): PartPose {
 }
 
 const getFrontLayers = memoizeByReference((part: LibraryPart): RegionPath[][] => {
-  const faces = listPieceFaces(getPicturePose(part)).filter(isFrontFace);
-  return splitIntoLayers(faces).map((layer) => layer.flatMap((face) => formatFace(face)));
+  const faces = listProjectedFaces(getPicturePose(part));
+  return splitIntoLayers(faces).map((layer) => layer.flatMap(formatProjectedFace));
 });
 
 /** With nothing behind a lone part, it is the far edges showing through that make it read as glass. */

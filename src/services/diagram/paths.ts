@@ -1,6 +1,7 @@
 import { createSubpath, formatSubpaths } from './contour';
 import { clipContour, type HalfPlane } from './halfPlane';
-import type { PositionedFace } from './pieces';
+import type { PositionedFace } from './partFaces';
+import type { ProjectedFace } from './partProjection';
 import { Shade, type ShadeIndex } from './shapes/mesh';
 import { projectVector } from './space';
 
@@ -29,6 +30,14 @@ export interface DiagramPath extends RegionPath {
   isNew: boolean;
 }
 
+export function formatProjectedFace({ template, position }: ProjectedFace): RegionPath[] {
+  return template.regions.map(({ shade, subpaths }) => ({
+    shade,
+    pathData: formatSubpaths(subpaths, position),
+  }));
+}
+
+/** For a face that has no compiled projection: a clipped one, or one seen from inside its part. */
 export function formatFace(face: PositionedFace, clip?: HalfPlane): RegionPath[] {
   const position = projectVector(face.position);
   return face.template.regions.map(({ shade, contours, subpaths }) => {

@@ -3,11 +3,9 @@ import type { Assembly, Placement, ViewIndex } from '@/types/geometry';
 import type { LibraryPart } from '@/types/partLibrary';
 import { memoizeByReference } from '@/utils/collections';
 
-import { getFaceTemplate, type FaceTemplate } from './faceTemplate';
-import type { Face } from './shapes/mesh';
-import { getPartShape, getPartSize } from './shapes/partShape';
+import type { PartPose } from './partFaces';
+import { getPartSize } from './shapes/partShape';
 import {
-  addVectors,
   normalizeTurnCount,
   PLATE_HEIGHT_LDU,
   rotateVector,
@@ -15,22 +13,9 @@ import {
   type Vector,
 } from './space';
 
-/** A part in view space: the model is turned so that the viewer is at its front right. */
-export interface PartPose {
-  part: LibraryPart;
-  /** The position of the origin of the part's shape. */
-  origin: Vector;
-  quarterTurnCount: number;
-}
-
 export interface Piece extends PartPose {
   colorHex: string;
   stepIndex: number;
-}
-
-export interface PositionedFace {
-  template: FaceTemplate;
-  position: Vector;
 }
 
 /** A rotation moves the shape's origin away from the minimum corner that `placement` gives. */
@@ -64,25 +49,6 @@ export function getPieces(assembly: Assembly, viewIndex: ViewIndex): readonly Pi
     createPiece(assembly, placement, viewIndex),
   );
   return piecesByView[viewIndex];
-}
-
-export function positionFace({ surfaces, offset }: Face, pose: PartPose): PositionedFace {
-  return {
-    template: getFaceTemplate(surfaces, pose.quarterTurnCount),
-    position: addVectors(pose.origin, rotateVector(offset, pose.quarterTurnCount)),
-  };
-}
-
-export function getPieceFace(pose: PartPose, faceIndex: number): PositionedFace {
-  return positionFace(getPartShape(pose.part)[faceIndex], pose);
-}
-
-export function listPieceFaces(pose: PartPose): PositionedFace[] {
-  return getPartShape(pose.part).map((face) => positionFace(face, pose));
-}
-
-export function isFrontFace({ template }: PositionedFace): boolean {
-  return template.regions.length > 0;
 }
 
 export function getLastStepIndex({ placements }: Assembly): number {

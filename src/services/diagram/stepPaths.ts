@@ -2,14 +2,17 @@ import type { ModelGeometry, ViewIndex } from '@/types/geometry';
 import { memoizeByReference } from '@/utils/collections';
 
 import { testPieceIntersections, type Bounds } from './bounds';
+import { getPieceFace } from './partFaces';
+import { getProjectedFace } from './partProjection';
 import {
   formatFace,
+  formatProjectedFace,
   mergeFacePaths,
   type DiagramPath,
   type FacePath,
   type RegionPath,
 } from './paths';
-import { getLastStepIndex, getPieceFace, getPieces, type Piece } from './pieces';
+import { getLastStepIndex, getPieces, type Piece } from './pieces';
 import { decodeStep, includesStep, MAX_LAYER_COUNT, type FaceRecord } from './viewEncoding';
 
 export interface StepFace extends FacePath {
@@ -19,8 +22,8 @@ export interface StepFace extends FacePath {
 interface ViewCache {
   geometry: ModelGeometry;
   viewIndex: ViewIndex;
-  /** A face is formatted once, for all of the steps that show it. */
-  regionsByFace: Map<number, readonly RegionPath[]>;
+  /** By `placementIndex`, then `faceIndex`. A face is formatted once, for all steps that show it. */
+  regions: RegionPath[][][];
   /** One step is read three times: for its animation, after it, and under the next one. */
   latestStep?: { stepIndex: number; records: readonly FaceRecord[] };
 }
@@ -30,7 +33,7 @@ let viewCache: ViewCache | undefined;
 
 function getViewCache(geometry: ModelGeometry, viewIndex: ViewIndex): ViewCache {
   if (viewCache?.geometry !== geometry || viewCache.viewIndex !== viewIndex) {
-    viewCache = { geometry, viewIndex, regionsByFace: new Map() };
+    viewCache = { geometry, viewIndex, regions: geometry.placements.map(() => []) };
   }
   return viewCache;
 }
@@ -51,13 +54,9 @@ function getRegions(
   if (clip) {
     return formatFace(getPieceFace(piece, faceIndex), clip);
   }
-  const faceKey = faceIndex * cache.geometry.placements.length + placementIndex;
-  let regions = cache.regionsByFace.get(faceKey);
-  if (!regions) {
-    regions = formatFace(getPieceFace(piece, faceIndex));
-    cache.regionsByFace.set(faceKey, regions);
-  }
-  return regions;
+  const regionsByFace = cache.regions[placementIndex];
+  regionsByFace[faceIndex] ??= formatProjectedFace(getProjectedFace(piece, faceIndex));
+  return regionsByFace[faceIndex];
 }
 
 /** For each placement, a number below the placement count that identifies its color. */

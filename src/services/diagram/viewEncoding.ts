@@ -39,21 +39,21 @@ function createBitField(name: string, shift: number, bitCount: number): BitField
   return { name, shift, mask: 2 ** bitCount - 1 };
 }
 
-/** A piece word applies to the face words after it; the other two, to the face word before them. */
-const WordType = { Piece: 0, Face: 1, Foreground: 2, Clip: 3 } as const;
+/** A range word starts a block. The two optional words apply to the face word before them. */
+const WordType = { Range: 0, Face: 1, Foreground: 2, Clip: 3 } as const;
+
+/** The range word, and the number of words in the rest of the block. */
+const BLOCK_HEADER_WORD_COUNT = 2;
 
 // No word uses the sign bit: Hermes stores an int32 literal in 4 bytes, and any other number in 8.
 const WORD_TYPE = createBitField('wordType', 0, 2);
 
+const FIRST_STEP = createBitField('firstStepIndex', 2, 10);
+const LAST_STEP = createBitField('lastStepIndex', 12, 10);
+
 const PLACEMENT = createBitField('placementIndex', 2, 12);
-const FIRST_STEP = createBitField('firstStepIndex', 14, 10);
-
-const FACE = createBitField('faceIndex', 2, 7);
-const LAST_STEP = createBitField('lastStepIndex', 9, 10);
-const LAYER = createBitField('layerIndex', 19, 10);
-
-const FOREGROUND_STEP = createBitField('foregroundStepIndex', 2, 10);
-const FOREGROUND_STEP_COUNT = createBitField('foregroundStepCount', 12, 10);
+const FACE = createBitField('faceIndex', 14, 7);
+const LAYER = createBitField('layerIndex', 21, 10);
 
 const CLIP_NORMAL = createBitField('clip.normalIndex', 2, 3);
 const CLIP_OFFSET = createBitField('clip.offset', 5, 20);
@@ -72,19 +72,14 @@ function unpackField({ shift, mask }: BitField, word: number): number {
   return (word >> shift) & mask;
 }
 
-function encodeForeground({ firstStepIndex, lastStepIndex }: StepRange): number {
-  return (
-    WordType.Foreground |
-    packField(FOREGROUND_STEP, firstStepIndex) |
-    packField(FOREGROUND_STEP_COUNT, lastStepIndex - firstStepIndex + 1)
-  );
+function packRange({ firstStepIndex, lastStepIndex }: StepRange): number {
+  return packField(FIRST_STEP, firstStepIndex) | packField(LAST_STEP, lastStepIndex);
 }
 
-function decodeForeground(word: number): StepRange {
-  const firstStepIndex = unpackField(FOREGROUND_STEP, word);
+function unpackRange(word: number): StepRange {
   return {
-    firstStepIndex,
-    lastStepIndex: firstStepIndex + unpackField(FOREGROUND_STEP_COUNT, word) - 1,
+    firstStepIndex: unpackField(FIRST_STEP, word),
+    lastStepIndex: unpackField(LAST_STEP, word),
   };
 }
 
@@ -103,78 +98,64 @@ function decodeClip(word: number): HalfPlane {
   };
 }
 
-function encodePiece({ placementIndex, firstStepIndex }: FaceRecord): number {
-  return (
-    WordType.Piece | packField(PLACEMENT, placementIndex) | packField(FIRST_STEP, firstStepIndex)
-  );
-}
-
-function encodeFace(record: FaceRecord): number[] {
+function encodeRecord(record: FaceRecord): number[] {
   const faceWord =
     WordType.Face |
+    packField(PLACEMENT, record.placementIndex) |
     packField(FACE, record.faceIndex) |
-    packField(LAST_STEP, record.lastStepIndex) |
     packField(LAYER, record.layerIndex);
+  const foregroundWords = record.foregroundRanges.map(
+    (range) => WordType.Foreground | packRange(range),
+  );
   const clipWords = record.clip ? [encodeClip(record.clip)] : [];
-  return [faceWord, ...record.foregroundRanges.map(encodeForeground), ...clipWords];
+  return [faceWord, ...foregroundWords, ...clipWords];
 }
 
-function decodeFace(pieceWord: number, faceWord: number): FaceRecord {
+function decodeFace(word: number, { firstStepIndex, lastStepIndex }: StepRange): FaceRecord {
   return {
-    placementIndex: unpackField(PLACEMENT, pieceWord),
-    firstStepIndex: unpackField(FIRST_STEP, pieceWord),
-    faceIndex: unpackField(FACE, faceWord),
-    lastStepIndex: unpackField(LAST_STEP, faceWord),
-    layerIndex: unpackField(LAYER, faceWord),
+    placementIndex: unpackField(PLACEMENT, word),
+    faceIndex: unpackField(FACE, word),
+    layerIndex: unpackField(LAYER, word),
+    firstStepIndex,
+    lastStepIndex,
     foregroundRanges: [],
   };
 }
 
-/** The face word at `faceWordIndex`, with the optional words that follow it. */
-function decodeRecord(view: CompiledView, pieceWord: number, faceWordIndex: number): FaceRecord {
-  const record = decodeFace(pieceWord, view[faceWordIndex]);
-  for (let index = faceWordIndex + 1; index < view.length; index += 1) {
-    const word = view[index];
-    const type = unpackField(WORD_TYPE, word);
-    if (type === WordType.Foreground) {
-      record.foregroundRanges.push(decodeForeground(word));
-    } else if (type === WordType.Clip) {
-      record.clip = decodeClip(word);
-    } else {
-      break;
-    }
+/** Appends a record to `records` for a face word, or adds an optional word to the last record. */
+function decodeWord(word: number, range: StepRange, records: FaceRecord[]): void {
+  const type = unpackField(WORD_TYPE, word);
+  if (type === WordType.Face) {
+    records.push(decodeFace(word, range));
+  } else if (type === WordType.Foreground) {
+    records[records.length - 1].foregroundRanges.push(unpackRange(word));
+  } else {
+    records[records.length - 1].clip = decodeClip(word);
   }
-  return record;
 }
 
-/** Regroups the records by piece. Their order has no meaning, since layers give the draw order. */
+/** One block for each range of steps. Record order has no meaning: layers give the draw order. */
 export function encodeView(records: readonly FaceRecord[]): CompiledView {
-  return [...groupBy(records, encodePiece)].flatMap(([pieceWord, pieceRecords]) => [
-    pieceWord,
-    ...pieceRecords.flatMap(encodeFace),
-  ]);
+  return [...groupBy(records, packRange)].flatMap(([packedRange, blockRecords]) => {
+    const words = blockRecords.flatMap(encodeRecord);
+    return [WordType.Range | packedRange, words.length, ...words];
+  });
 }
 
-/** The records that include `stepIndex`. A large view has ten times as many, which stay packed. */
+/** The records that include `stepIndex`. Of any other block, only the header is read. */
 export function decodeStep(view: CompiledView, stepIndex: number): FaceRecord[] {
-  // The loop runs for every word, so it compares packed fields instead of calling `unpackField`.
-  const typeMask = WORD_TYPE.mask;
-  const lastStepMask = LAST_STEP.mask << LAST_STEP.shift;
-  const minLastStep = stepIndex << LAST_STEP.shift;
-  const { Piece, Face } = WordType;
-
   const records: FaceRecord[] = [];
-  let pieceWord = 0;
-  let isPlaced = false;
-  for (let index = 0; index < view.length; index += 1) {
-    const word = view[index];
-    const type = word & typeMask;
-    if (type === Piece) {
-      pieceWord = word;
-      isPlaced = unpackField(FIRST_STEP, word) <= stepIndex;
-    } else if (isPlaced && type === Face && (word & lastStepMask) >= minLastStep) {
-      records.push(decodeRecord(view, pieceWord, index));
+  let headerIndex = 0;
+  while (headerIndex < view.length) {
+    const range = unpackRange(view[headerIndex]);
+    const startIndex = headerIndex + BLOCK_HEADER_WORD_COUNT;
+    const endIndex = startIndex + view[headerIndex + 1];
+    if (includesStep(range, stepIndex)) {
+      for (let index = startIndex; index < endIndex; index += 1) {
+        decodeWord(view[index], range, records);
+      }
     }
+    headerIndex = endIndex;
   }
   return records;
 }

@@ -45,10 +45,10 @@ describe('view encoding', () => {
     expect(decodeStep(encodeView([record, skippedRecord]), 3)).toEqual([record]);
   });
 
-  it('stores one integer for a piece and one for each of its faces', () => {
+  it('stores two integers for a range of steps and one for each of its faces', () => {
     const records = [0, 1, 2].map((faceIndex) => ({ ...largestRecord, faceIndex }));
 
-    expect(encodeView(records)).toHaveLength(4);
+    expect(encodeView(records)).toHaveLength(5);
   });
 
   it('uses only 32-bit integers', () => {
