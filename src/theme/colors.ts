@@ -17,11 +17,13 @@ export const lightColors = {
   /** A tile, field or button inside a card or sheet. */
   inset: '#F0F3FA',
   diagramSurface: '#FFFFFF',
+  /** Light in both themes, because a dark part is hard to identify on a dark surface. */
+  partSurface: '#F0F3FA',
   note: '#FFF8DF',
   divider: '#E4E7EF',
   /** The outline of a field or checkbox. */
   outline: '#85858F',
-  track: '#D3DAE6',
+  track: '#C5CFDF',
   scrim: 'rgba(14, 16, 28, 0.45)',
   text: '#14141F',
   textSecondary: '#5B5B68',
@@ -48,6 +50,7 @@ export const darkColors: Colors = {
   card: '#212737',
   inset: '#30384D',
   diagramSurface: '#39425A',
+  partSurface: '#C9D1E0',
   note: '#39321C',
   divider: '#343B4F',
   outline: '#8B93A8',

@@ -1,5 +1,5 @@
 import type { ComponentPropsWithRef, ReactElement } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
@@ -28,6 +28,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
+        styles.text,
         typography[variant],
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
@@ -37,3 +38,8 @@ export function AppText({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Letter spacing turns off the "fi" ligature, whose undotted i is hard on early readers.
+  text: { letterSpacing: 0.02 },
+});

@@ -3,7 +3,7 @@ import TextInitial from 'lucide-react-native/icons/text-initial';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PartPicture } from '@/components/diagram/PartPicture';
+import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
 import { AppText } from '@/components/shared/AppText';
 import { Touchable } from '@/components/shared/Touchable';
 import { useStyles } from '@/hooks/useStyles';
@@ -43,17 +43,17 @@ export function StepRow({
       onPress={() => onPress(stepIndex)}
       style={[styles.row, isDisplayed && styles.displayedRow]}
     >
-      <View style={styles.picture}>
-        {firstPart ? (
-          <PartPicture
-            code={firstPart.code}
-            colorHex={firstPart.colorHex}
-            size={PICTURE_SIZE_POINTS - spacing.xs}
-          />
-        ) : (
+      {firstPart ? (
+        <PartThumbnail
+          code={firstPart.code}
+          colorHex={firstPart.colorHex}
+          size={PICTURE_SIZE_POINTS}
+        />
+      ) : (
+        <View style={styles.textIcon}>
           <TextInitial size={20} color={colors.textSecondary} />
-        )}
-      </View>
+        </View>
+      )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isCurrent ? 'accent' : 'text'}>
           {isCurrent ? `Step ${stepIndex} · Current` : `Step ${stepIndex}`}
@@ -80,7 +80,7 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.card,
     },
     displayedRow: { borderColor: colors.accent },
-    picture: {
+    textIcon: {
       alignItems: 'center',
       justifyContent: 'center',
       width: PICTURE_SIZE_POINTS,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PartPicture } from '@/components/diagram/PartPicture';
+import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -43,7 +43,7 @@ export function PartTile({ part, columnCount, isStacked }: PartTileProps): React
       style={[styles.tile, isStacked ? styles.stackedTile : styles.row, { flexBasis }]}
     >
       <View style={[styles.row, isStacked && styles.wrapping]}>
-        <PartPicture
+        <PartThumbnail
           code={code}
           colorHex={colorHex}
           size={isShort ? picture.shortScreenHeightPoints : picture.heightPoints}
@@ -74,7 +74,7 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.diagramSurface,
     },
     stackedTile: { paddingHorizontal: 3, paddingVertical: 2 },
-    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
     wrapping: { flexWrap: 'wrap' },
     labels: { flexShrink: 1 },
     stackedText: { fontSize: 12, lineHeight: 15, textAlign: 'center' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PartPicture } from '@/components/diagram/PartPicture';
+import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
 import { AppText } from '@/components/shared/AppText';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { describeStep } from '@/services/stepWords/describeStep';
@@ -24,7 +24,7 @@ export function StepWords({ geometry, stepIndex }: StepWordsProps): ReactElement
     <StepScrollView style={styles.list} contentStyle={styles.content}>
       {descriptions.map((description, index) => (
         <View key={index} accessible style={styles.row}>
-          <PartPicture {...geometry.parts[placements[index].partId]} size={44} />
+          <PartThumbnail {...geometry.parts[placements[index].partId]} size={44} />
           <View style={styles.text}>
             <AppText variant="captionStrong" color="textSecondary">
               Piece {index + 1} of {descriptions.length}
@@ -42,6 +42,6 @@ export function StepWords({ geometry, stepIndex }: StepWordsProps): ReactElement
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.lg },
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1 },
 });

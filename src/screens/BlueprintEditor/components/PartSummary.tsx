@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PartPicture } from '@/components/diagram/PartPicture';
+import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
 import { AppText } from '@/components/shared/AppText';
-import { useStyles } from '@/hooks/useStyles';
 import { getColorName } from '@/services/partLibrary';
-import { radii, spacing, type Theme } from '@/theme/theme';
+import { spacing } from '@/theme/theme';
 import type { Part } from '@/types/records';
 import { preventDimensionBreaks } from '@/utils/text';
 
-const PICTURE_SIZE_POINTS = 40;
+const PICTURE_SIZE_POINTS = 48;
 
 interface PartSummaryProps {
   part: Part;
@@ -18,13 +17,11 @@ interface PartSummaryProps {
 }
 
 export function PartSummary({ part, status }: PartSummaryProps): ReactElement {
-  const styles = useStyles(createStyles);
   const colorName = getColorName(part.colorHex);
   return (
     <View style={styles.row}>
-      <View style={styles.picture}>
-        <PartPicture code={part.code} colorHex={part.colorHex} size={PICTURE_SIZE_POINTS} />
-      </View>
+      <PartThumbnail code={part.code} colorHex={part.colorHex} size={PICTURE_SIZE_POINTS} />
+
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={3}>
           {preventDimensionBreaks(part.name)}
@@ -40,16 +37,14 @@ export function PartSummary({ part, status }: PartSummaryProps): ReactElement {
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    row: {
-      flexGrow: 1,
-      flexShrink: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-    },
-    picture: { padding: spacing.xs, borderRadius: radii.inset, backgroundColor: colors.inset },
-    text: { flex: 1 },
-    captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  });
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PartPicture } from '@/components/diagram/PartPicture';
+import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
 import { AppText } from '@/components/shared/AppText';
 import { Checkbox } from '@/components/shared/Checkbox';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -11,13 +11,12 @@ import type { PartItem } from '@/services/checklist/checklistItems';
 import { togglePartCheck } from '@/services/checklist/partChecks';
 import { getReadyChecks } from '@/services/checklist/readyChecks';
 import { findPart } from '@/services/lookups';
-import { lightColors } from '@/theme/colors';
 import { radii, spacing, type Theme } from '@/theme/theme';
 import { formatCount } from '@/utils/format';
 import { preventDimensionBreaks } from '@/utils/text';
 
-const PICTURE_SIZE_POINTS = 48;
-const NARROW_PICTURE_SIZE_POINTS = 38;
+const PICTURE_SIZE_POINTS = 56;
+const NARROW_PICTURE_SIZE_POINTS = 46;
 
 function describePart({ part, colorName }: PartItem, totalQuantity: number): string {
   return [
@@ -50,13 +49,12 @@ export function PartRow({ item }: { item: PartItem }): ReactElement {
         onPress={() => dispatch(togglePartCheck, { blueprintId, partId })}
         style={[styles.row, isNarrow && styles.narrowRow]}
       >
-        <View style={styles.picture}>
-          <PartPicture
-            code={part.code}
-            colorHex={part.colorHex}
-            size={isNarrow ? NARROW_PICTURE_SIZE_POINTS : PICTURE_SIZE_POINTS}
-          />
-        </View>
+        <PartThumbnail
+          code={part.code}
+          colorHex={part.colorHex}
+          size={isNarrow ? NARROW_PICTURE_SIZE_POINTS : PICTURE_SIZE_POINTS}
+        />
+
         <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
           <View style={styles.shrinking}>
             <AppText variant="bodyStrong">{preventDimensionBreaks(part.name)}</AppText>
@@ -79,7 +77,7 @@ export function PartRow({ item }: { item: PartItem }): ReactElement {
   );
 }
 
-const createStyles = ({ colors, isDark }: Theme) =>
+const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
     cardEnd: {
@@ -90,12 +88,6 @@ const createStyles = ({ colors, isDark }: Theme) =>
     divider: { height: 1, backgroundColor: colors.divider },
     row: { paddingVertical: spacing.sm },
     narrowRow: { gap: spacing.sm },
-    picture: {
-      padding: spacing.xs,
-      borderRadius: radii.inset,
-      // Light in both themes: black and dark gray parts are hard to identify on a dark tile.
-      backgroundColor: isDark ? lightColors.track : colors.inset,
-    },
     content: { flex: 1 },
     inlineContent: {
       flexDirection: 'row',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PartPicture } from '@/components/diagram/PartPicture';
+import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
 import { AppText } from '@/components/shared/AppText';
 import { Touchable } from '@/components/shared/Touchable';
 import { useStyles } from '@/hooks/useStyles';
@@ -28,7 +28,7 @@ export function PartTile({ part, colorHex, isSelected, onPress }: PartTileProps)
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
-      <PartPicture code={part.code} colorHex={colorHex} size={PICTURE_SIZE_POINTS} />
+      <PartThumbnail code={part.code} colorHex={colorHex} size={PICTURE_SIZE_POINTS} />
       <AppText variant="captionStrong" numberOfLines={1}>
         {part.name}
       </AppText>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { StepPhoto } from '@/components/blueprint/StepPhoto';
-import { PartPicture } from '@/components/diagram/PartPicture';
+import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
 import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -74,7 +74,7 @@ export const StepRow = memo(function StepRow({ editor, step }: StepRowProps): Re
           </AppText>
           <View style={styles.parts}>
             {parts.slice(0, MAX_PICTURE_COUNT).map(({ id, code, colorHex }) => (
-              <PartPicture key={id} code={code} colorHex={colorHex} size={PICTURE_SIZE_POINTS} />
+              <PartThumbnail key={id} code={code} colorHex={colorHex} size={PICTURE_SIZE_POINTS} />
             ))}
             <AppText variant="caption" color="textSecondary">
               {piecesText}
