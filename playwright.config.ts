@@ -4,17 +4,17 @@ import which from 'which';
 const PORT = 4173;
 const STATIC_PREVIEW_URL = `http://127.0.0.1:${PORT}`;
 
-const VIEWPORTS = {
-  small: { width: 320, height: 568 },
-  phone: { width: 390, height: 844 },
-  tablet: { width: 820, height: 1180 },
+const DEVICES = {
+  small: { viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20 } },
+  phone: { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } },
+  tablet: { viewport: { width: 820, height: 1180 }, safeAreaInsets: { top: 24, bottom: 20 } },
 };
 
-const screenshotProjects: Project[] = Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
+const screenshotProjects: Project[] = Object.entries(DEVICES).flatMap(([size, device]) =>
   (['light', 'dark'] as const).map((colorScheme) => ({
     name: `screenshots-${size}-${colorScheme}`,
     testDir: 'e2e/screenshots',
-    use: { viewport, colorScheme, contextOptions: { reducedMotion: 'reduce' } },
+    use: { ...device, colorScheme, contextOptions: { reducedMotion: 'reduce' } },
   })),
 );
 
@@ -44,7 +44,7 @@ export default defineConfig({
       name: 'e2e',
       testDir: 'e2e',
       testIgnore: 'screenshots/**',
-      use: { viewport: VIEWPORTS.phone },
+      use: DEVICES.phone,
     },
     ...screenshotProjects,
   ],

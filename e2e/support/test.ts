@@ -2,7 +2,8 @@ import { test as baseTest, expect } from '@playwright/test';
 
 /** Playwright's `test`, which also fails on an uncaught error or a request to another origin. */
 export const test = baseTest.extend({
-  page: async ({ page, baseURL }, runTest) => {
+  safeAreaInsets: [{}, { option: true }],
+  page: async ({ page, baseURL, safeAreaInsets }, runTest) => {
     const errorMessages = [];
     const externalUrls = [];
     page.on('pageerror', (error) => errorMessages.push(error.message));
@@ -14,6 +15,9 @@ export const test = baseTest.extend({
     });
     // Against the dev server, this keeps an edit from reloading the page in the middle of a test.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
+
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
 
     await runTest(page);
 
