@@ -6,6 +6,7 @@ import type { AppDependencies } from '@/types/dependencies';
 import { App } from '../App';
 import { phoneDependencies } from '../dependencies';
 import { createBrowserDependencies } from './browserDependencies';
+import { keepCoveredScreenLayout } from './keepCoveredScreenLayout';
 import { createScenarioDependencies } from './scenarios';
 
 const isBrowser = Platform.OS === 'web';
@@ -17,5 +18,9 @@ const dependencies: AppDependencies = {
   ...(isBrowser ? createBrowserDependencies() : {}),
   ...(scenarioName ? createScenarioDependencies(scenarioName) : {}),
 };
+
+if (isBrowser) {
+  keepCoveredScreenLayout();
+}
 
 registerRootComponent(() => <App dependencies={dependencies} />);
