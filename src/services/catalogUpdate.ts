@@ -39,8 +39,11 @@ export function isCatalogCurrent(data: WorkshopData, catalog: BundledCatalog): b
   if (getSettings(data).contentVersion !== catalog.contentVersion) {
     return false;
   }
-  const content = mergeContent(data, catalog);
-  return CONTENT_COLLECTION_NAMES.every((name) => content[name].length === data[name].length);
+  // Bundled records come first, so the last one is at its index only if none is missing.
+  return CONTENT_COLLECTION_NAMES.every((name) => {
+    const lastIndex = catalog[name].length - 1;
+    return JSON.stringify(data[name][lastIndex]) === JSON.stringify(catalog[name][lastIndex]);
+  });
 }
 
 /** Replaces each blueprint of `catalog` by id. A stored blueprint that `catalog` lacks is kept. */

@@ -60,7 +60,8 @@ function parseCollection(stored: StoredEntries, collection: CollectionName): Par
   const storedIndexes = findPageIndexes(collection, [...stored.values.keys()]);
   const pageKeys = storedIndexes.map((pageIndex) => getPageKey(collection, pageIndex));
   const pages = pageKeys.map((key) => parsePage(collection, stored.values.get(key)));
-  const records = pages.flatMap((page) => page.records);
+  // `concat` copies whole arrays, where `flatMap` appends one record at a time.
+  const records = ([] as object[]).concat(...pages.map((page) => page.records));
 
   const corruptKeys = pageKeys.filter((_, index) => !pages[index].isValid);
   const expectedIndexes = [...Array(countPages(collection, records.length)).keys()];
