@@ -69,7 +69,8 @@ const createStyles = ({ colors }: Theme) =>
     tile: {
       flexGrow: 1,
       justifyContent: 'center',
-      padding: spacing.xs,
+      paddingHorizontal: spacing.sm,
+      paddingVertical: spacing.xs,
       borderRadius: radii.inset,
       backgroundColor: colors.diagramSurface,
     },
