@@ -43,6 +43,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     tile: {
       alignItems: 'center',
+      gap: 2,
       minWidth: 100,
       marginRight: spacing.sm,
       paddingHorizontal: spacing.sm,
