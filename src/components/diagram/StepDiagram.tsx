@@ -21,6 +21,8 @@ interface StepDiagramProps {
   height: number;
   fadesEarlierPieces: boolean;
   animatesNewPieces: boolean;
+  /** Ends the step's animation, so that the moving pieces are not redrawn at the new scale. */
+  isZoomed?: boolean;
 }
 
 /** The model so far. While the step's pieces move in, the previous step is drawn under them. */
@@ -33,11 +35,15 @@ export const StepDiagram = memo(function StepDiagram({
   height,
   fadesEarlierPieces,
   animatesNewPieces,
+  isZoomed = false,
 }: StepDiagramProps): ReactElement {
   const backgroundColor = useTheme().colors.diagramSurface;
   const isMotionReduced = useReducedMotion();
   const [animatedStepIndex, setAnimatedStepIndex] = useState<number>();
   const isAnimating = animatesNewPieces && !isMotionReduced && animatedStepIndex !== stepIndex;
+  if (isAnimating && isZoomed) {
+    setAnimatedStepIndex(stepIndex);
+  }
   const paths = useMemo(() => {
     const visibleBounds = getVisibleBounds(viewBox, { width, height });
     return isAnimating

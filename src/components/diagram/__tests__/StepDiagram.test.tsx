@@ -61,6 +61,14 @@ describe('StepDiagram', () => {
     expect(listDrawnProp('d')).toEqual(listPathData(buildStepPaths(geometry, 1, 2)));
   });
 
+  it('ends the animation when the diagram is zoomed', () => {
+    render(<StepDiagram {...defaultProps} />);
+
+    screen.rerender(<StepDiagram {...defaultProps} isZoomed />);
+
+    expect(listDrawnProp('d')).toEqual(listPathData(buildStepPaths(geometry, 0, 2)));
+  });
+
   it('animates again in the next step', () => {
     render(<StepDiagram {...defaultProps} />);
     finishAnimation();

@@ -7,7 +7,7 @@ import { getSettings } from '@/services/lookups';
 import { describeStep } from '@/services/stepWords/describeStep';
 import type { DiagramLayout } from '@/services/viewport/camera';
 import type { StepView } from '@/services/viewport/framing';
-import { zoomViewBox, type Zoom } from '@/services/viewport/zoom';
+import { isZoomed, zoomViewBox, type Zoom } from '@/services/viewport/zoom';
 
 import { ZoomView } from './ZoomView';
 
@@ -59,6 +59,7 @@ const DiagramRegion = memo(function DiagramRegion({
       viewBox={zoomViewBox(viewBox, zoom, viewport)}
       fadesEarlierPieces={fadesEarlierPieces}
       animatesNewPieces={animatesNewPieces}
+      isZoomed={isZoomed(zoom)}
     />
   );
 });
