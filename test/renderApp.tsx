@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { toast } from 'sonner-native';
 
 import type { AppDependencies } from '@/types/dependencies';
@@ -6,6 +6,9 @@ import type { WorkshopChanges } from '@/types/workshop';
 
 import { App } from '../App';
 import { createTestDependencies } from './createTestDependencies';
+
+// The default of one second leaves a slow machine little time after Finish's 600 ms delay.
+configure({ asyncUtilTimeout: 10_000 });
 
 // Toasts live in a module-level store, which would carry them into the next test.
 afterEach(() => {
