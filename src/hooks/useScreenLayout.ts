@@ -1,4 +1,7 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Dimensions, type ScaledSize } from 'react-native';
+
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 const MIN_TABLET_WIDTH_POINTS = 700;
 const MIN_REGULAR_WIDTH_POINTS = 350;
@@ -8,6 +11,8 @@ const MIN_LARGE_FONT_SCALE = 1.35;
 export interface ScreenLayout {
   width: number;
   height: number;
+  /** The system's font scale, at most `MAX_FONT_SCALE`. */
+  fontScale: number;
   isTablet: boolean;
   isNarrow: boolean;
   isShort: boolean;
@@ -15,14 +20,20 @@ export interface ScreenLayout {
   hasLargeText: boolean;
 }
 
-export function useScreenLayout(): ScreenLayout {
-  const { width, height, fontScale } = useWindowDimensions();
+export function createScreenLayout({ width, height, fontScale }: ScaledSize): ScreenLayout {
   return {
     width,
     height,
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     isTablet: width >= MIN_TABLET_WIDTH_POINTS,
     isNarrow: width < MIN_REGULAR_WIDTH_POINTS,
     isShort: height < MIN_REGULAR_HEIGHT_POINTS,
     hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
   };
+}
+
+export const ScreenLayoutContext = createContext(createScreenLayout(Dimensions.get('window')));
+
+export function useScreenLayout(): ScreenLayout {
+  return useContext(ScreenLayoutContext);
 }

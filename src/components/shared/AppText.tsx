@@ -29,9 +29,9 @@ export function AppText({
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         styles.text,
-        typography[variant],
+        styles[variant],
         { color: colors[color] },
-        isCentered && { textAlign: 'center' },
+        isCentered && styles.centered,
         style,
       ]}
       {...textProps}
@@ -40,6 +40,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  ...typography,
   // Letter spacing turns off the "fi" ligature, whose undotted i is hard on early readers.
   text: { letterSpacing: 0.02 },
+  centered: { textAlign: 'center' },
 });

@@ -6,6 +6,7 @@ import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing, type Theme } from '@/theme/theme';
 
+import { AppIcon } from './AppIcon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface CheckboxProps extends TouchableProps {
@@ -31,7 +32,9 @@ export function Checkbox({
     >
       {children}
       <View style={[styles.box, isChecked && styles.checkedBox]}>
-        {isChecked ? <Check size={18} strokeWidth={3} color={colors.onAccent} /> : null}
+        {isChecked ? (
+          <AppIcon icon={Check} size={18} strokeWidth={3} color={colors.onAccent} />
+        ) : null}
       </View>
     </Touchable>
   );

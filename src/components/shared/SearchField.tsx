@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme/theme';
 
+import { AppIcon } from './AppIcon';
 import { IconButton } from './IconButton';
 import { InputFrame } from './InputFrame';
 
@@ -31,7 +32,7 @@ export function SearchField({
   const { colors } = useTheme();
   const searchIcon = (
     <View style={styles.icon}>
-      <Search size={19} color={colors.textSecondary} />
+      <AppIcon icon={Search} size={19} color={colors.textSecondary} />
     </View>
   );
   const clearButton = (

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   Easing,
@@ -9,6 +9,8 @@ import {
   type AnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 
 const SLIDE_DURATION_MS = 260;
 const DISMISS_DISTANCE_POINTS = 80;
@@ -21,7 +23,7 @@ interface SheetMotion {
 
 /** Slides a sheet in, and calls `onDismiss` when it is dragged down far or fast enough. */
 export function useSheetMotion(onDismiss: () => void): SheetMotion {
-  const { height } = useWindowDimensions();
+  const { height } = useScreenLayout();
   const offsetY = useSharedValue(height / 2);
 
   useEffect(() => {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import type { ChartDay } from '@/services/stats/chartDays';
 import { spacing } from '@/theme/theme';
-import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { DayColumn } from './DayColumn';
 
@@ -24,11 +24,11 @@ function countColumns(dayCount: number, chartWidth: number, labelWidth: number):
 }
 
 export function StepsChart({ days }: { days: readonly ChartDay[] }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useScreenLayout();
   const chartWidth = width - HORIZONTAL_INSET_POINTS;
   const maxStepCount = Math.max(1, ...days.map((day) => day.stepCount));
   const digitCount = Math.max(String(maxStepCount).length, DAY_OF_MONTH_DIGIT_COUNT);
-  const labelWidth = digitCount * DIGIT_WIDTH_POINTS * Math.min(fontScale, MAX_FONT_SCALE);
+  const labelWidth = digitCount * DIGIT_WIDTH_POINTS * fontScale;
   const columnCount = countColumns(days.length, chartWidth, labelWidth);
   const columnWidth = Math.floor(chartWidth / columnCount);
   const singleRowPlotHeight = Math.min(chartWidth / PLOT_ASPECT_RATIO, MAX_PLOT_HEIGHT_POINTS);
