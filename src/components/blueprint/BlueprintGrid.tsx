@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { Keyboard, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
 import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
 import type { Blueprint } from '@/types/records';
@@ -43,7 +43,6 @@ export function BlueprintGrid({
       renderItem={renderCard}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={contentStyle}
     />
   );

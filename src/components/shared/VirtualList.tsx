@@ -4,13 +4,20 @@ import {
   useContext,
   useLayoutEffect,
   useRef,
+  useState,
   type ComponentPropsWithRef,
   type ReactElement,
   type Ref,
 } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 const DISABLED_POSITION_TRACKING = { disabled: true };
+
+/** By default the first render adds two rows per commit, each commit with a layout pass. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 16 };
+
+/** FlashList mounts rows for twice this distance beyond the viewport. */
+const DRAW_DISTANCE_POINTS = { beforeScroll: 75, afterScroll: 250 };
 
 const ItemCountContext = createContext({ current: 0 });
 
@@ -44,12 +51,19 @@ export interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'keyE
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** Mounts little more than the visible rows until it is dragged. A drag dismisses the keyboard. */
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
+  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCE_POINTS.beforeScroll);
   const itemCount = props.data?.length ?? 0;
   const itemCountRef = useRef(itemCount);
   useLayoutEffect(() => {
     itemCountRef.current = itemCount;
   }, [itemCount]);
+
+  function handleDragStart(): void {
+    Keyboard.dismiss();
+    setDrawDistance(DRAW_DISTANCE_POINTS.afterScroll);
+  }
 
   return (
     <ItemCountContext value={itemCountRef}>
@@ -58,6 +72,9 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
         keyboardShouldPersistTaps="handled"
         // By default the list scrolls to follow its first visible row when the order changes.
         maintainVisibleContentPosition={DISABLED_POSITION_TRACKING}
+        overrideProps={FIRST_RENDER_OPTIONS}
+        drawDistance={drawDistance}
+        onScrollBeginDrag={handleDragStart}
         {...props}
       />
     </ItemCountContext>
