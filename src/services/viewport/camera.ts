@@ -20,6 +20,13 @@ export const DEFAULT_CAMERA: Camera = {
   zoom: NO_ZOOM,
 };
 
+export const CORNER_NAMES: Record<ViewIndex, string> = {
+  0: 'front right',
+  1: 'back right',
+  2: 'back left',
+  3: 'front left',
+};
+
 interface LayoutRequest extends StepView {
   showsWholeModel: boolean;
   viewport: Size;

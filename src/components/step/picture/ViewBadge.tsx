@@ -4,18 +4,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/shared/Badge';
-import { hasStepTurnedModel } from '@/services/viewport/camera';
+import { CORNER_NAMES, hasStepTurnedModel } from '@/services/viewport/camera';
 import type { StepView } from '@/services/viewport/framing';
 import { spacing } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
-import type { ViewIndex } from '@/types/geometry';
-
-const CORNER_NAMES: Record<ViewIndex, string> = {
-  0: 'front right',
-  1: 'back right',
-  2: 'back left',
-  3: 'front left',
-};
 
 interface ViewBadgeProps extends StepView {
   showsWholeModel: boolean;
