@@ -17,18 +17,27 @@ import {
 } from '@/theme/theme';
 import { MAX_FONT_SCALE, typography } from '@/theme/typography';
 
-/** Clears the tab bar and a screen's main button, so that a toast blocks neither. */
-const BOTTOM_OFFSET_POINTS = 84;
+const HEADER_CLEARANCE_POINTS = 52;
+/** Clears the tab bar and a screen's main button. */
+const BOTTOM_BAR_CLEARANCE_POINTS = 72;
 
+/**
+ * A message appears below the header, clear of a step's text and a sheet's fields. Above an open
+ * keyboard a field can reach that high, so the message then covers the header.
+ */
 export function ToastHost(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const clearance = {
+    marginTop: keyboardHeight > 0 ? 0 : HEADER_CLEARANCE_POINTS,
+    marginBottom: Math.max(0, keyboardHeight - bottom) + BOTTOM_BAR_CLEARANCE_POINTS,
+  };
   return (
     <Toaster
-      position="bottom-center"
-      offset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET_POINTS}
+      position="top-center"
+      positionerStyle={clearance}
       swipeToDismissDirection="left"
       visibleToasts={2}
       // The iOS window overlay is modal to VoiceOver, and sheets are in the tree anyway.
