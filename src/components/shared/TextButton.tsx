@@ -26,7 +26,7 @@ export function TextButton({
   return (
     <Touchable label={label} style={[styles.row, style]} {...touchableProps}>
       {icon ? <AppIcon icon={icon} size={18} color={colors[color]} /> : null}
-      <AppText variant="bodyStrong" color={color} style={styles.label}>
+      <AppText variant="bodyStrong" color={color} isCentered style={styles.label}>
         {label}
       </AppText>
     </Touchable>

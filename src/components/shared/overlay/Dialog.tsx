@@ -24,11 +24,11 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
     <Overlay onDismiss={onDismiss}>
       <View style={[styles.container, { marginTop: top, marginBottom: bottom }]}>
         <View role="alertdialog" aria-label={title} style={styles.panel}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.stack}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <OverlayTitle title={title} />
             <AppText color="textSecondary">{message}</AppText>
+            <View style={styles.buttons}>{children}</View>
           </ScrollView>
-          <View style={styles.stack}>{children}</View>
         </View>
       </View>
     </Overlay>
@@ -41,17 +41,17 @@ const createStyles = ({ colors }: Theme) =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      padding: spacing.xl,
+      padding: spacing.lg,
       pointerEvents: 'box-none',
     },
     panel: {
       flexShrink: 1,
-      gap: spacing.xl,
       width: '100%',
-      maxWidth: 400,
-      padding: spacing.xl,
+      maxWidth: 344,
+      overflow: 'hidden',
       borderRadius: radii.sheet,
       backgroundColor: colors.card,
     },
-    stack: { gap: spacing.sm },
+    content: { gap: spacing.sm, padding: spacing.xl },
+    buttons: { gap: spacing.sm, marginTop: spacing.lg },
   });
