@@ -19,6 +19,7 @@ export const lightColors = {
   diagramSurface: '#FFFFFF',
   /** Light in both themes, because a dark part is hard to identify on a dark surface. */
   partSurface: '#F0F3FA',
+  onPartSurface: '#14141F',
   note: '#FFF8DF',
   divider: '#E4E7EF',
   /** The outline of a field or checkbox. */
@@ -51,6 +52,7 @@ export const darkColors: Colors = {
   inset: '#30384D',
   diagramSurface: '#39425A',
   partSurface: '#C9D1E0',
+  onPartSurface: '#14141F',
   note: '#39321C',
   divider: '#343B4F',
   outline: '#8B93A8',

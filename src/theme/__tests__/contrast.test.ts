@@ -18,6 +18,7 @@ const TEXT_PAIRS = [
   ...TEXT_COLORS.flatMap((color) => SURFACES.map((surface) => [color, surface])),
   ['onAccent', 'accent'],
   ['onAccent', 'danger'],
+  ['onPartSurface', 'partSurface'],
   ['onHero', 'hero'],
   ['onHeroSecondary', 'hero'],
   ['heroAccent', 'hero'],
