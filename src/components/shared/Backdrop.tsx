@@ -1,8 +1,7 @@
 import { memo, useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 // Android keeps a bitmap of each Svg's size, so the gradient is a narrow strip that is stretched.
@@ -12,7 +11,7 @@ export const Backdrop = memo(function Backdrop(): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
   // Twice the window's width, so that rounding leaves no gap. `Screen` clips the excess.
-  const scaleX = (2 * useScreenLayout().width) / STRIP_WIDTH_POINTS;
+  const scaleX = (2 * useWindowDimensions().width) / STRIP_WIDTH_POINTS;
   return (
     <View aria-hidden style={[styles.strip, { transform: [{ scaleX }] }]}>
       <Svg width="100%" height="100%">
