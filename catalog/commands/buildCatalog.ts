@@ -1,6 +1,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { quantizePng } from '../raster/quantizePng';
 import { renderPng } from '../raster/renderPng';
 import { compilePartAssets } from './partAssets';
 import { ASSETS_DIRECTORY } from './paths';
@@ -19,7 +20,7 @@ async function buildCatalog(): Promise<void> {
   const { compileAssets, listOrphanedAssets } = await import('./catalogAssets');
   const assets = compileAssets();
   for (const [assetPath, svg] of assets.imageSvgs) {
-    writeAsset(assetPath, renderPng(svg));
+    writeAsset(assetPath, await quantizePng(renderPng(svg)));
   }
   for (const [assetPath, text] of assets.textFiles) {
     writeAsset(assetPath, text);

@@ -8,7 +8,7 @@ import { compileCatalog } from '../compiler/compileCatalog';
 import { compileModel } from '../compiler/compileModel';
 import { formatAssetIndex } from '../compiler/formatAssetIndex';
 import { compileIllustrations } from '../illustrations/compileIllustrations';
-import { createModelSvg } from '../raster/diagramSvg';
+import { createThumbnailSvg } from '../raster/thumbnailSvg';
 import { formatJson } from './formatJson';
 import { listModelFiles, loadModel } from './modelFiles';
 import { compilePartAssets } from './partAssets';
@@ -19,8 +19,6 @@ export interface CatalogAssets {
   textFiles: ReadonlyMap<string, string>;
   imageSvgs: ReadonlyMap<string, string>;
 }
-
-const THUMBNAIL_SIZE_PIXELS = 480;
 
 export function readAsset(assetPath: string): string | undefined {
   const filePath = path.join(ASSETS_DIRECTORY, assetPath);
@@ -45,17 +43,15 @@ function hashImages(imageSvgs: ReadonlyMap<string, string>): Record<string, stri
 export function compileAssets(): CatalogAssets {
   const models = listModelFiles().map(loadModel).map(compileModel);
   const catalog = compileCatalog(models, readShippedIds());
-  const size = { width: THUMBNAIL_SIZE_PIXELS, height: THUMBNAIL_SIZE_PIXELS };
+  const stagesById = Object.fromEntries(models.map(({ id, geometry }) => [id, geometry.stages]));
   const thumbnailSvgs = new Map(
-    models.map(({ id, geometry }) => [
-      `thumbnails/${id}.png`,
-      createModelSvg(geometry, { viewIndex: geometry.bestViewIndex, ...size }),
-    ]),
+    models.map(({ id, geometry }) => [`thumbnails/${id}.png`, createThumbnailSvg(geometry)]),
   );
   const imageSvgs = new Map([...thumbnailSvgs, ...compileIllustrations()]);
   const textFiles = new Map<string, string>([
     ...models.map(({ id, geometry }) => [`geometry/${id}.json`, formatJson(geometry)] as const),
     ['catalog.json', formatJson(catalog)],
+    ['stages.json', formatJson(stagesById)],
     ...compilePartAssets(),
     ['image-hashes.json', formatJson(hashImages(imageSvgs))],
     ['index.ts', formatAssetIndex(models.map(({ id }) => id))],

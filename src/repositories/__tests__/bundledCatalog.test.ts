@@ -1,6 +1,6 @@
 import { sumBy } from '@/utils/collections';
 
-import { bundledCatalog, findThumbnail, loadGeometry } from '../bundledCatalog';
+import { bundledCatalog, findThumbnail, getStages, loadGeometry } from '../bundledCatalog';
 
 const blueprintIds = bundledCatalog.blueprints.map(({ id }) => id);
 
@@ -14,6 +14,10 @@ describe('bundled assets', () => {
 
   it('has a thumbnail for every model', () => {
     expect(blueprintIds.filter((id) => findThumbnail(id) === undefined)).toEqual([]);
+  });
+
+  it("has the stages of every model's geometry", () => {
+    expect(blueprintIds.map(getStages)).toEqual(blueprintIds.map((id) => loadGeometry(id).stages));
   });
 
   it('returns the same geometry object on every call', () => {
