@@ -12,29 +12,9 @@ import type {
 import type { WorkshopData } from '@/types/workshop';
 import { groupBy, memoizeByReference, sumBy } from '@/utils/collections';
 
+import { getGroup } from './recordGroups';
+
 const DEFAULT_SETTINGS: Settings = { contentVersion: 0, fadesEarlierPieces: true };
-const NO_RECORDS: readonly never[] = [];
-
-type Lookup<Item> = (records: readonly Item[], key: string) => readonly Item[];
-
-/**
- * Builds its index once per collection reference. Results keep their reference until the
- * collection changes, so a store selector can return them.
- */
-export function createLookup<Item>(getKey: (record: Item) => string): Lookup<Item> {
-  const getIndex = memoizeByReference((records: readonly Item[]) => groupBy(records, getKey));
-  return (records, key) => getIndex(records).get(key) ?? NO_RECORDS;
-}
-
-const lookUpBlueprints = createLookup<Blueprint>((blueprint) => blueprint.id);
-const lookUpParts = createLookup<Part>((part) => part.blueprintId);
-const lookUpPartsById = createLookup<Part>((part) => part.id);
-const lookUpSteps = createLookup<Step>((step) => step.blueprintId);
-const lookUpStepParts = createLookup<StepPart>((stepPart) => stepPart.stepId);
-const lookUpFavorites = createLookup<Favorite>((favorite) => favorite.blueprintId);
-const lookUpNotes = createLookup<BenchNote>((note) => note.blueprintId);
-const lookUpSessions = createLookup<BuildSession>((session) => session.blueprintId);
-const lookUpHistory = createLookup<HistoryEntry>((entry) => entry.id);
 
 const sortSteps = memoizeByReference((steps: readonly Step[]) =>
   [...steps].sort((first, second) => first.index - second.index),
@@ -49,15 +29,15 @@ export function findBlueprint(
   data: Pick<WorkshopData, 'blueprints'>,
   blueprintId: string,
 ): Blueprint | undefined {
-  return lookUpBlueprints(data.blueprints, blueprintId)[0];
+  return getGroup(data.blueprints, 'id', blueprintId)[0];
 }
 
 export function getParts(data: Pick<WorkshopData, 'parts'>, blueprintId: string): readonly Part[] {
-  return lookUpParts(data.parts, blueprintId);
+  return getGroup(data.parts, 'blueprintId', blueprintId);
 }
 
 export function findPart(data: Pick<WorkshopData, 'parts'>, partId: string): Part | undefined {
-  return lookUpPartsById(data.parts, partId)[0];
+  return getGroup(data.parts, 'id', partId)[0];
 }
 
 export function countPieces(data: Pick<WorkshopData, 'parts'>, blueprintId: string): number {
@@ -66,35 +46,35 @@ export function countPieces(data: Pick<WorkshopData, 'parts'>, blueprintId: stri
 
 /** Ordered by `Step.index`. */
 export function getSteps(data: Pick<WorkshopData, 'steps'>, blueprintId: string): readonly Step[] {
-  return sortSteps(lookUpSteps(data.steps, blueprintId));
+  return sortSteps(getGroup(data.steps, 'blueprintId', blueprintId));
 }
 
 export function getStepParts(
   data: Pick<WorkshopData, 'stepParts'>,
   stepId: string,
 ): readonly StepPart[] {
-  return lookUpStepParts(data.stepParts, stepId);
+  return getGroup(data.stepParts, 'stepId', stepId);
 }
 
 export function findFavorite(
   data: Pick<WorkshopData, 'favorites'>,
   blueprintId: string,
 ): Favorite | undefined {
-  return lookUpFavorites(data.favorites, blueprintId)[0];
+  return getGroup(data.favorites, 'blueprintId', blueprintId)[0];
 }
 
 export function findNote(
   data: Pick<WorkshopData, 'notes'>,
   blueprintId: string,
 ): BenchNote | undefined {
-  return lookUpNotes(data.notes, blueprintId)[0];
+  return getGroup(data.notes, 'blueprintId', blueprintId)[0];
 }
 
 export function getSessions(
   data: Pick<WorkshopData, 'sessions'>,
   blueprintId: string,
 ): readonly BuildSession[] {
-  return lookUpSessions(data.sessions, blueprintId);
+  return getGroup(data.sessions, 'blueprintId', blueprintId);
 }
 
 export function hasCompletedSession(
@@ -113,23 +93,33 @@ export function findUnfinishedSession(
   data: Pick<WorkshopData, 'sessions'>,
   blueprintId: string,
 ): BuildSession | undefined {
-  return lookUpSessions(filterUnfinishedSessions(data.sessions), blueprintId)[0];
+  return getGroup(filterUnfinishedSessions(data.sessions), 'blueprintId', blueprintId)[0];
 }
 
 export function findOpenSession(
   data: Pick<WorkshopData, 'sessions'>,
   blueprintId: string,
 ): BuildSession | undefined {
-  return lookUpSessions(filterUnfinishedSessions(data.sessions), blueprintId).find(isSessionOpen);
+  return getGroup(filterUnfinishedSessions(data.sessions), 'blueprintId', blueprintId).find(
+    isSessionOpen,
+  );
 }
 
 export function findHistoryEntry(
   data: Pick<WorkshopData, 'history'>,
   historyEntryId: string,
 ): HistoryEntry | undefined {
-  return lookUpHistory(data.history, historyEntryId)[0];
+  return getGroup(data.history, 'id', historyEntryId)[0];
 }
 
 export function getSettings(data: Pick<WorkshopData, 'settings'>): Settings {
   return data.settings[0] ?? DEFAULT_SETTINGS;
+}
+
+export function createLookup<Item>(
+  getKey: (record: Item) => string,
+): (records: readonly Item[], key: string) => readonly Item[] {
+  const noRecords: readonly Item[] = [];
+  const getIndex = memoizeByReference((records: readonly Item[]) => groupBy(records, getKey));
+  return (records, key) => getIndex(records).get(key) ?? noRecords;
 }

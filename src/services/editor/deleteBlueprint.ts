@@ -1,4 +1,5 @@
 import { findBlueprint, getSessions } from '@/services/lookups';
+import { replaceGroups } from '@/services/recordGroups';
 import { EMPTY_WORKSHOP_DATA, type WorkshopChanges, type WorkshopData } from '@/types/workshop';
 
 import { deleteDraft } from './draftStorage';
@@ -6,7 +7,6 @@ import {
   omitUnchangedCollections,
   replaceBlueprintContent,
   replaceBlueprintRecords,
-  replaceMatchingRecords,
 } from './recordChanges';
 
 /** For user blueprints only. Its step logs and history entries stay. */
@@ -17,17 +17,13 @@ export function deleteBlueprint(
   if (findBlueprint(data, blueprintId)?.source !== 'user') {
     return {};
   }
-  const sessionIds = new Set(getSessions(data, blueprintId).map((session) => session.id));
+  const sessionIds = getSessions(data, blueprintId).map((session) => session.id);
   return omitUnchangedCollections(data, {
     ...replaceBlueprintContent(data, blueprintId, EMPTY_WORKSHOP_DATA),
     ...deleteDraft(data, { blueprintId }),
     favorites: replaceBlueprintRecords(data.favorites, blueprintId, []),
     notes: replaceBlueprintRecords(data.notes, blueprintId, []),
-    sessions: replaceBlueprintRecords(data.sessions, blueprintId, []),
-    partChecks: replaceMatchingRecords(
-      data.partChecks,
-      ({ sessionId }) => sessionIds.has(sessionId),
-      [],
-    ),
+    sessions: replaceGroups(data.sessions, 'id', sessionIds, []),
+    partChecks: replaceGroups(data.partChecks, 'sessionId', sessionIds, []),
   });
 }

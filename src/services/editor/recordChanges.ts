@@ -1,4 +1,5 @@
 import { getSteps } from '@/services/lookups';
+import { replaceGroups } from '@/services/recordGroups';
 import {
   COLLECTION_NAMES,
   type BlueprintContent,
@@ -38,11 +39,7 @@ export function replaceBlueprintRecords<Item extends { blueprintId: string }>(
   blueprintId: string,
   replacements: readonly Item[],
 ): readonly Item[] {
-  return replaceMatchingRecords(
-    records,
-    (record) => record.blueprintId === blueprintId,
-    replacements,
-  );
+  return replaceGroups(records, 'blueprintId', [blueprintId], replacements);
 }
 
 export function replaceBlueprintContent(
@@ -50,16 +47,12 @@ export function replaceBlueprintContent(
   blueprintId: string,
   { blueprints, parts, steps, stepParts }: BlueprintContent,
 ): BlueprintContent {
-  const stepIds = new Set(getSteps(data, blueprintId).map((step) => step.id));
+  const stepIds = getSteps(data, blueprintId).map((step) => step.id);
   return {
-    blueprints: replaceMatchingRecords(data.blueprints, ({ id }) => id === blueprintId, blueprints),
+    blueprints: replaceGroups(data.blueprints, 'id', [blueprintId], blueprints),
     parts: replaceBlueprintRecords(data.parts, blueprintId, parts),
     steps: replaceBlueprintRecords(data.steps, blueprintId, steps),
-    stepParts: replaceMatchingRecords(
-      data.stepParts,
-      ({ stepId }) => stepIds.has(stepId),
-      stepParts,
-    ),
+    stepParts: replaceGroups(data.stepParts, 'stepId', stepIds, stepParts),
   };
 }
 

@@ -13,9 +13,10 @@ import { hasSameFields, omitUnchangedCollections, replaceBlueprintContent } from
 function createSteps(data: WorkshopData, draft: BlueprintDraft): Step[] {
   const savedSteps = getSteps(data, draft.blueprintId);
   return draft.steps.map((draftStep, index) => {
-    const step = { ...draftStep, ...stepFormSchema.parse(draftStep), index: index + 1 };
+    const step = { ...draftStep, index: index + 1 };
     const savedStep = savedSteps.at(index);
-    return savedStep && hasSameFields(savedStep, step) ? savedStep : step;
+    const isUnchanged = savedStep !== undefined && hasSameFields(savedStep, step);
+    return isUnchanged ? savedStep : { ...step, ...stepFormSchema.parse(step) };
   });
 }
 

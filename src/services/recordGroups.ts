@@ -1,0 +1,102 @@
+import { groupBy, memoizeByReference, sumBy } from '@/utils/collections';
+
+/** A group is the records of a collection that have the same value in one field, in their order. */
+type Groups<Item> = ReadonlyMap<string, readonly Item[]>;
+
+const NO_RECORDS: readonly never[] = [];
+
+const getGroupsByField = memoizeByReference(
+  (_records: readonly object[]) => new Map<string, Groups<object>>(),
+);
+
+function getGroups<Field extends string, Item extends Record<Field, string>>(
+  records: readonly Item[],
+  field: Field,
+): Groups<Item> {
+  const groupsByField = getGroupsByField(records);
+  if (!groupsByField.has(field)) {
+    groupsByField.set(
+      field,
+      groupBy(records, (record) => record[field]),
+    );
+  }
+  return groupsByField.get(field) as Groups<Item>;
+}
+
+/**
+ * The records whose `field` is `key`. The result keeps its reference for as long as `records`
+ * does, so a store selector can return it.
+ */
+export function getGroup<Field extends string, Item extends Record<Field, string>>(
+  records: readonly Item[],
+  field: Field,
+  key: string,
+): readonly Item[] {
+  return getGroups(records, field).get(key) ?? NO_RECORDS;
+}
+
+function hasSameReferences(first: readonly object[], second: readonly object[]): boolean {
+  return first.length === second.length && first.every((record, index) => record === second[index]);
+}
+
+/** Writes `changedGroups` over the indexes of their previous records, and appends what is left. */
+function overwriteGroups<Field extends string, Item extends Record<Field, string>>(
+  records: readonly Item[],
+  field: Field,
+  changedGroups: Groups<Item>,
+): Item[] {
+  const addedCount = sumBy(
+    [...changedGroups],
+    ([key, group]) => group.length - getGroup(records, field, key).length,
+  );
+  const length = records.length + addedCount;
+
+  // The records past `length` fill the gaps. Their whole groups are written, to keep their order.
+  const writtenGroups = new Map(changedGroups);
+  for (const { [field]: key } of records.slice(length)) {
+    if (!writtenGroups.has(key)) {
+      writtenGroups.set(key, getGroup(records, field, key));
+    }
+  }
+
+  const writtenRecords = [...writtenGroups.values()].flat();
+  let nextIndex = 0;
+  return records
+    .slice(0, length)
+    .map((record) => (writtenGroups.has(record[field]) ? writtenRecords[nextIndex++] : record))
+    .concat(writtenRecords.slice(nextIndex));
+}
+
+/**
+ * Removes the records whose `field` is in `removedKeys`, and stores each group of `replacements`.
+ * Returns `records` itself if no reference differs.
+ *
+ * Storage fills its pages by index, so the other records don't shift: only the last ones move, into
+ * the gaps. Each group keeps its order, but may not be contiguous.
+ */
+export function replaceGroups<Field extends string, Item extends Record<Field, string>>(
+  records: readonly Item[],
+  field: Field,
+  removedKeys: readonly string[],
+  replacements: readonly Item[],
+): readonly Item[] {
+  const previousGroups = getGroups(records, field);
+  const replacementGroups = groupBy(replacements, (record): string => record[field]);
+  const changedGroups = new Map<string, readonly Item[]>();
+  for (const key of new Set([...replacementGroups.keys(), ...removedKeys])) {
+    const group = replacementGroups.get(key) ?? NO_RECORDS;
+    if (!hasSameReferences(group, previousGroups.get(key) ?? NO_RECORDS)) {
+      changedGroups.set(key, group);
+    }
+  }
+  if (changedGroups.size === 0) {
+    return records;
+  }
+
+  // The result inherits the unchanged groups, so their subscribers don't render again.
+  const result = overwriteGroups(records, field, changedGroups);
+  const groups = new Map(previousGroups);
+  changedGroups.forEach((group, key) => groups.set(key, group));
+  getGroupsByField(result).set(field, groups);
+  return result;
+}
