@@ -7,6 +7,8 @@ export const TRANSACTION_KEY = 'transaction';
 export const JOURNAL_KEY_PREFIX = 'journal:';
 export const BACKUP_KEY_PREFIX = 'backup:';
 
+const PAGE_SUFFIX_PATTERN = /^(?::([1-9]\d*))?$/;
+
 /** `stepLogs`, `stepLogs:1`, `stepLogs:2` and so on. */
 export function getPageKey(collection: CollectionName, pageIndex: number): string {
   return pageIndex === 0 ? collection : `${collection}:${pageIndex}`;
@@ -14,9 +16,9 @@ export function getPageKey(collection: CollectionName, pageIndex: number): strin
 
 /** The page indexes of `collection` that occur in `keys`, in ascending order. */
 export function findPageIndexes(collection: CollectionName, keys: readonly string[]): number[] {
-  const pattern = new RegExp(`^${collection}(?::([1-9]\\d*))?$`);
   return keys
-    .map((key) => pattern.exec(key))
+    .filter((key) => key.startsWith(collection))
+    .map((key) => PAGE_SUFFIX_PATTERN.exec(key.slice(collection.length)))
     .filter((match) => match !== null)
     .map((match) => Number(match[1] ?? 0))
     .sort((first, second) => first - second);

@@ -2,7 +2,7 @@ import type { CollectionName } from '@/types/workshop';
 
 import type { Change } from './journal';
 import { getPageKey } from './keys';
-import { assertRecordValid } from './validation';
+import { assertRecordsValid } from './validation';
 
 /** Android writes a value of about 2 MB, and then rejects every read of it. */
 const MAX_VALUE_BYTES = 1_000_000;
@@ -75,9 +75,8 @@ export function getPageChanges(
   next: readonly object[],
 ): Change[] {
   const changedIndexes = findChangedIndexes(previous, next);
-  changedIndexes
-    .filter((index) => index < next.length)
-    .forEach((index) => assertRecordValid(collection, next[index], index));
+  const writtenIndexes = changedIndexes.filter((index) => index < next.length);
+  assertRecordsValid(collection, next, writtenIndexes);
 
   // An empty last page has no changed record, but is added or removed when the length changes.
   const endIndexes = previous.length === next.length ? [] : [previous.length, next.length];

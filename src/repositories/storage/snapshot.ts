@@ -10,7 +10,7 @@ import type { StoredEntries } from './entryReader';
 import type { Change } from './journal';
 import { findPageIndexes, getPageKey, getUnusedBackupKey, VERSION_KEY } from './keys';
 import { countPages, RECORDS_PER_PAGE, serializePage } from './pages';
-import { isRecordValid } from './validation';
+import { areRecordsValid } from './validation';
 
 const FORMAT_VERSION = 1;
 
@@ -44,8 +44,11 @@ function parsePage(collection: CollectionName, value = ''): ParsedPage {
   if (!Array.isArray(candidates)) {
     return { records: [], isValid: false };
   }
-  const records = candidates.filter((candidate) => isRecordValid(collection, candidate));
-  return { records, isValid: records.length === candidates.length };
+  if (areRecordsValid(collection, candidates)) {
+    return { records: candidates, isValid: true };
+  }
+  const records = candidates.filter((candidate) => areRecordsValid(collection, [candidate]));
+  return { records, isValid: false };
 }
 
 function createChange(stored: StoredEntries, key: string, value: string | undefined): Change {
