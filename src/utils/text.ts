@@ -47,17 +47,19 @@ function createTermMatcher(term: string): (normalizedText: string) => boolean {
   return (normalizedText) => normalizedText.includes(term);
 }
 
+/** `createSearchMatcher` for a caller that caches the results of `normalizeSearchText`. */
+export function createNormalizedTextMatcher(query: string): (normalizedText: string) => boolean {
+  const termMatchers = normalizeSearchText(query).split(' ').map(createTermMatcher);
+  return (normalizedText) => termMatchers.every((matchesTerm) => matchesTerm(normalizedText));
+}
+
 /** Matches text that contains every word of `query`, in any order. An empty query matches all. */
 export function createSearchMatcher(query: string): (text: string) => boolean {
-  const normalizedQuery = normalizeSearchText(query);
-  if (normalizedQuery === '') {
+  if (query === '') {
     return () => true;
   }
-  const termMatchers = normalizedQuery.split(' ').map(createTermMatcher);
-  return (text) => {
-    const normalizedText = normalizeSearchText(text);
-    return termMatchers.every((matchesTerm) => matchesTerm(normalizedText));
-  };
+  const matchesQuery = createNormalizedTextMatcher(query);
+  return (text) => matchesQuery(normalizeSearchText(text));
 }
 
 /** Keeps a size such as "2 × 4" on one line. */

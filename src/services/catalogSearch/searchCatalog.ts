@@ -1,8 +1,8 @@
 import type { Blueprint } from '@/types/records';
 import type { WorkshopData } from '@/types/workshop';
-import { groupBy } from '@/utils/collections';
+import { groupBy, memoizeByReference } from '@/utils/collections';
 import { CATEGORY_LABELS, DIFFICULTY_LABELS } from '@/utils/labels';
-import { createSearchMatcher } from '@/utils/text';
+import { createNormalizedTextMatcher, normalizeSearchText } from '@/utils/text';
 
 import type { CatalogFilter } from './filters';
 import { orderCatalog } from './order';
@@ -24,16 +24,23 @@ function applyFilters(data: CatalogData, filters: readonly CatalogFilter[]): Blu
   );
 }
 
-function getSearchableText({ title, category, difficulty, description = '' }: Blueprint): string {
-  return [title, CATEGORY_LABELS[category], DIFFICULTY_LABELS[difficulty], description].join(' ');
-}
+const getSearchText = memoizeByReference((blueprint: Blueprint) => {
+  const { title, category, difficulty, description = '' } = blueprint;
+  const details = [CATEGORY_LABELS[category], DIFFICULTY_LABELS[difficulty], description].join(' ');
+  const titleText = normalizeSearchText(title);
+  return { titleText, fullText: `${titleText} ${normalizeSearchText(details)}` };
+});
 
 /** Matches in the title come first. Otherwise the catalog's order is kept. */
 export function searchCatalog(data: CatalogData, { text, filters }: CatalogQuery): Blueprint[] {
-  const matchesText = createSearchMatcher(text);
-  const results = applyFilters(data, filters).filter((blueprint) =>
-    matchesText(getSearchableText(blueprint)),
+  const candidates = applyFilters(data, filters);
+  if (text === '') {
+    return candidates;
+  }
+  const matchesQuery = createNormalizedTextMatcher(text);
+  const results = candidates.filter((blueprint) => matchesQuery(getSearchText(blueprint).fullText));
+  const titleMatches = results.filter((blueprint) =>
+    matchesQuery(getSearchText(blueprint).titleText),
   );
-  const titleMatches = results.filter((blueprint) => matchesText(blueprint.title));
   return [...new Set([...titleMatches, ...results])];
 }

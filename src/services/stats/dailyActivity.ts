@@ -11,7 +11,7 @@ export interface LogSummary {
   day: EpochDay;
   blueprintId: string;
   stepCount: number;
-  lastLogTimeMs: number;
+  lastCompletedAt: string;
 }
 
 /** Has a key for each day with a step log. A blueprint can have several summaries on one day. */
@@ -20,25 +20,36 @@ export type DailyActivity = ReadonlyMap<EpochDay, readonly LogSummary[]>;
 export type StepLogData = Pick<WorkshopData, 'stepLogs' | 'archivedStepLogs'>;
 
 /** A log counts for the date that it was written with, so a change of time zone never moves it. */
+function getLogDate(log: StepLog): string {
+  return log.completedAt.slice(0, ISO_DATE_LENGTH);
+}
+
+/** The index of the first log after `startIndex` that has another date or blueprint. */
+function findSummaryEndIndex(logs: readonly StepLog[], startIndex: number): number {
+  const { blueprintId } = logs[startIndex];
+  const date = getLogDate(logs[startIndex]);
+  for (let index = startIndex + 1; index < logs.length; index += 1) {
+    const log = logs[index];
+    if (log.blueprintId !== blueprintId || getLogDate(log) !== date) {
+      return index;
+    }
+  }
+  return logs.length;
+}
+
 const summarizeLogs = memoizeByReference((logs: readonly StepLog[]): LogSummary[] => {
   const summaries: LogSummary[] = [];
-  let endIndex = 0;
-  while (endIndex < logs.length) {
-    const startIndex = endIndex;
-    const { blueprintId, completedAt } = logs[startIndex];
-    const date = completedAt.slice(0, ISO_DATE_LENGTH);
-    while (
-      logs[endIndex]?.blueprintId === blueprintId &&
-      logs[endIndex].completedAt.startsWith(date)
-    ) {
-      endIndex += 1;
-    }
+  let startIndex = 0;
+  while (startIndex < logs.length) {
+    const endIndex = findSummaryEndIndex(logs, startIndex);
+    const lastLog = logs[endIndex - 1];
     summaries.push({
-      day: parseEpochDay(date),
-      blueprintId,
+      day: parseEpochDay(getLogDate(lastLog)),
+      blueprintId: lastLog.blueprintId,
       stepCount: endIndex - startIndex,
-      lastLogTimeMs: Date.parse(logs[endIndex - 1].completedAt),
+      lastCompletedAt: lastLog.completedAt,
     });
+    startIndex = endIndex;
   }
   return summaries;
 });

@@ -32,7 +32,7 @@ function selectTopBlueprintId(runSummaries: readonly LogSummary[]): string {
     .map(([blueprintId, summaries]) => ({
       blueprintId,
       stepCount: sumStepCounts(summaries),
-      lastLogTimeMs: Math.max(...summaries.map((summary) => summary.lastLogTimeMs)),
+      lastLogTimeMs: Math.max(...summaries.map((summary) => Date.parse(summary.lastCompletedAt))),
     }))
     .sort(
       (first, second) =>
