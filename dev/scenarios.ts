@@ -1,3 +1,4 @@
+import { createBlueprintContent } from '@test/factories';
 import { createFakeRepository, type FakeRepository } from '@test/fakes/createFakeRepository';
 
 import { bundledCatalog } from '@/repositories/bundledCatalog';
@@ -40,6 +41,9 @@ const SCENARIOS: Record<string, Scenario | undefined> = {
   },
   'corrupt-data': () => ({
     repository: { ...createInstalledRepository(), open: async () => ({ hasCorruptData: true }) },
+  }),
+  'incomplete-blueprint': () => ({
+    repository: createFakeRepository({ ...createBlueprintContent(), steps: [] }),
   }),
   // The long-text blueprint's cover is a photo, so the Catalog throws while it renders.
   'render-fails': () => ({
