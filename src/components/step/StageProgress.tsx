@@ -41,7 +41,7 @@ interface ProgressLinkProps {
 }
 
 /** Shows how far the build has come or, without a `currentStep`, where the displayed step is. */
-export function StageProgress({
+export const StageProgress = memo(function StageProgress({
   instructions,
   stepIndex,
   currentStep = stepIndex,
@@ -83,7 +83,7 @@ export function StageProgress({
       </View>
     </View>
   );
-}
+});
 
 const StageBar = memo(function StageBar({ stage, completedCount }: StageBarProps): ReactElement {
   const stepCount = countStageSteps(stage);
@@ -96,7 +96,11 @@ const StageBar = memo(function StageBar({ stage, completedCount }: StageBarProps
   );
 });
 
-function ProgressLink({ label, icon, onPress }: ProgressLinkProps): ReactElement {
+const ProgressLink = memo(function ProgressLink({
+  label,
+  icon,
+  onPress,
+}: ProgressLinkProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable label={label} onPress={onPress} style={styles.link}>
@@ -106,7 +110,7 @@ function ProgressLink({ label, icon, onPress }: ProgressLinkProps): ReactElement
       </AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { marginHorizontal: spacing.lg },

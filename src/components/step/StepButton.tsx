@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
@@ -11,7 +11,7 @@ const MAX_LABEL_FONT_SCALE = 1.15;
 type StepButtonProps = Omit<ComponentProps<typeof Button>, 'size' | 'style'>;
 
 /** Keeps its size whatever its label, so that Back and Next never move. */
-export function StepButton(buttonProps: StepButtonProps): ReactElement {
+export const StepButton = memo(function StepButton(buttonProps: StepButtonProps): ReactElement {
   const { isShort } = useScreenLayout();
   return (
     <Button
@@ -21,7 +21,7 @@ export function StepButton(buttonProps: StepButtonProps): ReactElement {
       {...buttonProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { paddingHorizontal: spacing.sm, paddingVertical: 0 },

@@ -9,6 +9,9 @@ import { spacing } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import { formatStepPosition } from '@/utils/format';
 
+/** "Step 233 of 233" at this scale fits between the buttons on the narrowest screen. */
+const MAX_NARROW_FONT_SCALE = 1.15;
+
 interface StepHeaderProps {
   instructions: Instructions;
   stepIndex: number;
@@ -25,6 +28,7 @@ export function StepHeader({
 }: StepHeaderProps): ReactElement {
   const { isNarrow } = useScreenLayout();
   const stage = stages.length > 1 ? findStage(stages, stepIndex) : undefined;
+  const maxFontScale = isNarrow ? MAX_NARROW_FONT_SCALE : MAX_TITLE_FONT_SCALE;
   return (
     <View style={styles.header}>
       {leading}
@@ -34,7 +38,7 @@ export function StepHeader({
           variant={isNarrow ? 'subheading' : 'heading'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {formatStepPosition(stepIndex, steps.length)}
         </AppText>
@@ -43,7 +47,7 @@ export function StepHeader({
           color="textSecondary"
           numberOfLines={1}
           adjustsFontSizeToFit={stage !== undefined}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {stage?.name ?? blueprint.title}
         </AppText>

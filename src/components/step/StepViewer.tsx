@@ -1,16 +1,23 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { BottomBar } from '@/components/shared/BottomBar';
 import { Screen } from '@/components/shared/Screen';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import type { Instructions } from '@/services/stepViewer/instructions';
+import { getStepContent } from '@/services/stepViewer/stepContent';
+import { spacing } from '@/theme/theme';
 
 import { StepListSheet } from './list/StepListSheet';
 import { StepPage } from './page/StepPage';
+import { getPageMargin } from './pageMargin';
 import { StageProgress } from './StageProgress';
 import { StepButton } from './StepButton';
 import { useStepAnnouncement } from './useStepAnnouncement';
 
+/** The handlers keep their references, so that a new step renders no control again. */
 interface StepViewerProps {
   instructions: Instructions;
   /** The displayed step. */
@@ -25,7 +32,7 @@ interface StepViewerProps {
   /** Never called on the last step. */
   onSwipeForward: () => void;
   /** Called on each tap or gesture that changes the view but not the step. */
-  onViewChange?: () => void;
+  onActivity?: () => void;
 }
 
 /** The layout that Build Steps and Step Preview share. It never changes a build's progress. */
@@ -37,42 +44,45 @@ export function StepViewer({
   mainButton,
   onShowStep,
   onSwipeForward,
-  onViewChange,
+  onActivity,
 }: StepViewerProps): ReactElement {
   const [isListOpen, setIsListOpen] = useState(false);
   const position = { instructions, stepIndex, currentStep };
-  useStepAnnouncement(instructions, stepIndex);
+  const step = useMemo(() => getStepContent(instructions, stepIndex), [instructions, stepIndex]);
+  useStepAnnouncement(instructions, step);
+  // Each row is inset by `spacing.lg`, which this reduces on a narrow screen.
+  const marginHorizontal = getPageMargin(useScreenLayout()) - spacing.lg;
 
-  function showPreviousStep(): void {
-    onShowStep(stepIndex - 1);
-  }
+  const showPreviousStep = useLatestCallback(() => onShowStep(stepIndex - 1));
 
-  function openList(): void {
+  const openList = useLatestCallback(() => {
     setIsListOpen(true);
-    onViewChange?.();
-  }
+    onActivity?.();
+  });
 
   return (
     <Screen isFullWidth>
-      {header}
-      <StageProgress {...position} onShowStep={onShowStep} onOpenList={openList} />
-      <StepPage
-        instructions={instructions}
-        stepIndex={stepIndex}
-        onSwipeBack={stepIndex > 1 ? showPreviousStep : undefined}
-        onSwipeForward={stepIndex < instructions.steps.length ? onSwipeForward : undefined}
-        onViewChange={onViewChange}
-      />
-      <BottomBar direction="row">
-        <StepButton
-          label="Back"
-          variant="secondary"
-          icon={ChevronLeft}
-          disabled={stepIndex === 1}
-          onPress={showPreviousStep}
+      <View style={{ flex: 1, marginHorizontal }}>
+        {header}
+        <StageProgress {...position} onShowStep={onShowStep} onOpenList={openList} />
+        <StepPage
+          step={step}
+          geometry={instructions.geometry}
+          onSwipeBack={stepIndex > 1 ? showPreviousStep : undefined}
+          onSwipeForward={stepIndex < instructions.steps.length ? onSwipeForward : undefined}
+          onActivity={onActivity}
         />
-        {mainButton}
-      </BottomBar>
+        <BottomBar direction="row">
+          <StepButton
+            label="Back"
+            variant="secondary"
+            icon={ChevronLeft}
+            disabled={stepIndex === 1}
+            onPress={showPreviousStep}
+          />
+          {mainButton}
+        </BottomBar>
+      </View>
       <StepListSheet
         {...position}
         isOpen={isListOpen}

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { MissingSteps } from '@/components/step/MissingSteps';
+import { StepHeader } from '@/components/step/StepHeader';
 import { StepViewer } from '@/components/step/StepViewer';
 import { useInstructions } from '@/components/step/useInstructions';
 import type { Instructions } from '@/services/stepViewer/instructions';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { AdvanceButton } from './components/AdvanceButton';
-import { BuildHeader } from './components/BuildHeader';
+import { HeaderActions } from './components/HeaderActions';
+import { PauseButton } from './components/PauseButton';
 import { useBuildSteps } from './hooks/useBuildSteps';
 import { useBuildVisit } from './hooks/useBuildVisit';
 
@@ -27,16 +29,17 @@ function Build({ instructions }: { instructions: Instructions }): ReactElement {
       stepIndex={build.stepIndex}
       currentStep={build.currentStep}
       header={
-        <BuildHeader
+        <StepHeader
           instructions={instructions}
           stepIndex={build.stepIndex}
-          onActivity={build.recordActivity}
+          leading={<PauseButton blueprintId={blueprint.id} />}
+          trailing={<HeaderActions blueprintId={blueprint.id} onActivity={build.recordActivity} />}
         />
       }
       mainButton={<AdvanceButton build={build} />}
       onShowStep={build.showStep}
       onSwipeForward={build.advanceStep}
-      onViewChange={build.recordActivity}
+      onActivity={build.recordActivity}
     />
   );
 }

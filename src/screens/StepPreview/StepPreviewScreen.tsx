@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { Badge } from '@/components/shared/Badge';
 import { IconButton } from '@/components/shared/IconButton';
@@ -10,6 +11,7 @@ import { StepButton } from '@/components/step/StepButton';
 import { StepHeader } from '@/components/step/StepHeader';
 import { StepViewer } from '@/components/step/StepViewer';
 import { useInstructions } from '@/components/step/useInstructions';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -19,12 +21,9 @@ export function StepPreviewScreen({
 }: RootScreenProps<'StepPreview'>): ReactElement {
   const instructions = useInstructions(route.params.blueprintId);
   const [stepIndex, setStepIndex] = useState(1);
+  const showNextStep = useLatestCallback(() => setStepIndex(stepIndex + 1));
   if (!instructions) {
     return <MissingSteps />;
-  }
-
-  function showNextStep(): void {
-    setStepIndex(stepIndex + 1);
   }
 
   return (
@@ -35,17 +34,8 @@ export function StepPreviewScreen({
         <StepHeader
           instructions={instructions}
           stepIndex={stepIndex}
-          leading={
-            <IconButton label="Go back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
-          }
-          trailing={
-            <Badge
-              label="Preview"
-              tone="purple"
-              icon={Eye}
-              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            />
-          }
+          leading={<BackButton />}
+          trailing={<PreviewBadge />}
         />
       }
       mainButton={
@@ -60,3 +50,14 @@ export function StepPreviewScreen({
     />
   );
 }
+
+const BackButton = memo(function BackButton(): ReactElement {
+  const navigation = useRootNavigation();
+  return <IconButton label="Go back" icon={ChevronLeft} onPress={() => navigation.goBack()} />;
+});
+
+const PreviewBadge = memo(function PreviewBadge(): ReactElement {
+  return (
+    <Badge label="Preview" tone="purple" icon={Eye} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} />
+  );
+});

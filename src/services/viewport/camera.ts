@@ -34,6 +34,8 @@ interface LayoutRequest extends StepView {
 
 export interface DiagramLayout {
   viewBox: Bounds;
+  /** In points. */
+  newPieces: readonly Bounds[];
   zoomLimits: ZoomLimits;
   /** What the zoom button centers on, in points. */
   zoomTarget: Point;
@@ -71,6 +73,7 @@ export function getDiagramLayout(request: LayoutRequest): DiagramLayout {
   );
   return {
     viewBox,
+    newPieces,
     zoomLimits: getZoomLimits(viewport, mapToViewport(modelViewBox, viewBox, viewport)),
     zoomTarget: findZoomTarget(newPieces),
   };

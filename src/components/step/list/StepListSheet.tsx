@@ -8,6 +8,7 @@ import { SheetFooter } from '@/components/shared/overlay/SheetFooter';
 import { VirtualList } from '@/components/shared/VirtualList';
 import type { Instructions } from '@/services/stepViewer/instructions';
 import { listStepItems, type StepListItem } from '@/services/stepViewer/stepList';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 
 import { StageHeading } from './StageHeading';
 import { StepRow } from './StepRow';
@@ -50,6 +51,7 @@ export function StepListSheet({
             label={`Return to step ${currentStep}`}
             variant="tonal"
             icon={Undo2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             onPress={() => selectStep(currentStep)}
             style={styles.returnButton}
           />

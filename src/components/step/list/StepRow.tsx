@@ -1,9 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TextInitial from 'lucide-react-native/icons/text-initial';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
+import { AppIcon } from '@/components/shared/AppIcon';
 import { AppText } from '@/components/shared/AppText';
 import { Touchable } from '@/components/shared/Touchable';
 import { useStyles } from '@/hooks/useStyles';
@@ -21,7 +22,7 @@ interface StepRowProps {
   onPress: (stepIndex: number) => void;
 }
 
-export function StepRow({
+export const StepRow = memo(function StepRow({
   instructions,
   stepIndex,
   currentStep,
@@ -51,21 +52,21 @@ export function StepRow({
         />
       ) : (
         <View style={styles.textIcon}>
-          <TextInitial size={20} color={colors.textSecondary} />
+          <AppIcon icon={TextInitial} size={20} color={colors.textSecondary} />
         </View>
       )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isCurrent ? 'accent' : 'text'}>
           {isCurrent ? `Step ${stepIndex} · Current` : `Step ${stepIndex}`}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {step.text}
         </AppText>
       </View>
-      {isDone ? <CircleCheck size={20} color={colors.success} /> : null}
+      {isDone ? <AppIcon icon={CircleCheck} size={20} color={colors.success} /> : null}
     </Touchable>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -1,70 +1,42 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
 
-import { listUsedParts, type Instructions } from '@/services/stepViewer/instructions';
-import type { Camera } from '@/services/viewport/camera';
+import type { StepContent } from '@/services/stepViewer/stepContent';
 import { isZoomed } from '@/services/viewport/zoom';
+import type { ModelGeometry } from '@/types/geometry';
 
-import { DiagramPicture } from '../picture/DiagramPicture';
-import { PhotoPicture } from '../picture/PhotoPicture';
-import { PictureCard } from '../picture/PictureCard';
-import { StepDetails } from './StepDetails';
+import { useCamera } from '../picture/useCamera';
+import { DiagramStep } from './DiagramStep';
+import { PhotoStep } from './PhotoStep';
 import { SwipeArea, type SwipeHandlers } from './SwipeArea';
 import { TextStep } from './TextStep';
-import { useCamera } from './useCamera';
 
 interface StepPageProps extends SwipeHandlers {
-  instructions: Instructions;
-  stepIndex: number;
-  onViewChange?: () => void;
+  step: StepContent;
+  geometry?: ModelGeometry;
+  onActivity?: () => void;
 }
 
-export function StepPage({
-  instructions,
-  stepIndex,
-  onViewChange,
+export const StepPage = memo(function StepPage({
+  step,
+  geometry,
+  onActivity,
   ...swipeHandlers
 }: StepPageProps): ReactElement {
-  const { steps, geometry } = instructions;
-  const { id: stepId, text, imageUri } = steps[stepIndex - 1];
-  const parts = useMemo(() => listUsedParts(instructions, stepId), [instructions, stepId]);
-  const [camera, setCamera] = useCamera(stepIndex);
+  const cameraProps = useCamera(step.index, onActivity);
 
-  function changeCamera(nextCamera: Camera): void {
-    setCamera(nextCamera);
-    onViewChange?.();
+  function renderStep(): ReactElement {
+    if (geometry) {
+      return <DiagramStep step={step} geometry={geometry} {...cameraProps} />;
+    }
+    if (step.imageUri) {
+      return <PhotoStep step={step} imageUri={step.imageUri} {...cameraProps} />;
+    }
+    return <TextStep step={step} />;
   }
 
-  const cameraProps = { camera, onCameraChange: changeCamera };
-
   return (
-    <SwipeArea isEnabled={!isZoomed(camera.zoom)} style={styles.page} {...swipeHandlers}>
-      {geometry ? (
-        <PictureCard>
-          {(size) => (
-            <DiagramPicture
-              geometry={geometry}
-              stepIndex={stepIndex}
-              size={size}
-              {...cameraProps}
-            />
-          )}
-        </PictureCard>
-      ) : null}
-      {imageUri ? (
-        <PictureCard>
-          {(size) => <PhotoPicture imageUri={imageUri} size={size} {...cameraProps} />}
-        </PictureCard>
-      ) : null}
-      {geometry || imageUri ? (
-        <StepDetails key={stepId} text={text} parts={parts} />
-      ) : (
-        <TextStep key={stepId} stepIndex={stepIndex} text={text} parts={parts} />
-      )}
+    <SwipeArea isEnabled={!isZoomed(cameraProps.camera.zoom)} {...swipeHandlers}>
+      {renderStep()}
     </SwipeArea>
   );
-}
-
-const styles = StyleSheet.create({
-  page: { flex: 1 },
 });

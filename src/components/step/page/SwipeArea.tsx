@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 const ACTIVATION_DISTANCE_POINTS = 16;
 const SWIPE_DISTANCE_POINTS = 56;
@@ -19,7 +20,6 @@ export interface SwipeHandlers {
 
 interface SwipeAreaProps extends SwipeHandlers {
   isEnabled: boolean;
-  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -27,40 +27,47 @@ export function SwipeArea({
   isEnabled,
   onSwipeBack,
   onSwipeForward,
-  style,
   children,
 }: SwipeAreaProps): ReactElement {
   const offsetX = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
-  function handleSwipe(translationX: number): void {
+  const handleSwipe = useLatestCallback((translationX: number) => {
     if (translationX > SWIPE_DISTANCE_POINTS) {
       onSwipeBack?.();
     } else if (translationX < -SWIPE_DISTANCE_POINTS) {
       onSwipeForward?.();
     }
-  }
+  });
 
-  const swipeGesture = Gesture.Pan()
-    .withTestId('step-swipe')
-    .enabled(isEnabled)
-    .maxPointers(1)
-    .hitSlop({ horizontal: -EDGE_WIDTH_POINTS })
-    .activeOffsetX([-ACTIVATION_DISTANCE_POINTS, ACTIVATION_DISTANCE_POINTS])
-    .failOffsetY([-ACTIVATION_DISTANCE_POINTS, ACTIVATION_DISTANCE_POINTS])
-    .onUpdate(({ translationX }) => {
-      offsetX.set(translationX * DRAG_RATIO);
-    })
-    .onEnd(({ translationX }, isCompleted) => {
-      offsetX.set(withTiming(0, { duration: RETURN_DURATION_MS }));
-      if (isCompleted) {
-        scheduleOnRN(handleSwipe, translationX);
-      }
-    });
+  const swipeGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('step-swipe')
+        .enabled(isEnabled)
+        .maxPointers(1)
+        .hitSlop({ horizontal: -EDGE_WIDTH_POINTS })
+        .activeOffsetX([-ACTIVATION_DISTANCE_POINTS, ACTIVATION_DISTANCE_POINTS])
+        .failOffsetY([-ACTIVATION_DISTANCE_POINTS, ACTIVATION_DISTANCE_POINTS])
+        .onUpdate(({ translationX }) => {
+          offsetX.set(translationX * DRAG_RATIO);
+        })
+        .onEnd(({ translationX }, isCompleted) => {
+          offsetX.set(withTiming(0, { duration: RETURN_DURATION_MS }));
+          if (isCompleted) {
+            scheduleOnRN(handleSwipe, translationX);
+          }
+        }),
+    [isEnabled, offsetX, handleSwipe],
+  );
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <Animated.View style={[style, dragStyle]}>{children}</Animated.View>
+      <Animated.View style={[styles.area, dragStyle]}>{children}</Animated.View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+});

@@ -6,12 +6,12 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
+import type { StepContent } from '@/services/stepViewer/stepContent';
 import { MAX_CONTENT_WIDTH_POINTS, radii, spacing, type Theme } from '@/theme/theme';
 import { fontFamilies } from '@/theme/typography';
-import type { Part } from '@/types/records';
 
-import { PartTiles } from './PartTiles';
-import { StepScrollView } from './StepScrollView';
+import { PartTiles } from '../details/PartTiles';
+import { StepScrollView } from '../details/StepScrollView';
 
 /** Longer text reads better as a plain paragraph than in large centered type. */
 const MAX_HEADLINE_LENGTH = 120;
@@ -21,25 +21,21 @@ const MAX_PICTURED_PART_COUNT = 3;
 const PICTURE_TO_WINDOW_HEIGHT_RATIO = 0.28;
 const PICTURES_TO_WINDOW_WIDTH_RATIO = 0.7;
 
-interface StepFigureProps {
-  stepIndex: number;
-  parts: readonly Part[];
-}
-
-interface TextStepProps extends StepFigureProps {
-  text: string;
+interface TextStepProps {
+  step: StepContent;
 }
 
 /** A user's step without a photo: its text replaces the picture. */
-export function TextStep({ stepIndex, text, parts }: TextStepProps): ReactElement {
+export function TextStep({ step }: TextStepProps): ReactElement {
+  const { index, text, parts } = step;
   const styles = useStyles(createStyles);
   const { isShort } = useScreenLayout();
   return (
-    <StepScrollView contentStyle={styles.content}>
+    <StepScrollView stepIndex={index} contentStyle={styles.content}>
       <Card style={styles.card}>
         {text.length <= MAX_HEADLINE_LENGTH ? (
           <>
-            <StepFigure stepIndex={stepIndex} parts={parts} />
+            <StepFigure step={step} />
             <AppText
               variant={isShort ? 'heading' : 'figure'}
               isCentered
@@ -61,14 +57,14 @@ export function TextStep({ stepIndex, text, parts }: TextStepProps): ReactElemen
 }
 
 /** The step's first parts in large or, if it uses none, its number. */
-function StepFigure({ stepIndex, parts }: StepFigureProps): ReactElement {
+function StepFigure({ step: { index, parts } }: TextStepProps): ReactElement {
   const styles = useStyles(createStyles);
   const { width, height } = useScreenLayout();
   if (parts.length === 0) {
     return (
       <View aria-hidden style={styles.numberCircle}>
         <AppText variant="title" color="onAccent">
-          {stepIndex}
+          {index}
         </AppText>
       </View>
     );

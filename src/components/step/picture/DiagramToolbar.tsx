@@ -5,8 +5,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TextInitial from 'lucide-react-native/icons/text-initial';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useStyles } from '@/hooks/useStyles';
 import { useDispatch, useWorkshop } from '@/hooks/useWorkshop';
@@ -15,30 +16,48 @@ import { setPieceFading } from '@/services/settings';
 import { NO_ZOOM } from '@/services/viewport/zoom';
 import { spacing, type Theme } from '@/theme/theme';
 
-import type { CameraProps } from './PictureCard';
 import { ToolbarButton } from './ToolbarButton';
+import type { CameraProps } from './useCamera';
 
-export const TOOLBAR_HEIGHT_POINTS = 48;
+interface DiagramToolbarProps extends CameraProps {
+  showsWords: boolean;
+  onToggleZoom: () => void;
+  onToggleWords: () => void;
+}
 
-interface DiagramButtonsProps extends CameraProps {
+interface CameraButtonsProps extends CameraProps {
   disabled: boolean;
   onToggleZoom: () => void;
 }
 
-interface DiagramToolbarProps extends Omit<DiagramButtonsProps, 'disabled'> {
-  showsWords: boolean;
-  onToggleWords: () => void;
-}
-
-export function DiagramToolbar({
+export const DiagramToolbar = memo(function DiagramToolbar({
   showsWords,
   onToggleWords,
-  ...buttonsProps
+  ...cameraProps
 }: DiagramToolbarProps): ReactElement {
   const styles = useStyles(createStyles);
+  const dispatch = useDispatch();
+  const fadesEarlierPieces = useWorkshop((data) => getSettings(data).fadesEarlierPieces);
+
+  const toggleFading = useLatestCallback(() => {
+    void dispatch(setPieceFading, { fadesEarlierPieces: !fadesEarlierPieces });
+    // The camera is unchanged, but the tap counts toward active time like any other.
+    cameraProps.onCameraChange({});
+  });
+
   return (
     <View style={styles.toolbar}>
-      <DiagramButtons disabled={showsWords} {...buttonsProps} />
+      <CameraButtons disabled={showsWords} {...cameraProps} />
+      <ToolbarButton
+        label="Fade earlier pieces"
+        caption="Fade"
+        icon={Layers2}
+        role="switch"
+        aria-checked={fadesEarlierPieces}
+        isActive={fadesEarlierPieces}
+        disabled={showsWords}
+        onPress={toggleFading}
+      />
       <ToolbarButton
         label="In words"
         caption="Words"
@@ -49,32 +68,24 @@ export function DiagramToolbar({
       />
     </View>
   );
-}
+});
 
-function DiagramButtons({
-  camera,
+function CameraButtons({
+  camera: { quarterTurnCount, showsWholeModel, zoom },
   disabled,
   onCameraChange,
   onToggleZoom,
-}: DiagramButtonsProps): ReactElement {
-  const dispatch = useDispatch();
-  const fadesEarlierPieces = useWorkshop((data) => getSettings(data).fadesEarlierPieces);
-  const { quarterTurnCount, showsWholeModel, zoom } = camera;
+}: CameraButtonsProps): ReactElement {
   const isZoomedIn = zoom.scale > 1;
-
-  function toggleFading(): void {
-    void dispatch(setPieceFading, { fadesEarlierPieces: !fadesEarlierPieces });
-    // `camera` is unchanged, but the tap counts toward active time like any other.
-    onCameraChange(camera);
-  }
-
-  function turnModel(direction: 1 | -1): void {
-    onCameraChange({ ...camera, quarterTurnCount: quarterTurnCount + direction, zoom: NO_ZOOM });
-  }
-
-  function toggleWholeModel(): void {
-    onCameraChange({ ...camera, showsWholeModel: !showsWholeModel, zoom: NO_ZOOM });
-  }
+  const turnLeft = useLatestCallback(() =>
+    onCameraChange({ quarterTurnCount: quarterTurnCount + 1, zoom: NO_ZOOM }),
+  );
+  const turnRight = useLatestCallback(() =>
+    onCameraChange({ quarterTurnCount: quarterTurnCount - 1, zoom: NO_ZOOM }),
+  );
+  const toggleWholeModel = useLatestCallback(() =>
+    onCameraChange({ showsWholeModel: !showsWholeModel, zoom: NO_ZOOM }),
+  );
 
   return (
     <>
@@ -83,14 +94,14 @@ function DiagramButtons({
         caption="Turn"
         icon={RotateCw}
         disabled={disabled}
-        onPress={() => turnModel(1)}
+        onPress={turnLeft}
       />
       <ToolbarButton
         label="Turn right"
         caption="Turn"
         icon={RotateCcw}
         disabled={disabled}
-        onPress={() => turnModel(-1)}
+        onPress={turnRight}
       />
       <ToolbarButton
         label={isZoomedIn ? 'Zoom out' : 'Zoom in'}
@@ -109,16 +120,6 @@ function DiagramButtons({
         disabled={disabled}
         onPress={toggleWholeModel}
       />
-      <ToolbarButton
-        label="Fade earlier pieces"
-        caption="Fade"
-        icon={Layers2}
-        role="switch"
-        aria-checked={fadesEarlierPieces}
-        isActive={fadesEarlierPieces}
-        disabled={disabled}
-        onPress={toggleFading}
-      />
     </>
   );
 }
@@ -128,7 +129,6 @@ const createStyles = ({ colors }: Theme) =>
     toolbar: {
       flexDirection: 'row',
       justifyContent: 'center',
-      height: TOOLBAR_HEIGHT_POINTS,
       paddingHorizontal: spacing.xs,
       borderTopWidth: 1,
       borderTopColor: colors.divider,

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/shared/AppIcon';
@@ -19,7 +19,7 @@ interface ToolbarButtonProps extends Omit<TouchableProps, 'children' | 'style'> 
   isActive?: boolean;
 }
 
-export function ToolbarButton({
+export const ToolbarButton = memo(function ToolbarButton({
   icon,
   caption,
   isActive = false,
@@ -27,10 +27,10 @@ export function ToolbarButton({
 }: ToolbarButtonProps): ReactElement {
   const { colors, tones } = useTheme();
   const color = isActive ? tones.blue.foreground : colors.text;
-  const backgroundColor = isActive ? tones.blue.background : colors.card;
+  const activeStyle = { backgroundColor: tones.blue.background, borderColor: tones.blue.solid };
   return (
     <Touchable style={styles.button} {...touchableProps}>
-      <View style={[styles.icon, { backgroundColor }]}>
+      <View style={[styles.icon, isActive && activeStyle]}>
         <AppIcon icon={icon} size={19} color={color} />
       </View>
       <AppText
@@ -43,10 +43,16 @@ export function ToolbarButton({
       </AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  button: { flex: 1, maxWidth: 88, alignItems: 'center', justifyContent: 'center' },
-  icon: { paddingHorizontal: 11, paddingVertical: 3, borderRadius: radii.pill },
+  button: { flex: 1, maxWidth: 88, alignItems: 'center', paddingTop: 4, paddingBottom: 3 },
+  icon: {
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radii.pill,
+  },
   caption: { fontFamily: fontFamilies.semiBold },
 });

@@ -1,24 +1,30 @@
 import Eye from 'lucide-react-native/icons/eye';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/shared/Badge';
-import { CORNER_NAMES, hasStepTurnedModel } from '@/services/viewport/camera';
+import { findFreeCorner, type Corner } from '@/services/viewport/badgeCorner';
+import { CORNER_NAMES, hasStepTurnedModel, type DiagramLayout } from '@/services/viewport/camera';
 import type { StepView } from '@/services/viewport/framing';
-import { spacing } from '@/theme/theme';
-import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
+
+import { CornerBadge, type BadgeContent } from './CornerBadge';
+
+const CORNER_SIZE_POINTS = { width: 176, height: 28 };
+const TOP_CORNERS: readonly Corner[] = [
+  { vertical: 'top', horizontal: 'left' },
+  { vertical: 'top', horizontal: 'right' },
+];
 
 interface ViewBadgeProps extends StepView {
+  layout: DiagramLayout;
   showsWholeModel: boolean;
 }
 
-function getBadgeProps({
+function getBadgeContent({
   geometry,
   stepIndex,
   viewIndex,
   showsWholeModel,
-}: ViewBadgeProps): ComponentProps<typeof Badge> | undefined {
+}: ViewBadgeProps): BadgeContent | undefined {
   const cornerName = CORNER_NAMES[viewIndex];
   if (viewIndex !== geometry.stepViewIndexes[stepIndex - 1]) {
     return { label: `From the ${cornerName}`, tone: 'blue', icon: Eye };
@@ -31,20 +37,10 @@ function getBadgeProps({
 
 /** Says why the picture differs from the previous one, if the new pieces aren't the only reason. */
 export function ViewBadge(props: ViewBadgeProps): ReactElement | null {
-  const badgeProps = getBadgeProps(props);
-  if (!badgeProps) {
+  const content = getBadgeContent(props);
+  if (!content) {
     return null;
   }
-  return (
-    <Badge {...badgeProps} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={styles.badge} />
-  );
+  const corner = findFreeCorner(props.layout, TOP_CORNERS, CORNER_SIZE_POINTS) ?? TOP_CORNERS[0];
+  return <CornerBadge {...corner} {...content} />;
 }
-
-const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    pointerEvents: 'none',
-  },
-});

@@ -13,7 +13,7 @@ import {
   type ZoomLimits,
 } from '@/services/viewport/zoom';
 
-import { createZoomGesture, ZOOM_TIMING } from './zoomGesture';
+import { useZoomGesture, ZOOM_TIMING } from './useZoomGesture';
 
 interface ZoomViewProps {
   zoom: Zoom;
@@ -64,7 +64,7 @@ export function ZoomView({
     onZoomChange(releasedZoom);
   }
 
-  const gesture = createZoomGesture({
+  const gesture = useZoomGesture({
     liveZoom,
     limits,
     pansWithOneFinger: isZoomed(zoom),
@@ -78,12 +78,16 @@ export function ZoomView({
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[styles.layer, liveStyle]}>
           {children}
-          <View style={[styles.layer, getZoomStyle(invertZoom(overviewZoom))]}>
-            {isPinching || isZoomed(zoom) ? renderOverview?.(overviewZoom) : null}
-          </View>
-          <View style={[styles.layer, getZoomStyle(invertZoom(drawnZoom))]}>
-            {renderRegion?.(drawnZoom)}
-          </View>
+          {renderOverview && (isPinching || isZoomed(zoom)) ? (
+            <View style={[styles.layer, getZoomStyle(invertZoom(overviewZoom))]}>
+              {renderOverview(overviewZoom)}
+            </View>
+          ) : null}
+          {renderRegion ? (
+            <View style={[styles.layer, getZoomStyle(invertZoom(drawnZoom))]}>
+              {renderRegion(drawnZoom)}
+            </View>
+          ) : null}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -1,39 +1,39 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StepDiagram } from '@/components/diagram/StepDiagram';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { getSettings } from '@/services/lookups';
-import { describeStep } from '@/services/stepWords/describeStep';
 import type { DiagramLayout } from '@/services/viewport/camera';
 import type { StepView } from '@/services/viewport/framing';
 import { isZoomed, zoomViewBox, type Zoom } from '@/services/viewport/zoom';
 
 import { ZoomView } from './ZoomView';
 
-interface ZoomableDiagramProps extends StepView {
+interface DiagramRegionProps extends StepView {
   layout: DiagramLayout;
   zoom: Zoom;
-  onZoomChange: (zoom: Zoom) => void;
+  animatesNewPieces?: boolean;
 }
 
-interface DiagramRegionProps extends Omit<ZoomableDiagramProps, 'onZoomChange'> {
-  animatesNewPieces?: boolean;
+interface ZoomableDiagramProps extends Omit<DiagramRegionProps, 'animatesNewPieces'> {
+  descriptions: readonly string[];
+  onZoomChange: (zoom: Zoom) => void;
 }
 
 /** Its accessible name is the step in words, so a screen reader needs no switch to get them. */
 export function ZoomableDiagram({
+  descriptions,
   zoom,
   onZoomChange,
   ...regionProps
 }: ZoomableDiagramProps): ReactElement {
-  const { geometry, stepIndex, layout } = regionProps;
-  const words = useMemo(() => describeStep(geometry, stepIndex).join(' '), [geometry, stepIndex]);
+  const label = `Diagram. ${descriptions.join(' ')}`;
   return (
-    <View accessible role="img" aria-label={`Diagram. ${words}`} style={styles.viewport}>
+    <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
       <ZoomView
         zoom={zoom}
-        limits={layout.zoomLimits}
+        limits={regionProps.layout.zoomLimits}
         onZoomChange={onZoomChange}
         renderRegion={(drawnZoom) => (
           <DiagramRegion {...regionProps} zoom={drawnZoom} animatesNewPieces />
@@ -62,8 +62,4 @@ const DiagramRegion = memo(function DiagramRegion({
       isZoomed={isZoomed(zoom)}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden' },
 });

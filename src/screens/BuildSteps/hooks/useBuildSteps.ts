@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useConfirm } from '@/hooks/useConfirm';
 import { useDependencies } from '@/hooks/useDependencies';
@@ -101,10 +102,10 @@ export function useBuildSteps(blueprintId: string, stepCount: number): BuildStep
     stepIndex,
     currentStep,
     stepCount,
-    recordActivity,
-    showStep,
-    advanceStep,
-    finishBuild,
-    continueFromHere,
+    recordActivity: useLatestCallback(recordActivity),
+    showStep: useLatestCallback(showStep),
+    advanceStep: useLatestCallback(advanceStep),
+    finishBuild: useLatestCallback(finishBuild),
+    continueFromHere: useLatestCallback(continueFromHere),
   };
 }

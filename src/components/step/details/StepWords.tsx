@@ -4,30 +4,37 @@ import { StyleSheet, View } from 'react-native';
 import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
 import { AppText } from '@/components/shared/AppText';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { describeStep } from '@/services/stepWords/describeStep';
+import type { StepContent } from '@/services/stepViewer/stepContent';
 import { spacing } from '@/theme/theme';
 import type { ModelGeometry } from '@/types/geometry';
 import { preventDimensionBreaks } from '@/utils/text';
 
-import { StepScrollView } from '../page/StepScrollView';
+import { StepScrollView } from './StepScrollView';
 
 interface StepWordsProps {
+  step: StepContent;
   geometry: ModelGeometry;
-  stepIndex: number;
+  /** Starts with the step's own text, and leaves out the pictures to give each line more room. */
+  isTextOnly: boolean;
 }
 
-export function StepWords({ geometry, stepIndex }: StepWordsProps): ReactElement {
+export function StepWords({ step, geometry, isTextOnly }: StepWordsProps): ReactElement {
   const { isTablet } = useScreenLayout();
-  const descriptions = describeStep(geometry, stepIndex);
-  const placements = geometry.placements.filter((placement) => placement.stepIndex === stepIndex);
+  const placements = geometry.placements.filter((placement) => placement.stepIndex === step.index);
   return (
-    <StepScrollView style={styles.list} contentStyle={styles.content}>
-      {descriptions.map((description, index) => (
+    <StepScrollView stepIndex={step.index} contentStyle={styles.content}>
+      {isTextOnly ? <AppText variant="bodyStrong">{step.text}</AppText> : null}
+      {step.descriptions.map((description, index) => (
         <View key={index} accessible style={styles.row}>
-          <PartThumbnail {...geometry.parts[placements[index].partId]} size={44} />
+          {isTextOnly ? null : (
+            <PartThumbnail
+              {...geometry.parts[placements[index].partId]}
+              size={isTablet ? 64 : 44}
+            />
+          )}
           <View style={styles.text}>
             <AppText variant="captionStrong" color="textSecondary">
-              Piece {index + 1} of {descriptions.length}
+              {`Piece ${index + 1} of ${placements.length}`}
             </AppText>
             <AppText variant={isTablet ? 'step' : 'body'}>
               {preventDimensionBreaks(description)}
@@ -40,8 +47,7 @@ export function StepWords({ geometry, stepIndex }: StepWordsProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.lg },
+  content: { gap: spacing.lg, paddingVertical: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -1,64 +1,63 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
+import type { StepContent } from '@/services/stepViewer/stepContent';
 import { spacing } from '@/theme/theme';
-import type { Part } from '@/types/records';
 
-import { MAX_TILE_COLUMN_COUNT, PartTiles } from './PartTiles';
+import { PartTiles } from './PartTiles';
 import { StepScrollView } from './StepScrollView';
+import { MAX_TILE_COLUMN_COUNT } from './tileLayout';
 
 const MAX_HEIGHT_TO_WINDOW_RATIO = 0.32;
 
+interface StepDetailsProps {
+  step: StepContent;
+}
+
+/** In points. */
 interface DetailsMetrics {
-  /** Fits a row of tiles and nearly every bundled text, so that the picture rarely changes its size. */
+  /** Fits a bundled step's tiles and text, so that the diagram keeps its size between steps. */
   minHeight: number;
+  gap: number;
   fontSize: number;
   lineHeight: number;
 }
 
-interface StepDetailsProps {
-  text: string;
-  parts: readonly Part[];
-}
-
 function getDetailsMetrics({ isShort, isTablet }: ScreenLayout): DetailsMetrics {
   if (isShort) {
-    return { minHeight: 138, fontSize: 15, lineHeight: 20 };
+    return { minHeight: 146, gap: 5, fontSize: 15, lineHeight: 19 };
   }
   if (isTablet) {
-    return { minHeight: 172, fontSize: 21, lineHeight: 30 };
+    return { minHeight: 184, gap: spacing.md, fontSize: 21, lineHeight: 28 };
   }
-  return { minHeight: 168, fontSize: 17, lineHeight: 24 };
+  return { minHeight: 190, gap: spacing.sm, fontSize: 17, lineHeight: 23 };
 }
 
 /** The parts and text below a picture. The text comes first if the parts take several rows. */
 export const StepDetails = memo(function StepDetails({
-  text,
-  parts,
+  step: { index, text, parts },
 }: StepDetailsProps): ReactElement {
   const screenLayout = useScreenLayout();
-  const { fontScale } = useWindowDimensions();
-  const { height, hasLargeText } = screenLayout;
-  const { minHeight, fontSize, lineHeight } = getDetailsMetrics(screenLayout);
+  const { height, fontScale, hasLargeText } = screenLayout;
+  const { minHeight, gap, ...fontStyle } = getDetailsMetrics(screenLayout);
   const maxHeight = height * MAX_HEIGHT_TO_WINDOW_RATIO;
   const reservedHeight = hasLargeText ? maxHeight : Math.min(minHeight * fontScale, maxHeight);
   const isTextFirst = hasLargeText || parts.length > MAX_TILE_COLUMN_COUNT;
   const instruction = (
-    <View style={[styles.instruction, { minHeight: 2 * lineHeight }]}>
-      <AppText variant="step" style={{ fontSize, lineHeight }}>
-        {text}
-      </AppText>
-    </View>
+    <AppText variant="step" style={[styles.instruction, fontStyle]}>
+      {text}
+    </AppText>
   );
   return (
     <StepScrollView
+      stepIndex={index}
       style={[styles.details, { maxHeight }]}
-      contentStyle={[styles.content, { minHeight: reservedHeight }]}
+      contentStyle={{ minHeight: reservedHeight, gap, paddingTop: gap }}
     >
       {isTextFirst ? instruction : null}
-      <PartTiles parts={parts} style={styles.tiles} />
+      <PartTiles parts={parts} />
       {isTextFirst ? null : instruction}
     </StepScrollView>
   );
@@ -66,7 +65,5 @@ export const StepDetails = memo(function StepDetails({
 
 const styles = StyleSheet.create({
   details: { flexGrow: 0 },
-  content: { flexGrow: 0, gap: spacing.sm, paddingTop: spacing.sm },
-  tiles: { flexGrow: 1 },
-  instruction: { justifyContent: 'center', paddingHorizontal: spacing.sm },
+  instruction: { paddingHorizontal: spacing.xs },
 });

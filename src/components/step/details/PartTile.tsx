@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PartPicture } from '@/components/diagram/PartPicture';
+import { AppText } from '@/components/shared/AppText';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useStyles } from '@/hooks/useStyles';
+import { getColorName } from '@/services/partLibrary';
+import { radii, type Theme } from '@/theme/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
+import type { Part } from '@/types/records';
+import { preventDimensionBreaks } from '@/utils/text';
+
+import { TILE_PADDING_POINTS, type TileLayout } from './tileLayout';
+
+const DIGIT_WIDTH_TO_FONT_SIZE_RATIO = 0.62;
+const MIN_PICTURE_WIDTH_POINTS = 16;
+
+interface PartTileProps {
+  /** With the quantity that the step uses. */
+  part: Part;
+  layout: TileLayout;
+}
+
+/** A panel with the quantity and the picture, and the part's name and color below or beside it. */
+export function PartTile({
+  part: { name, code, colorHex, quantity },
+  layout: { width, isWide, panel, quantityFontSize, labelStyle },
+}: PartTileProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { fontScale } = useScreenLayout();
+  const colorName = getColorName(colorHex);
+  const quantityText = `${quantity}×`;
+  const quantityWidth =
+    quantityText.length *
+    quantityFontSize *
+    DIGIT_WIDTH_TO_FONT_SIZE_RATIO *
+    Math.min(fontScale, MAX_TITLE_FONT_SCALE);
+  const freeWidth = panel.width - quantityWidth - 3 * TILE_PADDING_POINTS;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${quantity} ${colorName} ${name}`}
+      style={[styles.tile, isWide && styles.wideTile, { width }]}
+    >
+      <View style={[styles.panel, { minWidth: panel.width, minHeight: panel.height }]}>
+        <AppText
+          variant="figure"
+          color="onPartSurface"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={{ fontSize: quantityFontSize }}
+        >
+          {quantityText}
+        </AppText>
+        <PartPicture
+          code={code}
+          colorHex={colorHex}
+          size={panel.height - 2 * TILE_PADDING_POINTS}
+          maxWidth={Math.max(freeWidth, MIN_PICTURE_WIDTH_POINTS)}
+        />
+      </View>
+      <View style={[styles.labels, isWide && styles.wideLabels]}>
+        <AppText variant="captionStrong" style={labelStyle}>
+          {preventDimensionBreaks(name)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" style={labelStyle}>
+          {colorName}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, shadow }: Theme) =>
+  StyleSheet.create({
+    tile: {
+      padding: TILE_PADDING_POINTS,
+      borderRadius: radii.inset,
+      backgroundColor: colors.card,
+      boxShadow: shadow,
+    },
+    wideTile: { flexDirection: 'row' },
+    panel: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-evenly',
+      borderRadius: radii.inset - TILE_PADDING_POINTS,
+      backgroundColor: colors.partSurface,
+    },
+    labels: { paddingVertical: TILE_PADDING_POINTS },
+    wideLabels: { flex: 1, justifyContent: 'center' },
+  });

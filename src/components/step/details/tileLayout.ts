@@ -1,0 +1,108 @@
+import type { ScreenLayout } from '@/hooks/useScreenLayout';
+import type { Size } from '@/services/diagram/rectangle';
+import { getColorName } from '@/services/partLibrary';
+import type { Part } from '@/types/records';
+
+import { getPageMargin } from '../pageMargin';
+
+export const TILE_GAP_POINTS = 6;
+/** Around the panel, and above and below the labels. */
+export const TILE_PADDING_POINTS = 3;
+/** A bundled step has at most this many parts, so it takes one row. */
+export const MAX_TILE_COLUMN_COUNT = 4;
+/** Every library part's name is within this length. A longer one needs a wide tile. */
+const MAX_COLUMN_NAME_LENGTH = 24;
+const MIN_WIDE_TILE_WIDTH_POINTS = 280;
+const MIN_PANEL_HEIGHT_POINTS = 28;
+const WIDE_PANEL_ASPECT_RATIO = 1.8;
+const CHARACTER_WIDTH_TO_FONT_SIZE_RATIO = 0.49;
+
+/** In points. */
+interface TileTypography {
+  quantityFontSize: number;
+  labelStyle: { fontSize: number; lineHeight: number; paddingHorizontal: number };
+}
+
+export interface TileLayout extends TileTypography {
+  width: number;
+  /** Puts the labels beside the panel, not below it. */
+  isWide: boolean;
+  /** Holds the quantity and the picture. */
+  panel: Size;
+}
+
+/** In points. Labels of four lines, or large text, make a tile higher. */
+function getTileHeight({ isShort }: ScreenLayout): number {
+  return isShort ? 76 : 104;
+}
+
+function countColumns(parts: readonly Part[], { isTablet, hasLargeText }: ScreenLayout): number {
+  if (hasLargeText || parts.some((part) => part.name.length > MAX_COLUMN_NAME_LENGTH)) {
+    return Math.min(parts.length, isTablet ? 2 : 1);
+  }
+  const rowCount = Math.ceil(parts.length / MAX_TILE_COLUMN_COUNT);
+  return Math.ceil(parts.length / rowCount);
+}
+
+function getTileTypography(tileWidth: number): TileTypography {
+  if (tileWidth >= MIN_WIDE_TILE_WIDTH_POINTS) {
+    return {
+      quantityFontSize: 26,
+      labelStyle: { fontSize: 15, lineHeight: 20, paddingHorizontal: 12 },
+    };
+  }
+  if (tileWidth >= 145) {
+    return {
+      quantityFontSize: 22,
+      labelStyle: { fontSize: 13, lineHeight: 16, paddingHorizontal: 8 },
+    };
+  }
+  if (tileWidth >= 114) {
+    return {
+      quantityFontSize: 20,
+      labelStyle: { fontSize: 12, lineHeight: 15, paddingHorizontal: 4 },
+    };
+  }
+  return {
+    quantityFontSize: 16,
+    labelStyle: { fontSize: 11, lineHeight: 13, paddingHorizontal: 2 },
+  };
+}
+
+/** Of the tile with the most lines. A name and a color each take one or two. */
+function estimateLabelLineCount(parts: readonly Part[], charactersPerLine: number): number {
+  const countLines = (label: string): number => (label.length > charactersPerLine ? 2 : 1);
+  return Math.max(
+    ...parts.map(({ name, colorHex }) => countLines(name) + countLines(getColorName(colorHex))),
+  );
+}
+
+/** The panel above the labels gets the height that they leave. */
+function getUpperPanelSize(
+  parts: readonly Part[],
+  content: Size,
+  { labelStyle }: TileTypography,
+): Size {
+  const lineWidth = content.width - 2 * labelStyle.paddingHorizontal;
+  const characterWidth = labelStyle.fontSize * CHARACTER_WIDTH_TO_FONT_SIZE_RATIO;
+  const lineCount = estimateLabelLineCount(parts, lineWidth / characterWidth);
+  const labelsHeight = lineCount * labelStyle.lineHeight + 2 * TILE_PADDING_POINTS;
+  return { ...content, height: Math.max(content.height - labelsHeight, MIN_PANEL_HEIGHT_POINTS) };
+}
+
+/** For a non-empty `parts`. */
+export function getTileLayout(parts: readonly Part[], screenLayout: ScreenLayout): TileLayout {
+  const columnCount = countColumns(parts, screenLayout);
+  const rowWidth = screenLayout.width - 2 * getPageMargin(screenLayout);
+  const width = Math.floor((rowWidth - (columnCount - 1) * TILE_GAP_POINTS) / columnCount);
+  const content = {
+    width: width - 2 * TILE_PADDING_POINTS,
+    height: getTileHeight(screenLayout) - 2 * TILE_PADDING_POINTS,
+  };
+  const typography = getTileTypography(width);
+  const isWide = width >= MIN_WIDE_TILE_WIDTH_POINTS;
+  const panel = isWide
+    ? { ...content, width: content.height * WIDE_PANEL_ASPECT_RATIO }
+    : getUpperPanelSize(parts, content, typography);
+  return { ...typography, width, isWide, panel };
+}
