@@ -6,7 +6,7 @@ import { expect, test } from '../support/test';
 test('detail before Start', async ({ page }) => {
   await openScenario(page, 'write-fails');
   await openBlueprint(page, 'Ladder Truck');
-  await expect(page.getByRole('button', { name: 'Start Build' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Add note' })).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'detail');
 
   await pressButton(page, 'Add note');
@@ -70,4 +70,19 @@ test('detail with the longest text', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Note' }).pressSequentially('One more thing. ');
   await expect(page.getByText(/^Too long/)).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'detail-note-too-long');
+});
+
+test('detail of a wide model that has been turned', async ({ page }) => {
+  await openScenario(page, 'empty');
+  await openBlueprint(page, 'Evergreen Steam Locomotive');
+  await pressButton(page, 'Turn right');
+  await expect(page.getByRole('img', { name: 'Finished model' }).locator('svg')).toBeVisible();
+  await captureScreen(page, 'detail-turned');
+});
+
+test('detail of a blueprint without steps', async ({ page }) => {
+  await openScenario(page, 'incomplete-blueprint');
+  await openBlueprint(page, 'Test Crane');
+  await expect(page.getByText(/needs at least one part and one step/)).toBeInViewport();
+  await captureScreen(page, 'detail-incomplete');
 });

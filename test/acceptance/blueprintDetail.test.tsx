@@ -1,23 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { ModelDiagram } from '@/components/diagram/ModelDiagram';
-import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
+import { bundledCatalog } from '@/repositories/bundledCatalog';
 import { getBundledContent } from '@test/bundledContent';
 import { createBlueprintContent, createData, createSession } from '@test/factories';
-import { openBlueprint } from '@test/openBlueprint';
-import { flushUpdates, pressButton, renderApp } from '@test/renderApp';
-
-jest.mock('@/components/diagram/ModelDiagram', () => ({ ModelDiagram: jest.fn(() => null) }));
+import { launchDetail } from '@test/launchDetail';
+import { flushUpdates, pressButton } from '@test/renderApp';
 
 const [BUNDLED_BLUEPRINT] = bundledCatalog.blueprints;
 const CONTENT = createBlueprintContent();
 const PAUSED_BUILD = createData(CONTENT, { sessions: [createSession({ currentStep: 3 })] });
-
-async function launchDetail(data, title = 'Test Crane') {
-  const dependencies = await renderApp(data);
-  await openBlueprint(title);
-  return dependencies;
-}
 
 /** Holds the next write until the returned function is called. */
 function deferNextWrite(repository) {
@@ -65,24 +56,17 @@ describe('facts', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
+
+  it('include the progress of an open build', async () => {
+    await launchDetail(PAUSED_BUILD);
+
+    expect(screen.getByRole('progressbar', { name: 'Build progress' })).toHaveAccessibilityValue({
+      now: 50,
+    });
+  });
 });
 
 describe('a bundled model', () => {
-  it.each([
-    ['Turn left', 1],
-    ['Turn right', 3],
-  ])('shows the neighboring corner on "%s"', async (name, quarterTurnCount) => {
-    await launchDetail(getBundledContent(BUNDLED_BLUEPRINT.id), BUNDLED_BLUEPRINT.title);
-    const layoutEvent = { nativeEvent: { layout: { width: 300, height: 200 } } };
-    fireEvent(screen.getByLabelText('Finished model'), 'layout', layoutEvent);
-
-    await pressButton(name);
-
-    const expectedViewIndex =
-      (loadGeometry(BUNDLED_BLUEPRINT.id).bestViewIndex + quarterTurnCount) % 4;
-    expect(jest.mocked(ModelDiagram).mock.lastCall[0].viewIndex).toBe(expectedViewIndex);
-  });
-
   it('offers no Edit, Duplicate or Delete', async () => {
     await launchDetail(getBundledContent(BUNDLED_BLUEPRINT.id), BUNDLED_BLUEPRINT.title);
 

@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
 
 import { FavoriteButton } from '@/components/blueprint/FavoriteButton';
 import { BottomBar } from '@/components/shared/BottomBar';
@@ -9,20 +8,23 @@ import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { isBuildable } from '@/services/buildability';
 import { findBlueprint } from '@/services/lookups';
-import { spacing } from '@/theme/theme';
 import type { RootScreenProps } from '@/types/navigation';
 
-import { AuthorActions } from './components/AuthorActions';
-import { BenchNote } from './components/BenchNote';
-import { BlueprintHeading } from './components/BlueprintHeading';
+import { BlueprintOverview } from './components/BlueprintOverview';
 import { BuildButtons } from './components/BuildButtons';
-import { FactsCard } from './components/FactsCard';
 import { MissingBlueprint } from './components/MissingBlueprint';
-import { ModelPicture } from './components/ModelPicture';
 import { PreviewButton } from './components/PreviewButton';
 
 export function BlueprintDetailScreen({ route }: RootScreenProps<'BlueprintDetail'>): ReactElement {
-  const { blueprintId } = route.params;
+  return <BlueprintDetail blueprintId={route.params.blueprintId} />;
+}
+
+// Pause and Save return here with a new `route` object that has the same parameters.
+const BlueprintDetail = memo(function BlueprintDetail({
+  blueprintId,
+}: {
+  blueprintId: string;
+}): ReactElement {
   const blueprint = useWorkshop((data) => findBlueprint(data, blueprintId));
   const canBuild = useWorkshop((data) => isBuildable(data, blueprintId));
   if (!blueprint) {
@@ -39,13 +41,7 @@ export function BlueprintDetailScreen({ route }: RootScreenProps<'BlueprintDetai
           </>
         }
       />
-      <ScrollView contentContainerStyle={styles.content}>
-        <ModelPicture blueprint={blueprint} />
-        <BlueprintHeading blueprint={blueprint} />
-        <FactsCard blueprint={blueprint} />
-        {blueprint.source === 'user' ? <AuthorActions blueprintId={blueprintId} /> : null}
-        <BenchNote blueprintId={blueprintId} />
-      </ScrollView>
+      <BlueprintOverview blueprint={blueprint} />
       <BottomBar>
         {canBuild ? (
           <BuildButtons blueprintId={blueprintId} />
@@ -55,13 +51,4 @@ export function BlueprintDetailScreen({ route }: RootScreenProps<'BlueprintDetai
       </BottomBar>
     </Screen>
   );
-}
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
 });

@@ -2,30 +2,33 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppIcon } from '@/components/shared/AppIcon';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { TextButton } from '@/components/shared/TextButton';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
+import { useWorkshop } from '@/hooks/useWorkshop';
+import { findNote, findOpenSession } from '@/services/lookups';
 import { spacing } from '@/theme/theme';
 
 const MAX_NOTE_LINE_COUNT = 4;
 
 interface BenchNoteCardProps {
-  noteText: string | undefined;
-  /** Undefined without an open session. */
-  currentStep: number | undefined;
+  blueprintId: string;
   onEdit: () => void;
 }
 
-export function BenchNoteCard({ noteText, currentStep, onEdit }: BenchNoteCardProps): ReactElement {
+export function BenchNoteCard({ blueprintId, onEdit }: BenchNoteCardProps): ReactElement {
   const { colors, tones } = useTheme();
   const { isNarrow, hasLargeText } = useScreenLayout();
+  const noteText = useWorkshop((data) => findNote(data, blueprintId)?.text);
+  const currentStep = useWorkshop((data) => findOpenSession(data, blueprintId)?.currentStep);
   const hasIcon = !isNarrow && !hasLargeText;
   return (
     <Card style={[styles.card, { backgroundColor: colors.note }]}>
       <View style={styles.titleRow}>
-        {hasIcon ? <StickyNote size={18} color={tones.orange.foreground} /> : null}
+        {hasIcon ? <AppIcon icon={StickyNote} size={18} color={tones.orange.foreground} /> : null}
         <AppText role="heading" variant="bodyStrong" style={styles.title}>
           {currentStep === undefined ? 'Bench note' : `Bench note · Step\u00A0${currentStep}`}
         </AppText>

@@ -1,73 +1,64 @@
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/shared/AppText';
+import { createCountStat } from '@/components/blueprint/createCountStat';
 import { Card } from '@/components/shared/Card';
-import { ProgressBar } from '@/components/shared/ProgressBar';
-import { StatRow, type Stat } from '@/components/shared/StatRow';
-import { useBuildProgress } from '@/hooks/useBuildProgress';
-import { useTheme } from '@/hooks/useTheme';
+import { StatRow } from '@/components/shared/StatRow';
+import { TextButton } from '@/components/shared/TextButton';
+import { useStyles } from '@/hooks/useStyles';
 import { useWorkshop } from '@/hooks/useWorkshop';
-import { countPieces, findOpenSession } from '@/services/lookups';
-import { MIN_TARGET_POINTS, spacing } from '@/theme/theme';
-import type { Blueprint, BuildSession } from '@/types/records';
-import { formatNumber, pluralizeNoun } from '@/utils/format';
+import { countPieces, getSteps } from '@/services/lookups';
+import { spacing, type Theme } from '@/theme/theme';
+import type { Blueprint } from '@/types/records';
 
-import { BuildOptions } from './BuildOptions';
+import { BuildStatus } from './BuildStatus';
 
-const STATE_LABELS: Record<BuildSession['state'], string> = {
-  not_started: 'Not started',
-  in_progress: 'In progress',
-  paused: 'Paused',
-  completed: 'Completed',
-};
-
-function createStat(count: number, noun: string): Stat {
-  return { value: formatNumber(count), label: pluralizeNoun(count, noun) };
+interface FactsCardProps {
+  blueprint: Blueprint;
+  /** Undefined while the bench note card is shown. */
+  onAddNote: (() => void) | undefined;
 }
 
-export function FactsCard({ blueprint }: { blueprint: Blueprint }): ReactElement {
-  const { tones } = useTheme();
-  const { state, stepCount, percent } = useBuildProgress(blueprint.id);
+export function FactsCard({ blueprint, onAddNote }: FactsCardProps): ReactElement {
+  const styles = useStyles(createStyles);
   const pieceCount = useWorkshop((data) => countPieces(data, blueprint.id));
-  const hasOpenSession = useWorkshop((data) => findOpenSession(data, blueprint.id) !== undefined);
+  const stepCount = useWorkshop((data) => getSteps(data, blueprint.id).length);
   return (
     <Card style={styles.card}>
       <StatRow
         stats={[
-          createStat(pieceCount, 'piece'),
-          createStat(blueprint.estMinutes, 'minute'),
-          createStat(stepCount, 'step'),
+          createCountStat(pieceCount, 'piece'),
+          createCountStat(blueprint.estMinutes, 'minute'),
+          createCountStat(stepCount, 'step'),
         ]}
       />
-      <View style={styles.progress}>
-        <AppText variant="caption" color="textSecondary" style={styles.state}>
-          {STATE_LABELS[state]}
-        </AppText>
-        <ProgressBar
-          label="Build progress"
-          percent={percent}
-          fillColor={state === 'completed' ? tones.green.solid : undefined}
-          style={styles.progressBar}
-        />
-        <AppText variant="captionStrong">{percent}%</AppText>
-        {hasOpenSession ? (
-          <BuildOptions blueprintId={blueprint.id} buttonStyle={styles.optionsButton} />
+      <View style={styles.footer}>
+        <BuildStatus blueprintId={blueprint.id} />
+        {onAddNote ? (
+          <TextButton
+            label="Add note"
+            icon={StickyNote}
+            onPress={onAddNote}
+            style={styles.noteButton}
+          />
         ) : null}
       </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingTop: spacing.md, paddingBottom: 0 },
-  progress: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: MIN_TARGET_POINTS,
-  },
-  state: { flexShrink: 1 },
-  progressBar: { flex: 1 },
-  optionsButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    card: { paddingTop: spacing.md, paddingBottom: 0 },
+    footer: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: spacing.md,
+      marginTop: spacing.sm,
+      borderTopWidth: 1,
+      borderTopColor: colors.divider,
+    },
+    noteButton: { paddingHorizontal: 0 },
+  });
