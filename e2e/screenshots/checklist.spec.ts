@@ -1,5 +1,6 @@
-import { pressButton } from '../support/app';
+import { openScenario, pressButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { openBlueprint } from '../support/openBlueprint';
 import { openChecklist } from '../support/openChecklist';
 import { expect, test } from '../support/test';
 
@@ -46,4 +47,15 @@ test('checklist with the longest text', async ({ page }) => {
   await page.getByRole('checkbox').nth(1).scrollIntoViewIfNeeded();
   await expect(page.getByRole('checkbox').nth(1)).toBeInViewport();
   await captureScreen(page, 'checklist-long-rows');
+});
+
+test('checklist before Start', async ({ page }) => {
+  await openScenario(page, 'write-fails');
+  await openBlueprint(page, 'Pond Duckling');
+  await pressButton(page, 'Parts Checklist');
+  await expect(page.getByText(/^0 of \d+ ready$/)).toBeVisible();
+  await captureScreen(page, 'checklist-fresh');
+  await page.getByRole('checkbox').first().click();
+  await expect(page.getByText("Couldn't save, try again")).toBeVisible();
+  await captureScreen(page, 'checklist-save-failed');
 });

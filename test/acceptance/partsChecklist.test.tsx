@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { PartPicture } from '@/components/diagram/PartPicture';
-import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
+import * as checkboxModule from '@/components/shared/Checkbox';
+import * as catalogAssets from '@/repositories/bundledCatalog';
 import { sumBy } from '@/utils/collections';
 import { getBundledContent } from '@test/bundledContent';
 import {
@@ -10,21 +10,26 @@ import {
   createPartCheck,
   createSession,
 } from '@test/factories';
+import { launchDetail } from '@test/launchDetail';
 import { openBlueprint } from '@test/openBlueprint';
 import { flushUpdates, pressButton, pressControl, renderApp, typeText } from '@test/renderApp';
-
-jest.mock('@/components/diagram/PartPicture', () => ({ PartPicture: jest.fn(() => null) }));
 
 const CONTENT = createBlueprintContent({ partCount: 4 });
 const PAUSED_BUILD = createData(CONTENT, {
   sessions: [createSession()],
   partChecks: [createPartCheck()],
 });
+// A beginner model is small enough for the list to mount every row of a stage.
+const STAGED_MODEL = catalogAssets.bundledCatalog.blueprints.find(
+  ({ id, difficulty }) => catalogAssets.getStages(id).length > 1 && difficulty === 'beginner',
+);
+
+afterEach(() => jest.restoreAllMocks());
 
 async function launchChecklist(data, elapsedSeconds = 0) {
   const dependencies = await renderApp(data);
   dependencies.advanceClock(elapsedSeconds);
-  await openBlueprint('Test Crane');
+  await openBlueprint(data.blueprints[0].title);
   await pressButton('Parts Checklist');
   return dependencies;
 }
@@ -35,20 +40,19 @@ async function pressParts(...partNumbers) {
   }
 }
 
-function listRowLabels(options = {}) {
+function listCheckboxLabels(options = {}) {
   return screen.queryAllByRole('checkbox', options).map((row) => row.props.accessibilityLabel);
 }
 
 function listPartNames(options = {}) {
-  return listRowLabels(options)
+  return listCheckboxLabels(options)
     .map((label) => label.split(',')[0])
     .sort();
 }
 
 describe('recap', () => {
   it('lists the parts of session 1 after Pause and Resume', async () => {
-    await renderApp(CONTENT);
-    await openBlueprint('Test Crane');
+    await launchDetail(CONTENT);
     await pressButton('Start Build');
     await pressButton('Parts Checklist');
     await pressParts(1, 2, 3);
@@ -94,13 +98,14 @@ describe('checking', () => {
   });
 
   it.each(['All', 'Still needed'])('renders no other row under "%s"', async (filterName) => {
+    const renderCheckbox = jest.spyOn(checkboxModule, 'Checkbox');
     await launchChecklist(PAUSED_BUILD);
     await pressControl('radio', filterName);
-    PartPicture.mockClear();
+    renderCheckbox.mockClear();
 
     await pressParts(2);
 
-    expect(PartPicture).toHaveBeenCalledTimes(1);
+    expect(renderCheckbox).toHaveBeenCalledTimes(1);
   });
 
   it('leaves the part unchecked when the write fails', async () => {
@@ -150,12 +155,19 @@ describe('Mark all and Reset', () => {
 });
 
 describe('filters', () => {
-  it('hides earlier checks under "Still needed", and keeps a row that is checked there', async () => {
+  it('hides earlier checks under "Still needed"', async () => {
+    await launchChecklist(PAUSED_BUILD);
+    await pressControl('radio', 'Still needed');
+
+    expect(listPartNames()).toEqual(['Part 2', 'Part 3', 'Part 4']);
+  });
+
+  it('keeps a row that is checked under "Still needed"', async () => {
     await launchChecklist(PAUSED_BUILD);
     await pressControl('radio', 'Still needed');
     await pressParts(2);
 
-    expect(listPartNames()).toEqual(['Part 2', 'Part 3', 'Part 4']);
+    expect(listPartNames({ checked: true })).toEqual(['Part 2']);
   });
 
   it('lists a part under "Still needed" again after Reset', async () => {
@@ -199,24 +211,26 @@ describe('filters', () => {
     expect(screen.queryByRole('radio', { name: 'This stage' })).toBeNull();
   });
 
-  it('lists the pieces of the current stage under "This stage"', async () => {
-    // A beginner model is small enough for the list to mount every row.
-    const { id, title } = bundledCatalog.blueprints.find(
-      (blueprint) =>
-        loadGeometry(blueprint.id).stages.length > 1 && blueprint.difficulty === 'beginner',
-    );
-    const { stages, placements } = loadGeometry(id);
-    const currentStep = stages.at(-1).firstStepIndex;
-    await renderApp({
-      ...getBundledContent(id),
-      sessions: [createSession({ blueprintId: id, currentStep })],
-    });
-    await openBlueprint(title);
-    await pressButton('Parts Checklist');
+  it('offers "This stage" without loading the geometry', async () => {
+    const loadGeometry = jest.spyOn(catalogAssets, 'loadGeometry');
+    await launchChecklist(getBundledContent(STAGED_MODEL.id));
 
     await pressControl('radio', 'This stage');
 
-    const pieceCount = sumBy(listRowLabels(), (label) => Number(/(\d+) piece/.exec(label)[1]));
+    expect(loadGeometry).not.toHaveBeenCalled();
+  });
+
+  it('lists the pieces of the current stage under "This stage"', async () => {
+    const { stages, placements } = catalogAssets.loadGeometry(STAGED_MODEL.id);
+    const currentStep = stages.at(-1).firstStepIndex;
+    await launchChecklist({
+      ...getBundledContent(STAGED_MODEL.id),
+      sessions: [createSession({ blueprintId: STAGED_MODEL.id, currentStep })],
+    });
+
+    await pressControl('radio', 'This stage');
+
+    const pieceCount = sumBy(listCheckboxLabels(), (label) => Number(/(\d+) piece/.exec(label)[1]));
     expect(pieceCount).toBe(placements.filter(({ stepIndex }) => stepIndex >= currentStep).length);
   });
 });

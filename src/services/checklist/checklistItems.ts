@@ -1,6 +1,6 @@
 import { getColorName } from '@/services/partLibrary';
 import type { Part } from '@/types/records';
-import { groupBy } from '@/utils/collections';
+import { groupBy, memoizeByReference } from '@/utils/collections';
 import { createSearchMatcher, normalizeSearchText } from '@/utils/text';
 
 const SORT_KEY_DIGIT_COUNT = 6;
@@ -15,54 +15,69 @@ export interface PartItem {
   type: 'part';
   part: Part;
   colorName: string;
+  /** Less than `part.quantity` where the listed stage uses only some of the pieces. */
+  quantity: number;
   isLastInGroup: boolean;
 }
 
 export type ChecklistItem = ColorItem | PartItem;
 
-interface NamedPart {
-  part: Part;
+interface ChecklistCriteria {
+  /** Matched against a part's name, color name and code. */
+  query?: string;
+  hiddenPartIds?: ReadonlySet<string>;
+  /** Keyed by `partId`. If given, only these parts are listed. */
+  stageQuantities?: ReadonlyMap<string, number>;
+}
+
+interface ColorGroup {
   colorName: string;
+  parts: readonly Part[];
+}
+
+function groupInKeyOrder(
+  parts: readonly Part[],
+  getKey: (part: Part) => string,
+): [string, Part[]][] {
+  return [...groupBy(parts, getKey)].sort(([firstKey], [secondKey]) =>
+    firstKey < secondKey ? -1 : 1,
+  );
 }
 
 /** Pads numbers, so that "Plate 2 × 10" sorts after "Plate 2 × 8". */
-function createSortKey({ part, colorName }: NamedPart): string {
-  const name = normalizeSearchText(part.name).replace(/\d+/g, (digits) =>
+function createSortKey({ name }: Part): string {
+  return normalizeSearchText(name).replace(/\d+/g, (digits) =>
     digits.padStart(SORT_KEY_DIGIT_COUNT, '0'),
   );
-  return `${colorName}\n${name}`;
 }
 
-/** Ordered by color name, then by part name. */
-export function sortPartsByColor(parts: readonly Part[]): NamedPart[] {
-  const partsByHex = groupBy(parts, (part) => part.colorHex);
-  const namedParts = [...partsByHex].flatMap(([colorHex, group]) => {
-    const colorName = getColorName(colorHex);
-    return group.map((part) => ({ part, colorName }));
-  });
-  const partsBySortKey = groupBy(namedParts, createSortKey);
-  return [...partsBySortKey.keys()].sort().flatMap((sortKey) => partsBySortKey.get(sortKey) ?? []);
-}
+/** Ordered by color name, and within a color by part name. */
+const groupPartsByColor = memoizeByReference((parts: readonly Part[]): ColorGroup[] =>
+  groupInKeyOrder(parts, (part) => getColorName(part.colorHex)).map(([colorName, colorParts]) => ({
+    colorName,
+    parts: groupInKeyOrder(colorParts, createSortKey).flatMap(([, namedParts]) => namedParts),
+  })),
+);
 
-function createGroupItems(colorName: string, group: readonly NamedPart[]): ChecklistItem[] {
-  const partItems = group.map(({ part }, index): PartItem => {
-    const isLastInGroup = index === group.length - 1;
-    return { type: 'part', part, colorName, isLastInGroup };
-  });
-  return [{ type: 'color', colorName, partCount: group.length }, ...partItems];
-}
-
-/** The list's rows: each color's heading, then its parts whose name, color or code match `query`. */
+/** The list's rows: each color's heading, then its parts that meet the criteria. */
 export function createChecklistItems(
-  sortedParts: readonly NamedPart[],
-  query: string,
-  hiddenPartIds: ReadonlySet<string>,
+  allParts: readonly Part[],
+  { query = '', hiddenPartIds, stageQuantities }: ChecklistCriteria = {},
 ): ChecklistItem[] {
   const matchesQuery = createSearchMatcher(query);
-  const listedParts = sortedParts.filter(
-    ({ part, colorName }) =>
-      !hiddenPartIds.has(part.id) && matchesQuery(`${part.name} ${colorName} ${part.code ?? ''}`),
-  );
-  const groups = groupBy(listedParts, ({ colorName }) => colorName);
-  return [...groups].flatMap(([colorName, group]) => createGroupItems(colorName, group));
+
+  function isListed({ id, name, code = '' }: Part, colorName: string): boolean {
+    const isInStage = stageQuantities?.has(id) ?? true;
+    return isInStage && !hiddenPartIds?.has(id) && matchesQuery(`${name} ${colorName} ${code}`);
+  }
+
+  return groupPartsByColor(allParts).flatMap(({ colorName, parts }): ChecklistItem[] => {
+    const listedParts = parts.filter((part) => isListed(part, colorName));
+    const partCount = listedParts.length;
+    const partItems = listedParts.map((part, index): PartItem => {
+      const quantity = stageQuantities?.get(part.id) ?? part.quantity;
+      return { type: 'part', part, colorName, quantity, isLastInGroup: index === partCount - 1 };
+    });
+    return partCount === 0 ? [] : [{ type: 'color', colorName, partCount }, ...partItems];
+  });
 }

@@ -1,4 +1,4 @@
-import { findPart, findUnfinishedSession } from '@/services/lookups';
+import { findUnfinishedSession, getParts } from '@/services/lookups';
 import { hasSessionTimedOut, touchSession } from '@/services/sessions/activity';
 import {
   type BuildInput,
@@ -66,7 +66,7 @@ export function togglePartCheck(
   { blueprintId, partId }: PartInput,
   context: RuleContext,
 ): WorkshopChanges {
-  if (findPart(data, partId)?.blueprintId !== blueprintId) {
+  if (!getParts(data, blueprintId).some((part) => part.id === partId)) {
     return {};
   }
   const ready = !getReadyChecks(data, blueprintId).has(partId);

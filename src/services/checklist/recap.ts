@@ -43,7 +43,7 @@ export function describeRecap(
     return isRepeated ? `${getColorName(part.colorHex)} ${part.name}` : part.name;
   });
   const unlistedCount = readiedParts.length - listedParts.length;
-  const suffix = unlistedCount > 0 ? ` +${formatNumber(unlistedCount)} more` : '';
+  const suffix = unlistedCount > 0 ? ` +${formatNumber(unlistedCount)}\u00A0more` : '';
   const nameList = preventDimensionBreaks(names.join(', '));
   return `Last session you readied: ${nameList}${suffix}`;
 }

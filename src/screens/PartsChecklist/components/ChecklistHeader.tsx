@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,7 @@ export function ChecklistHeader({
   const title = useWorkshop((data) => findBlueprint(data, blueprintId)?.title);
   const isSearching = query !== undefined;
   const searchButton = isSearching ? (
-    <IconButton label="Close search" icon={SearchX} onPress={() => onChangeQuery(undefined)} />
+    <IconButton label="Close search" icon={X} onPress={() => onChangeQuery(undefined)} />
   ) : (
     <IconButton label="Search parts" icon={Search} onPress={() => onChangeQuery('')} />
   );

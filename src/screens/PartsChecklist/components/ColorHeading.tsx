@@ -8,15 +8,15 @@ import { radii, spacing, type Theme } from '@/theme/theme';
 import { formatCount } from '@/utils/format';
 
 /** The top of a color's card, which its rows continue. */
-export function ColorHeading({ item }: { item: ColorItem }): ReactElement {
+export function ColorHeading({ colorName, partCount }: ColorItem): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.heading}>
       <AppText role="heading" variant="subheading" style={styles.name}>
-        {item.colorName}
+        {colorName}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {formatCount(item.partCount, 'part')}
+        {formatCount(partCount, 'part')}
       </AppText>
     </View>
   );

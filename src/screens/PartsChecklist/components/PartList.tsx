@@ -1,6 +1,6 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { VirtualList } from '@/components/shared/VirtualList';
 import type { ChecklistItem } from '@/services/checklist/checklistItems';
@@ -19,7 +19,7 @@ interface PartListProps {
 }
 
 function renderItem({ item }: ListRenderItemInfo<ChecklistItem>): ReactElement {
-  return item.type === 'color' ? <ColorHeading item={item} /> : <PartRow item={item} />;
+  return item.type === 'color' ? <ColorHeading {...item} /> : <PartRow {...item} />;
 }
 
 export function PartList({ items, query, emptyState, children }: PartListProps): ReactElement {
@@ -37,7 +37,6 @@ export function PartList({ items, query, emptyState, children }: PartListProps):
       getItemType={(item) => item.type}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       ListEmptyComponent={emptyState}
-      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={styles.content}
     />
   );

@@ -24,22 +24,19 @@ export function Recap({ blueprintId, fallbackText }: RecapProps): ReactElement {
   const session = useWorkshop((data) => findUnfinishedSession(data, blueprintId));
   const [initialChecks] = useState(readyChecks);
   const sessionCount = session?.sessionCount ?? 1;
-
-  function describeSession(sessionNumber: number): string {
-    return describeRecap(parts, readyChecks, sessionNumber, initialChecks) ?? fallbackText;
-  }
+  const recap = describeRecap(parts, readyChecks, sessionCount - 1, initialChecks);
 
   return (
     <View
       style={[styles.layers, { minHeight }]}
       onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
     >
-      <AppText variant="caption" color="textSecondary" style={styles.text}>
-        {describeSession(sessionCount - 1)}
+      <AppText variant="caption" color="textSecondary" isCentered={!recap} style={styles.text}>
+        {recap ?? fallbackText}
       </AppText>
       {session?.state === 'paused' ? (
         <AppText aria-hidden variant="caption" style={[styles.text, styles.spacer]}>
-          {describeSession(sessionCount)}
+          {describeRecap(parts, readyChecks, sessionCount, initialChecks) ?? fallbackText}
         </AppText>
       ) : null}
     </View>
@@ -47,7 +44,7 @@ export function Recap({ blueprintId, fallbackText }: RecapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  layers: { flexDirection: 'row' },
+  layers: { flexDirection: 'row', alignItems: 'center' },
   text: { width: '100%' },
   spacer: { marginLeft: '-100%', opacity: 0 },
 });

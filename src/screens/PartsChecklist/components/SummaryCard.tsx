@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { ProgressBar } from '@/components/shared/ProgressBar';
-import { TextButton } from '@/components/shared/TextButton';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useWorkshop } from '@/hooks/useWorkshop';
@@ -13,13 +12,16 @@ import { getParts } from '@/services/lookups';
 import { spacing } from '@/theme/theme';
 import { formatNumber } from '@/utils/format';
 
-import { useBulkActions } from '../hooks/useBulkActions';
+import { BulkActions } from './BulkActions';
 import { Recap } from './Recap';
 
-export function SummaryCard({ blueprintId }: { blueprintId: string }): ReactElement {
+export const SummaryCard = memo(function SummaryCard({
+  blueprintId,
+}: {
+  blueprintId: string;
+}): ReactElement {
   const { colors } = useTheme();
   const { isNarrow, hasLargeText } = useScreenLayout();
-  const { markAll, confirmReset } = useBulkActions(blueprintId);
   const partCount = useWorkshop((data) => getParts(data, blueprintId).length);
   const readyCount = partCount - useWorkshop((data) => countUncheckedParts(data, blueprintId));
   const isComplete = readyCount === partCount;
@@ -28,6 +30,7 @@ export function SummaryCard({ blueprintId }: { blueprintId: string }): ReactElem
     <Card style={styles.card}>
       <View style={hasLargeText ? styles.column : styles.row}>
         <AppText
+          role="heading"
           variant={isNarrow ? 'subheading' : 'heading'}
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -35,10 +38,7 @@ export function SummaryCard({ blueprintId }: { blueprintId: string }): ReactElem
         >
           {`${formatNumber(readyCount)} of ${formatNumber(partCount)} ready`}
         </AppText>
-        <View style={styles.actions}>
-          <TextButton label="Mark all" disabled={isComplete} onPress={markAll} />
-          <TextButton label="Reset" disabled={readyCount === 0} onPress={confirmReset} />
-        </View>
+        <BulkActions blueprintId={blueprintId} canMarkAll={!isComplete} canReset={readyCount > 0} />
       </View>
       <ProgressBar
         label="Parts ready"
@@ -54,10 +54,10 @@ export function SummaryCard({ blueprintId }: { blueprintId: string }): ReactElem
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs },
+  card: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,6 +66,5 @@ const styles = StyleSheet.create({
   },
   column: { paddingTop: spacing.sm },
   counter: { flexShrink: 1 },
-  actions: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   progress: { marginBottom: spacing.md },
 });

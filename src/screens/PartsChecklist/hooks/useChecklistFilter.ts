@@ -2,18 +2,14 @@ import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useWorkshop, useWorkshopStore } from '@/hooks/useWorkshop';
-import { loadGeometry } from '@/repositories/bundledCatalog';
-import {
-  type ChecklistItem,
-  createChecklistItems,
-  sortPartsByColor,
-} from '@/services/checklist/checklistItems';
+import { getStages } from '@/repositories/bundledCatalog';
+import { type ChecklistItem, createChecklistItems } from '@/services/checklist/checklistItems';
 import {
   getReadyChecks,
   getUnchangedPartIds,
   NO_READY_CHECKS,
 } from '@/services/checklist/readyChecks';
-import { getStageParts } from '@/services/checklist/stageParts';
+import { sumStageQuantities } from '@/services/checklist/stageQuantities';
 import { findOpenSession, getParts } from '@/services/lookups';
 import { findStage } from '@/services/stages';
 import type { Stage } from '@/types/geometry';
@@ -30,7 +26,7 @@ interface ChecklistFilter {
 
 function useCurrentStage(blueprintId: string): Stage | undefined {
   const currentStep = useWorkshop((data) => findOpenSession(data, blueprintId)?.currentStep ?? 1);
-  const stages = loadGeometry(blueprintId)?.stages ?? [];
+  const stages = getStages(blueprintId);
   return stages.length > 1 ? findStage(stages, currentStep) : undefined;
 }
 
@@ -43,23 +39,18 @@ export function useChecklistFilter(blueprintId: string, query: string): Checklis
     useShallow((data) => getUnchangedPartIds(hiddenChecks, getReadyChecks(data, blueprintId))),
   );
 
-  const content = useWorkshop(
-    useShallow(({ parts, steps, stepParts }) => ({ parts, steps, stepParts })),
-  );
+  const parts = useWorkshop((data) => getParts(data, blueprintId));
   const currentStage = useCurrentStage(blueprintId);
-  const listedStage = filter === 'stage' ? currentStage : undefined;
-  const sortedParts = useMemo(
-    () =>
-      sortPartsByColor(
-        listedStage
-          ? getStageParts(content, blueprintId, listedStage)
-          : getParts(content, blueprintId),
-      ),
-    [content, blueprintId, listedStage],
+  const stageQuantities = useWorkshop(
+    useShallow((data) =>
+      filter === 'stage' && currentStage
+        ? sumStageQuantities(data, blueprintId, currentStage)
+        : undefined,
+    ),
   );
   const items = useMemo(
-    () => createChecklistItems(sortedParts, query, hiddenPartIds),
-    [sortedParts, query, hiddenPartIds],
+    () => createChecklistItems(parts, { query, hiddenPartIds, stageQuantities }),
+    [parts, query, hiddenPartIds, stageQuantities],
   );
 
   function selectFilter(nextFilter: PartFilter): void {

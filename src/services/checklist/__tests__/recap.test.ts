@@ -48,7 +48,7 @@ it('lists five names and counts the rest', () => {
   const { parts } = createBlueprintContent({ partCount: 7 });
 
   expect(describeRecap(parts, checkParts(parts), 1)).toBe(
-    'Last session you readied: Part 1, Part 2, Part 3, Part 4, Part 5 +2 more',
+    'Last session you readied: Part 1, Part 2, Part 3, Part 4, Part 5 +2\u00A0more',
   );
 });
 
@@ -56,7 +56,7 @@ it('does not replace a name that was unchecked since initialChecks', () => {
   const { parts } = createBlueprintContent({ partCount: 7 });
 
   expect(describeRecap(parts, checkParts(parts.slice(1)), 1, checkParts(parts))).toBe(
-    'Last session you readied: Part 2, Part 3, Part 4, Part 5 +2 more',
+    'Last session you readied: Part 2, Part 3, Part 4, Part 5 +2\u00A0more',
   );
 });
 

@@ -1,6 +1,6 @@
 import { BLUEPRINT_ID, createBlueprintContent } from '@test/factories';
 
-import { getStageParts } from '../stageParts';
+import { sumStageQuantities } from '../stageQuantities';
 
 // Each step uses 2 pieces, and the steps cycle through the parts.
 const CONTENT = createBlueprintContent({ partCount: 3, stepCount: 6 });
@@ -8,16 +8,13 @@ const CONTENT = createBlueprintContent({ partCount: 3, stepCount: 6 });
 it('omits parts that the stage does not use', () => {
   const stage = { name: 'Cab', firstStepIndex: 2, lastStepIndex: 3 };
 
-  expect(getStageParts(CONTENT, BLUEPRINT_ID, stage)).toMatchObject([
-    { name: 'Part 2' },
-    { name: 'Part 3' },
-  ]);
+  const quantities = sumStageQuantities(CONTENT, BLUEPRINT_ID, stage);
+
+  expect([...quantities.keys()]).toEqual(['crane-part-2', 'crane-part-3']);
 });
 
 it('sums the quantities of the steps in the stage', () => {
   const stage = { name: 'Cab', firstStepIndex: 2, lastStepIndex: 5 };
 
-  expect(getStageParts(CONTENT, BLUEPRINT_ID, stage).map((part) => part.quantity)).toEqual([
-    2, 4, 2,
-  ]);
+  expect(sumStageQuantities(CONTENT, BLUEPRINT_ID, stage).get('crane-part-2')).toBe(4);
 });

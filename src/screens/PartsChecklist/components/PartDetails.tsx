@@ -1,0 +1,87 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
+import { AppText } from '@/components/shared/AppText';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useStyles } from '@/hooks/useStyles';
+import type { PartItem } from '@/services/checklist/checklistItems';
+import { radii, spacing, type Theme } from '@/theme/theme';
+import { preventDimensionBreaks } from '@/utils/text';
+
+const PICTURE_SIZE_POINTS = 56;
+const NARROW_PICTURE_SIZE_POINTS = 46;
+
+/** The content of a row that a check doesn't change. */
+export const PartDetails = memo(function PartDetails({
+  part,
+  colorName,
+  quantity,
+}: Pick<PartItem, 'part' | 'colorName' | 'quantity'>): ReactElement {
+  const styles = useStyles(createStyles);
+  const { isNarrow, hasLargeText } = useScreenLayout();
+
+  const picture = (
+    <PartThumbnail
+      code={part.code}
+      colorHex={part.colorHex}
+      size={isNarrow ? NARROW_PICTURE_SIZE_POINTS : PICTURE_SIZE_POINTS}
+    />
+  );
+  const names = (
+    <View style={!hasLargeText && styles.filling}>
+      <AppText variant="bodyStrong">{preventDimensionBreaks(part.name)}</AppText>
+      <View style={styles.colorRow}>
+        <View style={[styles.swatch, { backgroundColor: part.colorHex }]} />
+        <AppText variant="caption" color="textSecondary" style={styles.filling}>
+          {part.code ? `${colorName} · ${part.code}` : colorName}
+        </AppText>
+      </View>
+    </View>
+  );
+  const quantities = (
+    <>
+      <AppText variant="subheading">{`×${quantity}`}</AppText>
+      {quantity < part.quantity ? (
+        <AppText variant="caption" color="textSecondary">{`of ${part.quantity}`}</AppText>
+      ) : null}
+    </>
+  );
+
+  // Beside the picture, large text would break inside words.
+  return hasLargeText ? (
+    <View style={styles.filling}>
+      <View style={styles.pictureRow}>
+        {picture}
+        {quantities}
+      </View>
+      {names}
+    </View>
+  ) : (
+    <>
+      {picture}
+      {names}
+      <View style={styles.quantityColumn}>{quantities}</View>
+    </>
+  );
+});
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    filling: { flex: 1, minWidth: 0 },
+    pictureRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.md,
+    },
+    quantityColumn: { alignItems: 'flex-end' },
+    colorRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    swatch: {
+      width: 12,
+      height: 12,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderRadius: radii.pill,
+      borderColor: colors.outline,
+    },
+  });
