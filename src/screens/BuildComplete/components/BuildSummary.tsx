@@ -1,30 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BuildStats } from '@/components/blueprint/BuildStats';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
-import { StatRow } from '@/components/shared/StatRow';
 import { spacing } from '@/theme/theme';
 import type { HistoryEntry } from '@/types/records';
-import { formatDuration, formatNumber, pluralizeNoun } from '@/utils/format';
 
 export function BuildSummary({ entry }: { entry: HistoryEntry }): ReactElement {
-  const { titleSnapshot, pieceCount, activeSeconds, sessionCount } = entry;
-  const stats = [
-    { value: formatNumber(pieceCount), label: pluralizeNoun(pieceCount, 'piece') },
-    { value: formatDuration(activeSeconds), label: 'building' },
-    { value: formatNumber(sessionCount), label: pluralizeNoun(sessionCount, 'session') },
-  ];
   return (
     <View style={styles.summary}>
       <AppText role="heading" variant="title" isCentered>
         You built it!
       </AppText>
       <AppText color="textSecondary" isCentered>
-        {titleSnapshot} is in your History.
+        {entry.titleSnapshot} is in your History.
       </AppText>
       <Card style={styles.card}>
-        <StatRow stats={stats} />
+        <BuildStats entry={entry} />
       </Card>
     </View>
   );

@@ -2,95 +2,89 @@ import type { ReactElement } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 
 import { PartPicture } from '@/components/diagram/PartPicture';
-import type { Size } from '@/services/diagram/rectangle';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { MAX_CONTENT_WIDTH_POINTS } from '@/theme/theme';
 
 import { useEntranceProgress } from '../hooks/useEntranceProgress';
 
 const FALL_DURATION_MS = 1900;
-const STAGGER_MS = 70;
+const STAGGER_MS = 80;
 const FALL_EASING = Easing.out(Easing.cubic);
-const BRICK_TO_AREA_WIDTH_RATIO = 0.11;
+const FALL_DISTANCE_TO_BRICK_SIZE_RATIO = 4;
+const BRICK_SIZE_TO_CONTENT_WIDTH_RATIO = 0.11;
 /** Brick 1 × 2, Brick 1 × 1, Plate 2 × 2, Brick 2 × 2 and Plate 1 × 2. */
 const PART_CODES = ['3004', '3005', '3022', '3003', '3023'];
 
-/** Where a brick's animation ends: `x` and `y` are fractions of the area. */
-interface FinalPose {
-  x: number;
-  y: number;
-  degrees: number;
-}
-
 /** Lowest first, and toward the sides and the top, which a model leaves free. */
-const FINAL_POSES: readonly FinalPose[] = [
-  { x: 0.97, y: 0.56, degrees: 24 },
-  { x: 0.03, y: 0.52, degrees: -18 },
-  { x: 0.88, y: 0.42, degrees: -32 },
-  { x: 0.11, y: 0.38, degrees: 38 },
-  { x: 0.98, y: 0.29, degrees: 12 },
-  { x: 0.01, y: 0.26, degrees: -40 },
-  { x: 0.84, y: 0.2, degrees: 44 },
-  { x: 0.15, y: 0.16, degrees: -14 },
-  { x: 0.96, y: 0.07, degrees: -26 },
-  { x: 0.03, y: 0.04, degrees: 20 },
-  { x: 0.76, y: 0.03, degrees: 16 },
-  { x: 0.25, y: 0.01, degrees: -36 },
-];
+const FINAL_POSES = [
+  { left: '98%', top: '43%', degrees: 24 },
+  { left: '3%', top: '41%', degrees: -18 },
+  { left: '94%', top: '25%', degrees: -32 },
+  { left: '2%', top: '24%', degrees: 38 },
+  { left: '79%', top: '17%', degrees: 44 },
+  { left: '18%', top: '17%', degrees: -14 },
+  { left: '96%', top: '6%', degrees: -26 },
+  { left: '4%', top: '4%', degrees: 20 },
+  { left: '72%', top: '1%', degrees: 16 },
+  { left: '28%', top: '1%', degrees: -36 },
+] as const;
 
-interface FallingBricksProps {
-  colorHexes: readonly string[];
-  area: Size;
+interface FallingBrickProps {
+  /** Into `FINAL_POSES`. */
+  index: number;
+  colorHex: string;
+  size: number;
 }
 
-export function FallingBricks({ colorHexes, area }: FallingBricksProps): ReactElement | null {
+/** Fills its parent. */
+export function FallingBricks({
+  colorHexes,
+}: {
+  colorHexes: readonly string[];
+}): ReactElement | null {
+  const { width } = useScreenLayout();
+  const size = Math.min(width, MAX_CONTENT_WIDTH_POINTS) * BRICK_SIZE_TO_CONTENT_WIDTH_RATIO;
   if (colorHexes.length === 0) {
     return null;
   }
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    // The inset keeps a brick at 100% inside the parent.
+    <View aria-hidden style={[StyleSheet.absoluteFill, { right: size, bottom: size }]}>
       {FINAL_POSES.map((_pose, index) => (
-        <FallingBrick key={index} index={index} colorHexes={colorHexes} area={area} />
+        <FallingBrick
+          key={index}
+          index={index}
+          colorHex={colorHexes[index % colorHexes.length]}
+          size={size}
+        />
       ))}
     </View>
   );
 }
 
-function FallingBrick({
-  index,
-  colorHexes,
-  area,
-}: FallingBricksProps & { index: number }): ReactElement {
+function FallingBrick({ index, colorHex, size }: FallingBrickProps): ReactElement {
   const progress = useEntranceProgress({
     durationMs: FALL_DURATION_MS,
     delayMs: index * STAGGER_MS,
     easing: FALL_EASING,
   });
-  const { x, y, degrees } = FINAL_POSES[index];
-  const size = area.width * BRICK_TO_AREA_WIDTH_RATIO;
-  const top = y * (area.height - size);
-  const inputRange = [0, 1];
-  const animatedStyle = {
-    opacity: progress.interpolate({ inputRange: [0, 0.3, 1], outputRange: [0, 1, 1] }),
-    transform: [
-      { translateY: progress.interpolate({ inputRange, outputRange: [-top - size, 0] }) },
-      {
-        rotate: progress.interpolate({
-          inputRange,
-          outputRange: [`${-9 * degrees}deg`, `${degrees}deg`],
-        }),
-      },
-    ],
-  };
+  const { left, top, degrees } = FINAL_POSES[index];
+  const opacity = progress.interpolate({ inputRange: [0, 0.3, 1], outputRange: [0, 1, 1] });
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [-size * FALL_DISTANCE_TO_BRICK_SIZE_RATIO, 0],
+  });
+  const rotate = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [`${-9 * degrees}deg`, `${degrees}deg`],
+  });
 
   return (
     <Animated.View
       testID="falling-brick"
-      style={[styles.brick, { top, left: x * (area.width - size) }, animatedStyle]}
+      style={[styles.brick, { left, top, opacity, transform: [{ translateY }, { rotate }] }]}
     >
-      <PartPicture
-        code={PART_CODES[index % PART_CODES.length]}
-        colorHex={colorHexes[index % colorHexes.length]}
-        size={size}
-      />
+      <PartPicture code={PART_CODES[index % PART_CODES.length]} colorHex={colorHex} size={size} />
     </Animated.View>
   );
 }
