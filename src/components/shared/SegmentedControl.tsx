@@ -12,6 +12,8 @@ const PILL_INSET_POINTS = 3;
 export interface Segment<Value> {
   value: Value;
   label: string;
+  /** The visible text, where it is shorter than the accessible name. */
+  text?: string;
 }
 
 interface SegmentedControlProps<Value> {
@@ -44,7 +46,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <AppText variant="captionStrong" color={isSelected ? 'onAccent' : 'text'} isCentered>
-                {segment.label}
+                {segment.text ?? segment.label}
               </AppText>
             </View>
           </Touchable>
