@@ -19,8 +19,18 @@ interface PartSuggestion {
   colorHex?: string;
 }
 
+/** Rewrites "grey tyre, 2 by 4" in the library's spelling. */
+function normalizeSpelling(text: string): string {
+  return text
+    .replace(/(\d)\s*by/gi, '$1x')
+    .replace(/\bgrey/gi, 'gray')
+    .replace(/\btyre/gi, 'tire')
+    .replace(/[,#]/g, ' ');
+}
+
 function createPartMatcher(query: string): (text: string) => boolean {
-  return createSearchMatcher(query.replace(PLURAL_PATTERN, '$1'));
+  const matchesQuery = createSearchMatcher(normalizeSpelling(query).replace(PLURAL_PATTERN, '$1'));
+  return (text) => matchesQuery(normalizeSpelling(text));
 }
 
 /** Finds parts by name, size or code. A part with exactly that name or code comes first. */

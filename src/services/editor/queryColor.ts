@@ -15,17 +15,21 @@ const COLOR_ALIASES: Record<string, string[] | undefined> = {
   'Reddish Brown': ['Brown', 'Dark Brown'],
   'Medium Nougat': ['Nougat', 'Light Brown'],
   Lime: ['Lime Green', 'Light Green'],
+  'Dark Blue': ['Navy', 'Navy Blue'],
   'Medium Blue': ['Light Blue'],
   'Medium Azure': ['Azure'],
   'Dark Purple': ['Purple'],
   'Bright Pink': ['Pink'],
-  'Trans-Clear': ['Clear'],
+  'Trans-Clear': ['Clear', 'Transparent'],
+  'Trans-Red': ['Clear Red', 'Transparent Red'],
+  'Trans-Yellow': ['Clear Yellow', 'Transparent Yellow'],
+  'Trans-Light Blue': ['Trans-Blue', 'Clear Blue', 'Transparent Blue', 'Transparent Light Blue'],
 };
 
 /** Matches `name` as whole words in any case, with a space for a hyphen, and "grey" for "gray". */
 function createNamePattern(name: string): RegExp {
   const source = name.replace(/[ -]/g, '[\\s-]+').replace('Gray', 'Gr[ae]y');
-  return new RegExp(`(^|\\s)${source}(\\s+|$)`, 'i');
+  return new RegExp(`(^|,?\\s)${source}([\\s,]+|$)`, 'i');
 }
 
 /** Longest name first, so that "dark red" matches before "red". */

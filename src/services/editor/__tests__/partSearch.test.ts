@@ -5,12 +5,21 @@ import { getColorName, LIBRARY_COLORS, LIBRARY_PARTS } from '@/services/partLibr
 import { searchParts, suggestParts } from '../partSearch';
 
 describe('suggestParts', () => {
-  it.each(['2x4', '2 × 4', '4x2', '4 X 2', '3001', ' BRICK  2x4 ', '2x4 brick'])(
-    'suggests the 2 × 4 brick first for "%s"',
-    (query) => {
-      expect(suggestParts(query).parts[0].name).toBe('Brick 2 × 4');
-    },
-  );
+  it.each([
+    '2x4',
+    '2 × 4',
+    '4x2',
+    '4 X 2',
+    '3001',
+    ' BRICK  2x4 ',
+    '2x4 brick',
+    '2 by 4',
+    'brick, 2x4',
+    'red, 2x4',
+    '#3001',
+  ])('suggests the 2 × 4 brick first for "%s"', (query) => {
+    expect(suggestParts(query).parts[0].name).toBe('Brick 2 × 4');
+  });
 
   it.each(['name', 'code'])('suggests every library part first for its own %s', (field) => {
     const firstSuggestions = LIBRARY_PARTS.map((part) => suggestParts(part[field]).parts[0]);
@@ -40,6 +49,7 @@ describe('suggestParts', () => {
   it.each([
     ['wheels', 'Wheel Holder 2 × 2'],
     ['2x4 Plates', 'Plate 2 × 4'],
+    ['tyres', 'Small Tire'],
     ['arches', 'Arch 1 × 3'],
   ])('finds a part by the plural "%s"', (query, expectedName) => {
     expect(suggestParts(query).parts[0].name).toBe(expectedName);
@@ -50,6 +60,10 @@ describe('suggestParts', () => {
     ['Dark  Grey', 'Dark Bluish Gray'],
     ['brown', 'Reddish Brown'],
     ['light blue', 'Medium Blue'],
+    ['navy', 'Dark Blue'],
+    ['clear red', 'Trans-Red'],
+    ['transparent', 'Trans-Clear'],
+    ['transparent light blue', 'Trans-Light Blue'],
     ['trans light blue', 'Trans-Light Blue'],
   ])('takes "%s" for the color %s', (colorText, expectedName) => {
     expect(getColorName(suggestParts(`${colorText} 2x4`).colorHex)).toBe(expectedName);
@@ -66,5 +80,10 @@ describe('searchParts', () => {
 
   it.each(['beam', 'beams', 'blue', 'b-15'])('finds a part by "%s"', (query) => {
     expect(searchParts([createPart(), beam], query)).toEqual([beam]);
+  });
+
+  it.each(['grey', 'gray', 'tyre', 'tire'])('finds a gray tyre by the spelling "%s"', (query) => {
+    const tire = createPart({ name: 'Tyre', colorHex: '#A0A5A9' });
+    expect(searchParts([beam, tire], query)).toEqual([tire]);
   });
 });
