@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { blueprintSchema, partSchema, stepSchema, type Part, type StepPart } from './records';
 
-/** In UTF-16 units. A draft holds text that Save would reject, but a stored page has a size limit. */
+/** A draft holds text that Save would reject, but a stored page has a size limit. */
 export const MAX_DRAFT_TEXT_LENGTH = 5000;
 
 const draftTextSchema = z.string().max(MAX_DRAFT_TEXT_LENGTH);

@@ -1,6 +1,7 @@
-import { createLookup, getStepParts } from '@/services/lookups';
+import { getStepParts } from '@/services/lookups';
+import { getGroup } from '@/services/recordGroups';
 import type { BlueprintDraft } from '@/types/draft';
-import type { Part, StepPart } from '@/types/records';
+import type { Part } from '@/types/records';
 import { sumBy } from '@/utils/collections';
 import { formatCount, formatNumber, pluralizeNoun } from '@/utils/format';
 
@@ -8,19 +9,25 @@ const MAX_NAMED_STEP_COUNT = 20;
 
 type DraftParts = Pick<BlueprintDraft, 'parts' | 'stepParts'>;
 
-const lookUpStepParts = createLookup<StepPart>((stepPart) => stepPart.partId);
-
 export function countStepPieces(draft: DraftParts, stepId: string): number {
   return sumBy(getStepParts(draft, stepId), ({ quantity }) => quantity);
 }
 
+export function findStepPart(
+  draft: DraftParts,
+  stepId: string,
+  partId: string,
+): StepPart | undefined {
+  return getStepParts(draft, stepId).find((stepPart) => stepPart.partId === partId);
+}
+
 export function getAssignedQuantity(draft: DraftParts, stepId: string, partId: string): number {
-  return getStepParts(draft, stepId).find((stepPart) => stepPart.partId === partId)?.quantity ?? 0;
+  return findStepPart(draft, stepId, partId)?.quantity ?? 0;
 }
 
 /** Negative if the steps use more of `part` than the parts list has. */
 export function countUnassignedPieces({ stepParts }: DraftParts, part: Part): number {
-  return part.quantity - sumBy(lookUpStepParts(stepParts, part.id), ({ quantity }) => quantity);
+  return part.quantity - sumBy(getGroup(stepParts, 'partId', part.id), ({ quantity }) => quantity);
 }
 
 /** Parts that other steps have used up come last. */
@@ -61,7 +68,7 @@ function formatStepIndexes(stepIndexes: readonly number[]): string {
 
 /** The confirmation for removing a part, which names the steps that use it. */
 export function describePartRemoval(draft: BlueprintDraft, partId: string): string {
-  const stepIds = new Set(lookUpStepParts(draft.stepParts, partId).map(({ stepId }) => stepId));
+  const stepIds = new Set(getGroup(draft.stepParts, 'partId', partId).map(({ stepId }) => stepId));
   const stepIndexes = draft.steps.flatMap((step, index) => (stepIds.has(step.id) ? index + 1 : []));
   return stepIndexes.length > 0
     ? `It will also be removed from ${formatStepIndexes(stepIndexes)}.`

@@ -1,4 +1,6 @@
-import type { BlueprintDraft } from '@/types/draft';
+import { findBlueprint } from '@/services/lookups';
+import { replaceGroups } from '@/services/recordGroups';
+import type { BlueprintDraft, Draft } from '@/types/draft';
 import {
   EMPTY_WORKSHOP_DATA,
   type RuleContext,
@@ -7,11 +9,7 @@ import {
 } from '@/types/workshop';
 
 import { pruneStepParts } from './drafts';
-import {
-  omitUnchangedCollections,
-  replaceBlueprintRecords,
-  replaceMatchingRecords,
-} from './recordChanges';
+import { omitUnchangedCollections, replaceBlueprintRecords } from './recordChanges';
 
 type DraftRecords = Pick<WorkshopData, 'drafts' | 'draftParts' | 'draftSteps' | 'draftStepParts'>;
 
@@ -32,22 +30,26 @@ export function findStoredDraft(
   });
 }
 
+/** The most recently changed draft of a blueprint that was never saved. */
+export function findLatestNewDraft(data: WorkshopData): Draft | undefined {
+  return data.drafts
+    .filter((draft) => !findBlueprint(data, draft.blueprintId))
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
+    .at(0);
+}
+
 function replaceDraftRecords(
   data: WorkshopData,
   blueprintId: string,
   { drafts, draftParts, draftSteps, draftStepParts }: DraftRecords,
 ): WorkshopChanges {
   const storedSteps = data.draftSteps.filter((step) => step.blueprintId === blueprintId);
-  const stepIds = new Set(storedSteps.map((step) => step.id));
+  const stepIds = storedSteps.map((step) => step.id);
   return omitUnchangedCollections(data, {
     drafts: replaceBlueprintRecords(data.drafts, blueprintId, drafts),
     draftParts: replaceBlueprintRecords(data.draftParts, blueprintId, draftParts),
     draftSteps: replaceBlueprintRecords(data.draftSteps, blueprintId, draftSteps),
-    draftStepParts: replaceMatchingRecords(
-      data.draftStepParts,
-      ({ stepId }) => stepIds.has(stepId),
-      draftStepParts,
-    ),
+    draftStepParts: replaceGroups(data.draftStepParts, 'stepId', stepIds, draftStepParts),
   });
 }
 

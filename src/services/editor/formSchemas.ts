@@ -10,17 +10,10 @@ import {
   MAX_TITLE_LENGTH,
   partSchema,
 } from '@/types/records';
-import { countCodePoints } from '@/utils/text';
 
 /** `subject` names the field in the error message. */
 function createTrimmedTextSchema(subject: string, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .refine(
-      (text) => countCodePoints(text) <= maxLength,
-      `${subject} can have up to ${maxLength} characters.`,
-    );
+  return z.string().trim().max(maxLength, `${subject} can have up to ${maxLength} characters.`);
 }
 
 /** Digits only: `Number` alone would accept "1.5" and "1e3". */

@@ -1,17 +1,23 @@
+import { getStepParts } from '@/services/lookups';
 import type { BlueprintDraft, DraftStep } from '@/types/draft';
 import { MAX_PART_QUANTITY, type StepPart } from '@/types/records';
+import { memoizeByReference, replaceRecord } from '@/utils/collections';
 
-import { getAssignedQuantity } from './assignments';
+import { findStepPart, getAssignedQuantity } from './assignments';
 import { pruneStepParts } from './drafts';
-import { replaceMatchingRecords } from './recordChanges';
 
-/** Starts at 0, unlike `Step.index`. */
+// Every mounted row looks up its step on each keystroke.
+const getRowIndexesById = memoizeByReference(
+  (steps: readonly DraftStep[]) => new Map(steps.map((step, rowIndex) => [step.id, rowIndex])),
+);
+
+/** Starts at 0, unlike `Step.index`. Returns -1 if `draft` has no such step. */
 export function findStepRowIndex(draft: BlueprintDraft, stepId: string): number {
-  return draft.steps.findIndex((step) => step.id === stepId);
+  return getRowIndexesById(draft.steps).get(stepId) ?? -1;
 }
 
 export function findDraftStep(draft: BlueprintDraft, stepId: string): DraftStep | undefined {
-  return draft.steps.find((step) => step.id === stepId);
+  return draft.steps[findStepRowIndex(draft, stepId)];
 }
 
 function insertAtRow(steps: readonly DraftStep[], step: DraftStep, rowIndex: number): DraftStep[] {
@@ -64,7 +70,7 @@ export function restoreStep(
   }
   const rowIndex = findStepRowIndex(earlierDraft, stepId);
   const step = earlierDraft.steps[rowIndex];
-  const stepParts = earlierDraft.stepParts.filter((stepPart) => stepPart.stepId === stepId);
+  const stepParts = getStepParts(earlierDraft, stepId);
   const removedImageUris = draft.removedImageUris?.filter((imageUri) => imageUri !== step.imageUri);
   return pruneStepParts({
     ...draft,
@@ -88,12 +94,11 @@ export function setStepImage(
 
 /** A `quantity` of 0 removes the part from the step. */
 export function setStepPart(draft: BlueprintDraft, stepPart: StepPart): BlueprintDraft {
-  const stepParts = replaceMatchingRecords(
-    draft.stepParts,
-    ({ stepId, partId }) => stepId === stepPart.stepId && partId === stepPart.partId,
-    stepPart.quantity > 0 ? [stepPart] : [],
-  );
-  return { ...draft, stepParts };
+  const previous = findStepPart(draft, stepPart.stepId, stepPart.partId);
+  const stepParts = previous
+    ? replaceRecord(draft.stepParts, previous, stepPart)
+    : draft.stepParts.concat(stepPart);
+  return { ...draft, stepParts: stepParts.filter(({ quantity }) => quantity > 0) };
 }
 
 /** Adds `stepPart.quantity` to the quantity that the step already has. */
@@ -113,6 +118,6 @@ export function isEmptyNewStep(
     step?.text.trim() === '' &&
     step.imageUri === undefined &&
     draft.pendingPhotoStepId !== stepId &&
-    draft.stepParts.every((stepPart) => stepPart.stepId !== stepId)
+    getStepParts(draft, stepId).length === 0
   );
 }

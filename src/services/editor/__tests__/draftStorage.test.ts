@@ -1,7 +1,12 @@
 import { createTestDraft, getStepId } from '@test/editor/createTestDraft';
-import { BLUEPRINT_ID, createData, createRuleContext } from '@test/factories';
+import {
+  BLUEPRINT_ID,
+  createBlueprintContent,
+  createData,
+  createRuleContext,
+} from '@test/factories';
 
-import { deleteDraft, findStoredDraft, saveDraft } from '../draftStorage';
+import { deleteDraft, findLatestNewDraft, findStoredDraft, saveDraft } from '../draftStorage';
 import { moveStep, removeStep, setStepText } from '../stepEdits';
 
 const draft = createTestDraft();
@@ -42,4 +47,19 @@ it('changes nothing when there is no draft to delete', () => {
 it('restores no step part whose part was lost to corruption', () => {
   const data = { ...storeDrafts(draft), draftParts: [] };
   expect(findStoredDraft(data, BLUEPRINT_ID).stepParts).toEqual([]);
+});
+
+describe('findLatestNewDraft', () => {
+  it('finds the most recently changed draft', () => {
+    const drafts = [
+      { blueprintId: 'tower', updatedAt: '2026-03-01T10:00:00.000Z' },
+      { blueprintId: 'bridge', updatedAt: '2026-03-02T10:00:00.000Z' },
+    ];
+    expect(findLatestNewDraft(createData({ drafts })).blueprintId).toBe('bridge');
+  });
+
+  it('ignores the draft of a saved blueprint', () => {
+    const { drafts } = storeDrafts(draft);
+    expect(findLatestNewDraft(createData(createBlueprintContent(), { drafts }))).toBeUndefined();
+  });
 });
