@@ -1,5 +1,5 @@
 import { openScenario, pressButton } from './support/app';
-import { addPhoto, fillField, searchLibrary, selectOption } from './support/editor';
+import { addPhoto, fillField, openEditor, searchLibrary, selectOption } from './support/editor';
 import { openBlueprint } from './support/openBlueprint';
 import { expect, test } from './support/test';
 
@@ -69,10 +69,7 @@ test('offers a draft again after a reload', async ({ page }) => {
 });
 
 test('scrolls to the first error on Save', async ({ page }) => {
-  await openScenario(page, 'long-text');
-  await page.getByRole('searchbox', { name: 'Search models' }).fill('Wonderfully');
-  await pressButton(page, /^Wonderfully/);
-  await pressButton(page, 'Edit');
+  await openEditor(page, 'long-text', 'Wonderfully');
   await selectOption(page, /^Steps/);
   await pressButton(page, /^Edit step 1,/);
   await fillField(page, 'Instruction', '');
@@ -90,9 +87,20 @@ test('scrolls to the first error on Save', async ({ page }) => {
   await expect(page.getByText('Step 150: Enter an instruction.')).toBeInViewport();
 });
 
-test('keeps the focus in each next step while the list scrolls behind the sheet', async ({
-  page,
-}) => {
+test('shows the last added step when the empty step after it is closed', async ({ page }) => {
+  await openEditor(page, 'long-text', 'Wonderfully');
+  await selectOption(page, /^Steps/);
+  await pressButton(page, 'Add step');
+  await fillField(page, 'Instruction', 'Hang the hook.');
+  await pressButton(page, 'Add another');
+  await page.getByRole('heading', { name: 'Step 202' }).waitFor();
+
+  await pressButton(page, 'Done');
+
+  await expect(page.getByRole('button', { name: /^Edit step 201,/ })).toBeInViewport();
+});
+
+test('keeps the focus in each next step', async ({ page }) => {
   await openScenario(page, 'empty');
   await pressButton(page, 'New blueprint');
   await selectOption(page, /^Steps/);

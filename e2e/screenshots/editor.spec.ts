@@ -1,19 +1,12 @@
 import { openScenario, pressButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { addPhoto, fillField, searchLibrary, selectOption } from '../support/editor';
+import { addPhoto, fillField, openEditor, searchLibrary, selectOption } from '../support/editor';
 import { expect, test } from '../support/test';
 
 async function openNewBlueprint(page, segmentName, scenarioName = 'empty') {
   await openScenario(page, scenarioName);
   await pressButton(page, 'New blueprint');
   await selectOption(page, segmentName);
-}
-
-async function openEditor(page, scenarioName, titlePrefix) {
-  await openScenario(page, scenarioName);
-  await page.getByRole('searchbox', { name: 'Search models' }).fill(titlePrefix);
-  await pressButton(page, new RegExp(`^${titlePrefix}`));
-  await pressButton(page, 'Edit');
 }
 
 async function captureState(page, name, expectedText) {
@@ -24,6 +17,8 @@ async function captureState(page, name, expectedText) {
 test('empty segments and their errors', async ({ page }) => {
   await openNewBlueprint(page, 'Details');
   await captureState(page, 'editor-details-empty', 'Estimated minutes');
+  await selectOption(page, /^Parts/);
+  await captureState(page, 'editor-parts-empty', 'No parts yet');
   await selectOption(page, /^Steps/);
   await captureState(page, 'editor-steps-empty', 'No steps yet');
 
@@ -108,6 +103,11 @@ test('typical steps', async ({ page }) => {
   await pressButton(page, 'Choose parts');
   await captureState(page, 'editor-part-picker', 'Parts for step 2');
   await pressButton(page, 'Done');
+  await fillField(page, 'Quantity of Orange Brick 2 × 4', '14');
+  await captureState(page, 'editor-step-sheet-excess', '2 more than listed');
+  await fillField(page, 'Quantity of Orange Brick 2 × 4', '0');
+  await captureState(page, 'editor-step-quantity-error', 'from 1 to 999');
+  await fillField(page, 'Quantity of Orange Brick 2 × 4', '12');
   await pressButton(page, 'Done');
   await captureState(page, 'editor-steps', '12 pieces');
 
@@ -129,6 +129,8 @@ test('longest text', async ({ page }) => {
   await pressButton(page, /^Edit .* Part 1 /);
   await captureState(page, 'editor-long-part-sheet', '40 / 40');
   await pressButton(page, 'Close');
+  await page.getByRole('searchbox', { name: 'Search your parts' }).fill('propeller');
+  await captureState(page, 'editor-parts-no-match', 'No parts match');
 
   await selectOption(page, /^Steps/);
   await pressButton(page, /^Edit step 2,/);

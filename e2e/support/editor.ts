@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './app';
+import { openScenario, pressButton } from './app';
 
 const PHOTO_PATH = 'assets/icons/icon.png';
+
+export async function openEditor(page: Page, scenarioName: string, titlePrefix: string) {
+  await openScenario(page, scenarioName);
+  await page.getByRole('searchbox', { name: 'Search models' }).fill(titlePrefix);
+  await pressButton(page, new RegExp(`^${titlePrefix}`));
+  await pressButton(page, 'Edit');
+}
 
 export async function fillField(page: Page, name: string, text: string) {
   await page.getByRole('textbox', { name, exact: true }).fill(text);

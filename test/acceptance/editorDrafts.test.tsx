@@ -64,6 +64,28 @@ describe('after the app is killed', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tower');
   });
 
+  it('keeps the offer in place while another title is typed', async () => {
+    const dependencies = await renderNewBlueprint();
+    await typeText('Title', 'Tower');
+    await relaunchApp(dependencies);
+    await pressButton('New blueprint');
+    await typeText('Title', 'Bridge');
+
+    expect(queryDraftCard()).toHaveTextContent(/Tower/);
+  });
+
+  it('keeps the typed title as a draft when the offer is accepted', async () => {
+    const dependencies = await renderNewBlueprint();
+    await typeText('Title', 'Tower');
+    await relaunchApp(dependencies);
+    await pressButton('New blueprint');
+    await typeText('Title', 'Bridge');
+    await pressButton('Continue unfinished blueprint: Tower');
+
+    const drafts = await dependencies.repository.load('drafts');
+    expect(drafts.map(({ title }) => title)).toEqual(['Tower', 'Bridge']);
+  });
+
   describe('Edit', () => {
     beforeEach(async () => {
       const dependencies = await renderEditor('Details');

@@ -129,6 +129,17 @@ it('merges a part that is added again into its row', async () => {
   expect(screen.getByText(/was already listed/)).toBeOnTheScreen();
 });
 
+it('clears the error of a duplicate part when another color is picked', async () => {
+  await renderEditor('Parts');
+  await pressButton(/^Edit Red Part 2,/);
+  await typeText('Name', 'Part 1');
+  await pressButton('Done');
+  const error = screen.getByRole('alert', { name: /already in the list/ });
+  await pressControl('radio', 'Blue');
+
+  expect(error).not.toBeOnTheScreen();
+});
+
 it('edits a part in its row', async () => {
   await renderEditor('Parts');
   await pressButton(/^Edit Red Part 2,/);

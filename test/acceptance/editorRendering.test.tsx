@@ -1,12 +1,19 @@
-import { openStep, renderEditor } from '@test/editor/editorActions';
+import { openStep, renderEditor, searchLibrary } from '@test/editor/editorActions';
 import { createBlueprintContent } from '@test/factories';
-import { typeText } from '@test/renderApp';
+import { pressButton, typeText } from '@test/renderApp';
 
 import { EditorRow } from '@/screens/BlueprintEditor/components/EditorRow';
+import { ColorGroup } from '@/screens/BlueprintEditor/components/parts/ColorGroup';
 
 jest.mock('@/screens/BlueprintEditor/components/EditorRow', () => ({
   EditorRow: jest.fn(
     jest.requireActual('@/screens/BlueprintEditor/components/EditorRow').EditorRow,
+  ),
+}));
+
+jest.mock('@/screens/BlueprintEditor/components/parts/ColorGroup', () => ({
+  ColorGroup: jest.fn(
+    jest.requireActual('@/screens/BlueprintEditor/components/parts/ColorGroup').ColorGroup,
   ),
 }));
 
@@ -23,6 +30,15 @@ it('renders no other row for a keystroke in a 200-step blueprint', async () => {
   await typeText('Instruction', 'Instruction 2!');
 
   expect(listRenderedLabels()).toEqual(['Edit step 2, 2 pieces: Instruction 2!']);
+});
+
+it('renders no color for a keystroke in the library search', async () => {
+  await renderEditor('Parts');
+  await pressButton('Add part');
+  ColorGroup.mockClear();
+  await searchLibrary('2');
+
+  expect(ColorGroup).not.toHaveBeenCalled();
 });
 
 it.each(['Parts', 'Steps'])(

@@ -6,7 +6,7 @@ import {
   searchLibrary,
 } from '@test/editor/editorActions';
 import { createBlueprintContent, createData, createSession } from '@test/factories';
-import { pressButton, typeText } from '@test/renderApp';
+import { pressButton, pressControl, typeText } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 function createInstructions(...stepIndexes) {
@@ -117,6 +117,29 @@ describe("a step's parts", () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('take every unassigned piece of a part that is tapped in the picker', async () => {
+    await pressButton('Choose parts');
+    await pressButton('Decrease Red Part 1');
+    await pressButton('Decrease Red Part 1');
+    await pressControl('checkbox', 'Red Part 1, 2 unassigned');
+
+    expect(screen.getByRole('checkbox', { name: 'Red Part 1, All assigned' })).toBeChecked();
+  });
+
+  it('take one piece of a tapped part that other steps have used up', async () => {
+    await pressButton('Choose parts');
+    await pressControl('checkbox', 'Red Part 2, All assigned');
+
+    expect(screen.getByRole('checkbox', { name: 'Red Part 2, 1 more than listed' })).toBeChecked();
+  });
+
+  it('lose a selected part that is tapped in the picker', async () => {
+    await pressButton('Choose parts');
+    await pressControl('checkbox', 'Red Part 1, All assigned');
+
+    expect(screen.getByRole('checkbox', { name: 'Red Part 1, 2 unassigned' })).not.toBeChecked();
+  });
+
   it('include a part that is created from the picker', async () => {
     await pressButton('Choose parts');
     await pressButton('New part');
@@ -143,12 +166,18 @@ describe("a step's parts", () => {
     expect(screen.getByRole('button', { name: /^Edit step 1, 2 pieces/ })).toBeOnTheScreen();
   });
 
-  it('show a hint that does not block Save when their totals differ from the list', async () => {
+  it('show a hint when their totals differ from the list', async () => {
     await typeText('Quantity of Red Part 1', '12');
     await pressButton('Done');
-    expect(screen.getByText(/^Steps use 10 pieces more than listed/)).toBeOnTheScreen();
 
+    expect(screen.getByText(/^Steps use 10 pieces more than listed/)).toBeOnTheScreen();
+  });
+
+  it('do not block Save when their totals differ from the list', async () => {
+    await typeText('Quantity of Red Part 1', '12');
+    await pressButton('Done');
     await pressButton('Save');
+
     expect(screen.getByRole('button', { name: 'Start Build' })).toBeOnTheScreen();
   });
 });

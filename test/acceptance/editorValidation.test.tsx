@@ -37,6 +37,13 @@ it('returns to Details for an error there', async () => {
   expect(screen.getByRole('alert', { name: /whole number from 1 to 6000/ })).toBeOnTheScreen();
 });
 
+it('shows a long estimate in hours', async () => {
+  await renderNewBlueprint();
+  await typeText('Estimated minutes', '150');
+
+  expect(screen.getByText('2 h 30 min')).toBeOnTheScreen();
+});
+
 it('asks for at least one part', async () => {
   await renderNewBlueprint();
   await typeText('Title', 'Tower');

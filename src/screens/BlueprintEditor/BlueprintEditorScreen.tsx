@@ -1,23 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Screen } from '@/components/shared/Screen';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useWorkshopStore } from '@/hooks/useWorkshop';
 import type { RootScreenProps } from '@/types/navigation';
 
-import { DetailsSegment } from './components/details/DetailsSegment';
-import { EditorHeader } from './components/EditorHeader';
-import { EditorSheets } from './components/EditorSheets';
-import { LeaveDialog } from './components/LeaveDialog';
-import { PartsSegment } from './components/parts/PartsSegment';
-import { StepsSegment } from './components/steps/StepsSegment';
+import { EditorContent } from './components/EditorContent';
 import { createEditorStore } from './editorStore';
 import { useDetailsForm } from './hooks/useDetailsForm';
-import { useDraftAutosave } from './hooks/useDraftAutosave';
-import { useEditorActions } from './hooks/useEditorActions';
-import { useStepActions } from './hooks/useStepActions';
-import { useStepPhotos } from './hooks/useStepPhotos';
 
 interface BlueprintEditorProps {
   blueprintId: string | undefined;
@@ -45,35 +35,6 @@ function BlueprintEditor({ blueprintId, onReset }: BlueprintEditorProps): ReactE
   const [editor] = useState(() =>
     createEditorStore(workshopStore.getState().data, blueprintId ?? generateId()),
   );
-  const segment = useStore(editor, (state) => state.segment);
-  const flushDraft = useDraftAutosave(editor);
   const detailsForm = useDetailsForm(editor);
-  const { submitBlueprint, discardChanges } = useEditorActions(editor, detailsForm);
-  const stepActions = useStepActions(editor);
-  const pickStepPhoto = useStepPhotos(editor, flushDraft);
-
-  async function resetEditor(): Promise<void> {
-    if (await discardChanges()) {
-      onReset();
-    }
-  }
-
-  return (
-    <>
-      <EditorHeader editor={editor} onSave={submitBlueprint} />
-      {segment === 'details' ? (
-        <DetailsSegment
-          editor={editor}
-          control={detailsForm.control}
-          onDiscardDraft={resetEditor}
-        />
-      ) : null}
-      {segment === 'parts' ? <PartsSegment editor={editor} /> : null}
-      {segment === 'steps' ? (
-        <StepsSegment editor={editor} onAddStep={stepActions.addStep} />
-      ) : null}
-      <EditorSheets editor={editor} stepActions={stepActions} onPickPhoto={pickStepPhoto} />
-      <LeaveDialog editor={editor} onKeepDraft={flushDraft} onDiscard={discardChanges} />
-    </>
-  );
+  return <EditorContent editor={editor} detailsForm={detailsForm} onReset={onReset} />;
 }

@@ -21,7 +21,7 @@ export interface EditorState {
   editedStepId?: string;
   partPickerStepId?: string;
   actionsStepId?: string;
-  /** Each new object scrolls the segment to `rowId`, or to its top. */
+  /** Each new object scrolls `rowId` into view, or Details to its top. */
   scrollRequest?: { rowId?: string };
   /** Set by the first Save, so that a list shows no errors while it is being written. */
   showsListErrors: boolean;

@@ -1,3 +1,4 @@
+import { findPart } from '@/services/lookups';
 import { getColorName } from '@/services/partLibrary';
 import type { BlueprintDraft, PartInput } from '@/types/draft';
 import { MAX_PART_QUANTITY, type Part } from '@/types/records';
@@ -10,15 +11,11 @@ import type { PartValues } from './formSchemas';
 const DEFAULT_COLOR_HEX = '#C91A09';
 const DUPLICATE_PART_MESSAGE = 'This part is already in the list in this color.';
 
-export type PartEditResult = { draft: BlueprintDraft; part: Part } | { error: string };
-
-export function findDraftPart(draft: BlueprintDraft, partId: string): Part | undefined {
-  return draft.parts.find((part) => part.id === partId);
-}
+type PartEditResult = { draft: BlueprintDraft; part: Part } | { error: string };
 
 /** The part sheet's initial input. A new part takes the color of the last part in the list. */
 export function createPartInput(draft: BlueprintDraft, partId: string): PartInput {
-  const part = findDraftPart(draft, partId);
+  const part = findPart(draft, partId);
   if (!part) {
     const colorHex = draft.parts.at(-1)?.colorHex ?? DEFAULT_COLOR_HEX;
     return { name: '', code: '', colorHex, quantity: '1' };
@@ -56,7 +53,7 @@ export function upsertPart(
   values: PartValues,
 ): PartEditResult {
   const part: Part = { id: partId, blueprintId: draft.blueprintId, ...values };
-  const editedPart = findDraftPart(draft, partId);
+  const editedPart = findPart(draft, partId);
   const samePart = draft.parts.find((other) => other !== editedPart && isSamePart(part, other));
   if (editedPart) {
     return samePart ? { error: DUPLICATE_PART_MESSAGE } : replacePart(draft, editedPart, part);

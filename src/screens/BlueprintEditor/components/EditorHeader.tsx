@@ -8,6 +8,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { SegmentedControl, type Segment } from '@/components/shared/SegmentedControl';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import { formatNumber } from '@/utils/format';
@@ -20,6 +21,7 @@ interface EditorHeaderProps extends EditorProps {
 
 export function EditorHeader({ editor, onSave }: EditorHeaderProps): ReactElement {
   const navigation = useRootNavigation();
+  const { hasLargeText } = useScreenLayout();
   const isNewBlueprint = useStore(editor, (state) => state.isNewBlueprint);
   const selectedSegment = useStore(editor, (state) => state.segment);
   const partCount = useStore(editor, ({ draft }) => draft.parts.length);
@@ -27,9 +29,19 @@ export function EditorHeader({ editor, onSave }: EditorHeaderProps): ReactElemen
   const isPhotoPending = useStore(editor, ({ draft }) => draft.pendingPhotoStepId !== undefined);
   const segments: Segment<EditorSegment>[] = [
     { value: 'details', label: 'Details' },
-    { value: 'parts', label: `Parts · ${formatNumber(partCount)}` },
-    { value: 'steps', label: `Steps · ${formatNumber(stepCount)}` },
+    createListSegment('parts', 'Parts', partCount),
+    createListSegment('steps', 'Steps', stepCount),
   ];
+
+  /** With large text, visible counts would wrap the segments onto a second row. */
+  function createListSegment(
+    value: EditorSegment,
+    name: string,
+    count: number,
+  ): Segment<EditorSegment> {
+    const label = `${name} · ${formatNumber(count)}`;
+    return { value, label, text: hasLargeText ? name : label };
+  }
 
   return (
     <>

@@ -33,7 +33,7 @@ export function EditorSheets({
           editor={editor}
           stepId={editedStepId}
           actions={stepActions}
-          onPickPhoto={() => onPickPhoto(editedStepId)}
+          onPickPhoto={onPickPhoto}
         />
       ) : null}
       {partPickerStepId ? <PartPickerSheet editor={editor} stepId={partPickerStepId} /> : null}

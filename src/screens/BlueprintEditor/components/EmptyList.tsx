@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BrickIllustration } from '@/components/illustration/BrickIllustration';
 import { Card } from '@/components/shared/Card';
-import { EmptyState } from '@/components/shared/EmptyState';
 import { FieldError } from '@/components/shared/FieldError';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 
 import type { EditorProps } from '../editorStore';
+import { EditorEmptyState } from './EditorEmptyState';
 
 interface EmptyListProps extends EditorProps {
   title: string;
@@ -19,7 +17,6 @@ interface EmptyListProps extends EditorProps {
 }
 
 export function EmptyList({ editor, title, message, error }: EmptyListProps): ReactElement {
-  const { isShort } = useScreenLayout();
   const showsListErrors = useStore(editor, (state) => state.showsListErrors);
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -28,11 +25,7 @@ export function EmptyList({ editor, title, message, error }: EmptyListProps): Re
           <FieldError message={error} />
         </Card>
       ) : null}
-      <EmptyState
-        illustration={<BrickIllustration name="pile" size={isShort ? 120 : 180} />}
-        title={title}
-        message={message}
-      />
+      <EditorEmptyState illustrationName="pile" title={title} message={message} />
     </ScrollView>
   );
 }

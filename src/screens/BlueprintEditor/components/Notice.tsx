@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { AppIcon } from '@/components/shared/AppIcon';
 import { AppText } from '@/components/shared/AppText';
 import { useTheme } from '@/hooks/useTheme';
 import type { Tone } from '@/theme/colors';
@@ -15,11 +16,11 @@ interface NoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Notice({ icon: Icon, tone, message, action, style }: NoticeProps): ReactElement {
+export function Notice({ icon, tone, message, action, style }: NoticeProps): ReactElement {
   const { background, foreground } = useTheme().tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: background }, style]}>
-      <Icon size={18} color={foreground} />
+      <AppIcon icon={icon} size={18} color={foreground} />
       <AppText variant="captionStrong" style={[styles.message, { color: foreground }]}>
         {message}
       </AppText>

@@ -11,6 +11,7 @@ import { updateDraft, type EditorStore } from '../editorStore';
 import { useFormChanges } from './useFormChanges';
 
 export type DetailsForm = UseFormReturn<DetailsInput, unknown, DetailsValues>;
+export type DetailsFieldProps = Pick<DetailsForm, 'control'>;
 
 export function useDetailsForm(editor: EditorStore): DetailsForm {
   const { title, category, difficulty, estMinutes } = editor.getInitialState().draft;

@@ -43,18 +43,21 @@ export function useStepActions(editor: EditorStore): StepActions {
       if (checkStepLimit()) {
         const stepId = generateId();
         updateDraft(editor, (draft) => insertStep(draft, stepId, rowIndex));
-        editor.setState({ editedStepId: stepId, scrollRequest: { rowId: stepId } });
+        editor.setState({ editedStepId: stepId });
+        AccessibilityInfo.announceForAccessibility(`Step ${rowIndex + 1} added`);
       }
     },
 
     closeStepSheet(stepId) {
       const { draft, baseline } = editor.getState();
+      const isDropped = isEmptyNewStep(draft, baseline, stepId);
+      const previousStepId = draft.steps[findStepRowIndex(draft, stepId) - 1]?.id;
       editor.setState({
-        draft: isEmptyNewStep(draft, baseline, stepId) ? removeStep(draft, stepId) : draft,
+        draft: isDropped ? removeStep(draft, stepId) : draft,
         editedStepId: undefined,
         quantityError: undefined,
         photoError: undefined,
-        scrollRequest: { rowId: stepId },
+        scrollRequest: { rowId: isDropped ? previousStepId : stepId },
       });
     },
 

@@ -1,14 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Bot from 'lucide-react-native/icons/bot';
-import Car from 'lucide-react-native/icons/car';
-import Castle from 'lucide-react-native/icons/castle';
-import Crown from 'lucide-react-native/icons/crown';
-import Hammer from 'lucide-react-native/icons/hammer';
-import Mountain from 'lucide-react-native/icons/mountain';
-import Sprout from 'lucide-react-native/icons/sprout';
-import ToyBrick from 'lucide-react-native/icons/toy-brick';
 import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -16,26 +7,19 @@ import { useStore } from 'zustand';
 import { BottomBar } from '@/components/shared/BottomBar';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { CATEGORY_TONES, DIFFICULTY_TONES, spacing } from '@/theme/theme';
-import { CATEGORIES, DIFFICULTIES, MAX_TITLE_LENGTH } from '@/types/records';
-import { CATEGORY_LABELS, DIFFICULTY_LABELS } from '@/utils/labels';
+import { spacing } from '@/theme/theme';
+import { MAX_TITLE_LENGTH } from '@/types/records';
 
 import type { EditorProps } from '../../editorStore';
-import type { DetailsForm } from '../../hooks/useDetailsForm';
+import type { DetailsFieldProps } from '../../hooks/useDetailsForm';
 import { FormTextField } from '../fields/FormTextField';
+import { CategoryField } from './CategoryField';
+import { DifficultyField } from './DifficultyField';
 import { DraftOffer } from './DraftOffer';
-import { TilePicker } from './TilePicker';
+import { MinutesField } from './MinutesField';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
 
-const CATEGORY_ICONS = { vehicles: Car, architecture: Castle, robots: Bot, micro: ToyBrick };
-const DIFFICULTY_ICONS = {
-  beginner: Sprout,
-  intermediate: Hammer,
-  advanced: Mountain,
-  expert: Crown,
-};
-
-interface DetailsSegmentProps extends EditorProps {
-  control: DetailsForm['control'];
+interface DetailsSegmentProps extends EditorProps, DetailsFieldProps {
   onDiscardDraft: () => void;
 }
 
@@ -44,8 +28,7 @@ export function DetailsSegment({
   control,
   onDiscardDraft,
 }: DetailsSegmentProps): ReactElement {
-  const { field: category } = useController({ control, name: 'category' });
-  const { field: difficulty } = useController({ control, name: 'difficulty' });
+  const isDraftRestored = useStore(editor, (state) => state.isDraftRestored);
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const scrollRequest = useStore(editor, (state) => state.scrollRequest);
 
@@ -63,7 +46,11 @@ export function DetailsSegment({
       contentContainerStyle={styles.content}
     >
       <View style={styles.fields}>
-        <DraftOffer editor={editor} onDiscard={onDiscardDraft} />
+        {isDraftRestored ? (
+          <RestoredDraftNotice editor={editor} onDiscard={onDiscardDraft} />
+        ) : (
+          <DraftOffer editor={editor} />
+        )}
         <Card style={styles.card}>
           <FormTextField
             control={control}
@@ -75,34 +62,11 @@ export function DetailsSegment({
             autoCapitalize="words"
             enterKeyHint="done"
           />
-          <FormTextField
-            control={control}
-            name="estMinutes"
-            label="Estimated minutes"
-            inputMode="numeric"
-            enterKeyHint="done"
-            selectTextOnFocus
-          />
+          <MinutesField control={control} />
         </Card>
         <Card style={styles.card}>
-          <TilePicker
-            label="Category"
-            values={CATEGORIES}
-            labels={CATEGORY_LABELS}
-            tones={CATEGORY_TONES}
-            icons={CATEGORY_ICONS}
-            selectedValue={category.value}
-            onSelect={category.onChange}
-          />
-          <TilePicker
-            label="Difficulty"
-            values={DIFFICULTIES}
-            labels={DIFFICULTY_LABELS}
-            tones={DIFFICULTY_TONES}
-            icons={DIFFICULTY_ICONS}
-            selectedValue={difficulty.value}
-            onSelect={difficulty.onChange}
-          />
+          <CategoryField control={control} />
+          <DifficultyField control={control} />
         </Card>
       </View>
       {/* It scrolls with the fields, so a short screen doesn't offer it before the last one. */}

@@ -1,48 +1,19 @@
-import History from 'lucide-react-native/icons/history';
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useState, type ReactElement } from 'react';
 
-import { DraftCards } from '@/components/draft/DraftCards';
-import { TextButton } from '@/components/shared/TextButton';
-import { useConfirm } from '@/hooks/useConfirm';
+import { DraftCard } from '@/components/draft/DraftCard';
+import { useWorkshopStore } from '@/hooks/useWorkshop';
+import { findLatestNewDraft } from '@/services/editor/draftStorage';
 
-import type { EditorProps } from '../../editorStore';
-import { Notice } from '../Notice';
+import { hasUnsavedChanges, type EditorProps } from '../../editorStore';
 
-interface DraftOfferProps extends EditorProps {
-  onDiscard: () => void;
-}
-
-/** Says that a draft was restored. An untouched new blueprint offers the stored drafts instead. */
-export function DraftOffer({ editor, onDiscard }: DraftOfferProps): ReactElement | null {
-  const confirm = useConfirm();
-  const isNewBlueprint = useStore(editor, (state) => state.isNewBlueprint);
-  const isDraftRestored = useStore(editor, (state) => state.isDraftRestored);
-  const isUntouched = useStore(editor, ({ draft, baseline }) => draft === baseline);
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Discard this draft?',
-      message: isNewBlueprint
-        ? 'Its details, parts and steps will be deleted.'
-        : 'The blueprint goes back to how you last saved it.',
-      confirmLabel: 'Discard draft',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      onDiscard();
-    }
-  }
-
-  if (isDraftRestored) {
-    return (
-      <Notice
-        icon={History}
-        tone="green"
-        message="Draft restored."
-        action={<TextButton label="Discard" color="text" onPress={confirmDiscard} />}
-      />
-    );
-  }
-  return isNewBlueprint && isUntouched ? <DraftCards /> : null;
+/** Offers an unfinished blueprint in place of an untouched new one. */
+export function DraftOffer({ editor }: EditorProps): ReactElement | null {
+  const workshopStore = useWorkshopStore();
+  // Read once: removing the card on a keystroke would move the focused field.
+  const [offeredDraft] = useState(() => {
+    const state = editor.getState();
+    const isUntouched = state.isNewBlueprint && !hasUnsavedChanges(state);
+    return isUntouched ? findLatestNewDraft(workshopStore.getState().data) : undefined;
+  });
+  return offeredDraft ? <DraftCard draft={offeredDraft} /> : null;
 }

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppIcon } from '@/components/shared/AppIcon';
 import { AppText } from '@/components/shared/AppText';
 import { FieldLabel } from '@/components/shared/FieldLabel';
 import { Touchable } from '@/components/shared/Touchable';
@@ -59,7 +60,7 @@ interface TileProps {
   onPress: () => void;
 }
 
-function Tile({ label, tone, icon: Icon, isSelected, onPress }: TileProps): ReactElement {
+function Tile({ label, tone, icon, isSelected, onPress }: TileProps): ReactElement {
   const { colors, tones } = useTheme();
   const { hasLargeText, isNarrow } = useScreenLayout();
   const styles = useStyles(createStyles);
@@ -73,7 +74,7 @@ function Tile({ label, tone, icon: Icon, isSelected, onPress }: TileProps): Reac
       onPress={onPress}
       style={[styles.tile, layoutStyle, isSelected && styles.selectedTile]}
     >
-      <Icon size={20} color={tones[tone].foreground} />
+      <AppIcon icon={icon} size={20} color={tones[tone].foreground} />
       <AppText variant="captionStrong" style={styles.label}>
         {label}
       </AppText>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { InputFrame, type TextInputPropsWithRef } from '@/components/shared/InputFrame';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { MIN_TARGET_POINTS, spacing } from '@/theme/theme';
-import { fontFamilies, MAX_FONT_SCALE } from '@/theme/typography';
+import { fontFamilies } from '@/theme/typography';
 import { MAX_DRAFT_TEXT_LENGTH } from '@/types/draft';
-import { clamp } from '@/utils/math';
 
 interface QuantityInputProps extends TextInputPropsWithRef {
   label: string;
@@ -14,8 +14,8 @@ interface QuantityInputProps extends TextInputPropsWithRef {
 
 /** The typed quantity of a `Stepper`. Its parent shows `error`, for which it has no room. */
 export function QuantityInput({ label, error, ...inputProps }: QuantityInputProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const width = MIN_TARGET_POINTS * clamp(fontScale, 1, MAX_FONT_SCALE) + spacing.xs;
+  const { fontScale } = useScreenLayout();
+  const width = MIN_TARGET_POINTS * fontScale + spacing.sm;
   return (
     <View style={[styles.frame, { width }]}>
       <InputFrame

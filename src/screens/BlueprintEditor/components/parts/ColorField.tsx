@@ -1,32 +1,34 @@
 import Check from 'lucide-react-native/icons/check';
 import Pipette from 'lucide-react-native/icons/pipette';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldLabel } from '@/components/shared/FieldLabel';
+import { useTheme } from '@/hooks/useTheme';
 import { getColorName, LIBRARY_COLORS } from '@/services/partLibrary';
 
+import { useColorHex } from '../../hooks/useColorHex';
 import type { PartFormMethods } from '../../hooks/usePartForm';
 import { FormTextField } from '../fields/FormTextField';
 import { ColorGroup } from './ColorGroup';
 import { ColorOption } from './ColorOption';
 
-interface ColorFieldProps {
-  form: PartFormMethods;
-  /** Undefined while the typed color is invalid. */
-  colorHex: string | undefined;
-}
-
-export function ColorField({ form, colorHex }: ColorFieldProps): ReactElement {
+export function ColorField({ form }: { form: PartFormMethods }): ReactElement {
+  const { colors } = useTheme();
+  const colorHex = useColorHex(form);
   const [isHexRequested, setIsHexRequested] = useState(false);
   const libraryIndex = LIBRARY_COLORS.findIndex(({ hex }) => hex === colorHex);
   const showsHexField = isHexRequested || libraryIndex === -1;
   const selectedIndex = showsHexField ? LIBRARY_COLORS.length : libraryIndex;
 
-  function selectColor(hex: string): void {
-    setIsHexRequested(false);
-    form.setValue('colorHex', hex, { shouldValidate: true });
-  }
+  const selectColor = useCallback(
+    (hex: string) => {
+      setIsHexRequested(false);
+      form.setValue('colorHex', hex);
+      form.clearErrors(['colorHex', 'root']);
+    },
+    [form],
+  );
 
   return (
     <View style={styles.field}>
@@ -43,15 +45,15 @@ export function ColorField({ form, colorHex }: ColorFieldProps): ReactElement {
             isTransparent={isTransparent}
             icon={index === selectedIndex ? Check : undefined}
             isSelected={index === selectedIndex}
-            onPress={() => selectColor(hex)}
+            onSelect={selectColor}
           />
         ))}
         <ColorOption
           label="Other color"
-          hex={showsHexField ? colorHex : undefined}
+          hex={showsHexField && colorHex ? colorHex : colors.inset}
           icon={Pipette}
           isSelected={showsHexField}
-          onPress={() => setIsHexRequested(true)}
+          onSelect={() => setIsHexRequested(true)}
         />
       </ColorGroup>
       {showsHexField ? (

@@ -1,73 +1,71 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/shared/Touchable';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
-import { useTheme } from '@/hooks/useTheme';
 import { getBrightness } from '@/services/diagram/colorMixing';
 import { darkColors, lightColors } from '@/theme/colors';
 import { MIN_TARGET_POINTS, radii, type Theme } from '@/theme/theme';
 
+const SWATCH_SIZE_POINTS = 36;
+
 interface ColorOptionProps {
   label: string;
-  hex: string | undefined;
+  hex: string;
   isTransparent?: boolean;
   icon: LucideIcon | undefined;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (hex: string) => void;
 }
 
-export function ColorOption({
+export const ColorOption = memo(function ColorOption({
   label,
   hex,
   isTransparent = false,
   icon: Icon,
   isSelected,
-  onPress,
+  onSelect,
 }: ColorOptionProps): ReactElement {
-  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { isTablet, isShort } = useScreenLayout();
   const gridCellStyle = isTablet ? styles.tabletCell : styles.phoneCell;
-  const fill = hex ?? colors.inset;
-  const iconColor = getBrightness(fill) > 0.5 ? lightColors.text : darkColors.text;
+  const iconColor = getBrightness(hex) > 0.5 ? lightColors.text : darkColors.text;
   return (
     <Touchable
       role="radio"
       label={label}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(hex)}
       style={[styles.cell, !isShort && gridCellStyle]}
     >
-      <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View style={[styles.swatch, { backgroundColor: fill }]}>
-          {isTransparent ? <View style={styles.highlight} /> : null}
-          {Icon ? <Icon size={18} strokeWidth={2.5} color={iconColor} /> : null}
-        </View>
+      {isSelected ? <View style={styles.ring} /> : null}
+      <View style={[styles.swatch, { backgroundColor: hex }]}>
+        {isTransparent ? <View style={styles.highlight} /> : null}
+        {Icon ? <Icon size={18} strokeWidth={2.5} color={iconColor} /> : null}
       </View>
     </Touchable>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    cell: { alignItems: 'center' },
+    cell: { alignItems: 'center', justifyContent: 'center' },
     // The 28 options fill rows of 7, or of 14.
     phoneCell: { width: '14.28%' },
     tabletCell: { width: '7.14%' },
     ring: {
+      position: 'absolute',
       width: MIN_TARGET_POINTS,
       height: MIN_TARGET_POINTS,
-      padding: 2,
       borderWidth: 2,
       borderRadius: radii.pill,
-      borderColor: colors.card,
+      borderColor: colors.accent,
     },
-    selectedRing: { borderColor: colors.accent },
     swatch: {
-      flex: 1,
+      width: SWATCH_SIZE_POINTS,
+      height: SWATCH_SIZE_POINTS,
       alignItems: 'center',
       justifyContent: 'center',
       overflow: 'hidden',

@@ -1,24 +1,18 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '@/components/shared/FieldError';
 import { SheetScrollView } from '@/components/shared/overlay/SheetScrollView';
-import { TextButton } from '@/components/shared/TextButton';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { colorFieldSchema } from '@/services/editor/formSchemas';
 import { spacing } from '@/theme/theme';
 import type { Part } from '@/types/records';
 
 import type { EditorProps } from '../../editorStore';
-import { usePartForm } from '../../hooks/usePartForm';
+import { usePartForm, type PartFormMethods } from '../../hooks/usePartForm';
 import { FormFooter } from '../FormFooter';
 import { Notice } from '../Notice';
-import { ColorField } from './ColorField';
-import { LibrarySearch } from './LibrarySearch';
-import { PartIdentityFields } from './PartIdentityFields';
-import { QuantityField } from './QuantityField';
+import { PartFields } from './PartFields';
 
 interface PartFormProps extends EditorProps {
   partId: string;
@@ -44,44 +38,19 @@ export function PartForm({
   onClose,
 }: PartFormProps): ReactElement {
   const { form, initialInput, submitPart } = usePartForm(editor, partId, isCustomPart);
-  const { isNarrow, hasLargeText } = useScreenLayout();
-  const labelSuffix = isNarrow || hasLargeText ? '' : ' name and code';
-  const customPartLabel = `Not listed? Type your own${labelSuffix}`;
-  const colorText = useWatch({ control: form.control, name: 'colorHex' });
-  const colorHex = colorFieldSchema.safeParse(colorText).data;
-  const isNextPart = confirmation !== undefined;
-  // Each text field shows its own error. The others stay above the buttons, so they are in view.
-  const { errors } = form.formState;
-  const searchError = isCustomPart ? undefined : (errors.name ?? errors.code);
-  const footerError = (searchError ?? errors.quantity ?? errors.root)?.message;
-
   return (
     <>
       <SheetScrollView>
         {confirmation ? <Notice icon={CircleCheck} tone="green" message={confirmation} /> : null}
-        {isCustomPart ? (
-          <PartIdentityFields form={form} autoFocus={isNextPart} />
-        ) : (
-          <LibrarySearch
-            form={form}
-            initialIdentity={initialInput}
-            colorHex={colorHex ?? initialInput.colorHex}
-            autoFocus={isNextPart}
-          />
-        )}
-        <TextButton
-          label={isCustomPart ? 'Pick from the library instead' : customPartLabel}
-          onPress={() => onToggleCustomPart()}
-          style={styles.modeButton}
+        <PartFields
+          form={form}
+          initialInput={initialInput}
+          isCustomPart={isCustomPart}
+          autoFocus={confirmation !== undefined}
+          onToggleCustomPart={onToggleCustomPart}
         />
-        <ColorField form={form} colorHex={colorHex} />
-        <QuantityField control={form.control} />
       </SheetScrollView>
-      {footerError ? (
-        <View style={styles.error}>
-          <FieldError message={footerError} />
-        </View>
-      ) : null}
+      <FooterError control={form.control} isCustomPart={isCustomPart} />
       <FormFooter
         onAdd={() => submitPart(onAddAnother)}
         onDone={() => (editor.getState().draft.pendingPart ? submitPart(onDone) : onClose())}
@@ -90,7 +59,22 @@ export function PartForm({
   );
 }
 
+interface FooterErrorProps extends Pick<PartFormMethods, 'control'> {
+  isCustomPart: boolean;
+}
+
+/** Each text field shows its own error. The others stay above the buttons, so they are in view. */
+function FooterError({ control, isCustomPart }: FooterErrorProps): ReactElement | null {
+  const { errors } = useFormState({ control });
+  const searchError = isCustomPart ? undefined : (errors.name ?? errors.code);
+  const message = (searchError ?? errors.quantity ?? errors.root)?.message;
+  return message ? (
+    <View style={styles.error}>
+      <FieldError message={message} />
+    </View>
+  ) : null;
+}
+
 const styles = StyleSheet.create({
-  modeButton: { justifyContent: 'flex-start', marginVertical: -spacing.sm, paddingHorizontal: 0 },
   error: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -45,6 +45,17 @@ export const PartRow = memo(function PartRow({ editor, part }: PartRowProps): Re
     }
   }
 
+  const quantity = (
+    <View style={!hasLargeText && styles.trailingQuantity}>
+      <AppText variant="subheading">{`×${part.quantity}`}</AppText>
+      {totalHint ? (
+        <AppText variant="caption" color="textSecondary">
+          {totalHint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+
   return (
     <EditorRow
       label={[`Edit ${partName}`, formatCount(part.quantity, 'piece'), totalHint]
@@ -61,23 +72,14 @@ export const PartRow = memo(function PartRow({ editor, part }: PartRowProps): Re
         />
       }
     >
-      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
-        <PartSummary part={part} />
-        <View style={styles.quantity}>
-          <AppText variant="subheading">{`×${part.quantity}`}</AppText>
-          {totalHint ? (
-            <AppText variant="caption" color="textSecondary">
-              {totalHint}
-            </AppText>
-          ) : null}
-        </View>
-      </View>
+      <PartSummary part={part} showsCode>
+        {hasLargeText ? quantity : null}
+      </PartSummary>
+      {hasLargeText ? null : quantity}
     </EditorRow>
   );
 });
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
-  inlineContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  quantity: { alignItems: 'flex-end' },
+  trailingQuantity: { alignItems: 'flex-end' },
 });

@@ -5,8 +5,9 @@ import { useStore } from 'zustand';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { showToast } from '@/components/shared/toasts';
 import { useConfirm } from '@/hooks/useConfirm';
-import { createPartInput, findDraftPart, formatPartName } from '@/services/editor/partEdits';
+import { createPartInput, formatPartName } from '@/services/editor/partEdits';
 import { hasCustomIdentity } from '@/services/editor/partSearch';
+import { findPart } from '@/services/lookups';
 import type { Part } from '@/types/records';
 import { formatCount } from '@/utils/format';
 
@@ -25,7 +26,7 @@ function describeMerge(part: Part): string {
 export function PartSheet({ editor, partId }: PartSheetProps): ReactElement {
   const confirm = useConfirm();
   const addPart = useAddPart(editor);
-  const isNewPart = useStore(editor, ({ draft }) => !findDraftPart(draft, partId));
+  const isNewPart = useStore(editor, ({ draft }) => !findPart(draft, partId));
   const [isCustomPart, setIsCustomPart] = useState(() => {
     const { draft } = editor.getState();
     return hasCustomIdentity(draft.pendingPart?.input ?? createPartInput(draft, partId));

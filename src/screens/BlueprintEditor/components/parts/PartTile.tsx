@@ -1,57 +1,79 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
+import { PartPicture } from '@/components/diagram/PartPicture';
 import { AppText } from '@/components/shared/AppText';
 import { Touchable } from '@/components/shared/Touchable';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import type { PartIdentity } from '@/services/editor/partSearch';
 import { radii, spacing, type Theme } from '@/theme/theme';
 
-const PICTURE_SIZE_POINTS = 64;
+const PICTURE_HEIGHT_POINTS = { short: 46, regular: 58 };
+const MAX_PICTURE_WIDTH_POINTS = 80;
 
 interface PartTileProps {
   part: PartIdentity;
   colorHex: string;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (part: PartIdentity) => void;
 }
 
-export function PartTile({ part, colorHex, isSelected, onPress }: PartTileProps): ReactElement {
+export const PartTile = memo(function PartTile({
+  part,
+  colorHex,
+  isSelected,
+  onSelect,
+}: PartTileProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { isShort } = useScreenLayout();
   const caption = part.code || 'Your own part';
   return (
     <Touchable
       role="radio"
       label={`${part.name}, ${caption}`}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => {
+        onSelect(part);
+        Keyboard.dismiss();
+      }}
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
-      <PartThumbnail code={part.code} colorHex={colorHex} size={PICTURE_SIZE_POINTS} />
-      <AppText variant="captionStrong" numberOfLines={1}>
+      <View style={styles.picture}>
+        <PartPicture
+          code={part.code}
+          colorHex={colorHex}
+          size={isShort ? PICTURE_HEIGHT_POINTS.short : PICTURE_HEIGHT_POINTS.regular}
+          maxWidth={MAX_PICTURE_WIDTH_POINTS}
+        />
+      </View>
+      <AppText variant="captionStrong" isCentered numberOfLines={1} style={styles.name}>
         {part.name}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" isCentered>
         {caption}
       </AppText>
     </Touchable>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     tile: {
-      alignItems: 'center',
-      gap: 2,
       minWidth: 100,
       marginRight: spacing.sm,
-      paddingHorizontal: spacing.sm,
-      paddingVertical: 6,
+      padding: spacing.xs,
       borderWidth: 2,
       borderRadius: radii.inset,
       borderColor: colors.inset,
       backgroundColor: colors.inset,
     },
     selectedTile: { borderColor: colors.accent },
+    picture: {
+      alignItems: 'center',
+      padding: spacing.xs,
+      borderRadius: radii.small,
+      backgroundColor: colors.partSurface,
+    },
+    name: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
   });

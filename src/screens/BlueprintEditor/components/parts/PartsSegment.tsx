@@ -18,14 +18,12 @@ import { formatCount } from '@/utils/format';
 import type { EditorProps } from '../../editorStore';
 import { useAddPart } from '../../hooks/useAddPart';
 import { usePartSearch } from '../../hooks/usePartSearch';
+import { EditorEmptyState } from '../EditorEmptyState';
 import { EditorList } from '../EditorList';
 import { EmptyList } from '../EmptyList';
 import { PartRow } from './PartRow';
 
 function describeParts(parts: readonly Part[]): string {
-  if (parts.length === 0) {
-    return 'No parts match. Try a name, color or code.';
-  }
   const pieceCount = sumBy(parts, (part) => part.quantity);
   return `${formatCount(parts.length, 'part')} · ${formatCount(pieceCount, 'piece')}`;
 }
@@ -41,9 +39,11 @@ export function PartsSegment({ editor }: EditorProps): ReactElement {
       {isSearchable ? (
         <SearchField label="Search your parts" value={query} onChangeText={setQuery} />
       ) : null}
-      <AppText variant="captionStrong" color="textSecondary" style={styles.summary}>
-        {describeParts(matchingParts)}
-      </AppText>
+      {matchingParts.length > 0 ? (
+        <AppText variant="captionStrong" color="textSecondary" style={styles.summary}>
+          {describeParts(matchingParts)}
+        </AppText>
+      ) : null}
     </View>
   );
 
@@ -60,8 +60,16 @@ export function PartsSegment({ editor }: EditorProps): ReactElement {
         <EditorList
           editor={editor}
           rows={matchingParts}
+          getRowId={(part) => part.id}
           renderRow={({ item }) => <PartRow editor={editor} part={item} />}
           header={header}
+          emptyState={
+            <EditorEmptyState
+              illustrationName="search"
+              title="No parts match"
+              message="Try a name, color or code."
+            />
+          }
         />
       )}
       <BottomBar direction="row">

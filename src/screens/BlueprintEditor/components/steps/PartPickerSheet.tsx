@@ -1,9 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BrickIllustration } from '@/components/illustration/BrickIllustration';
-import { EmptyState } from '@/components/shared/EmptyState';
+import { AppText } from '@/components/shared/AppText';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { SearchField } from '@/components/shared/SearchField';
 import { VirtualList } from '@/components/shared/VirtualList';
@@ -14,8 +13,9 @@ import { spacing } from '@/theme/theme';
 import type { StepProps } from '../../editorStore';
 import { useAddPart } from '../../hooks/useAddPart';
 import { usePartSearch } from '../../hooks/usePartSearch';
+import { EditorEmptyState } from '../EditorEmptyState';
 import { FormFooter } from '../FormFooter';
-import { StepPartRow } from './StepPartRow';
+import { PartPickerRow } from './PartPickerRow';
 
 interface PartPickerProps extends StepProps {
   onDone: () => void;
@@ -49,7 +49,7 @@ function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
   return (
     <>
       {isSearchable ? (
-        <View style={styles.search}>
+        <View style={styles.header}>
           <SearchField
             label="Search your parts"
             surface="inset"
@@ -60,17 +60,22 @@ function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
       ) : null}
       <VirtualList
         data={matchingParts}
-        renderItem={({ item }) => (
-          <StepPartRow editor={editor} stepId={stepId} part={item} isInPicker />
-        )}
+        renderItem={({ item }) => <PartPickerRow editor={editor} stepId={stepId} part={item} />}
+        ListHeaderComponent={
+          matchingParts.length > 0 ? (
+            <AppText variant="caption" color="textSecondary" style={styles.header}>
+              Tap a part to use all that are left.
+            </AppText>
+          ) : null
+        }
         ListEmptyComponent={
-          <EmptyState
-            illustration={<BrickIllustration name={query ? 'search' : 'pile'} size={120} />}
+          <EditorEmptyState
+            illustrationName={query ? 'search' : 'pile'}
             title={query ? 'No parts match' : 'No parts yet'}
-            message="Tap New part to add one to the parts list."
+            message="Tap New part to add one."
           />
         }
-        onScrollBeginDrag={() => Keyboard.dismiss()}
+        contentContainerStyle={styles.listContent}
       />
       <FormFooter
         addLabel="New part"
@@ -85,5 +90,6 @@ function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  listContent: { flexGrow: 1 },
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

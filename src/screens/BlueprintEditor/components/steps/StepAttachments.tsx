@@ -1,42 +1,33 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Settings from 'lucide-react-native/icons/settings';
 import ToyBrick from 'lucide-react-native/icons/toy-brick';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { StepPhoto } from '@/components/blueprint/StepPhoto';
 import { Chip } from '@/components/shared/Chip';
-import { FieldError } from '@/components/shared/FieldError';
 import { IconButton } from '@/components/shared/IconButton';
-import { TextButton } from '@/components/shared/TextButton';
-import { useDependencies } from '@/hooks/useDependencies';
 import { useStyles } from '@/hooks/useStyles';
 import { findDraftStep, setStepImage } from '@/services/editor/stepEdits';
 import { radii, spacing, type Theme } from '@/theme/theme';
-import { formatCount } from '@/utils/format';
 
-import { updateDraft, type PhotoErrorCause, type StepProps } from '../../editorStore';
-import { useAssignedParts } from '../../hooks/useAssignedParts';
-import { PHOTO_ERROR_MESSAGES } from '../../hooks/useStepPhotos';
-import { StepPartRow } from './StepPartRow';
-
-/** These rows aren't virtualized. The part picker lists any number. */
-const MAX_PART_ROW_COUNT = 20;
+import { updateDraft, type StepProps } from '../../editorStore';
+import type { PickStepPhoto } from '../../hooks/useStepPhotos';
+import { PhotoError } from './PhotoError';
+import { StepPartList } from './StepPartList';
 
 interface StepAttachmentsProps extends StepProps {
-  onPickPhoto: () => void;
+  onPickPhoto: PickStepPhoto;
 }
 
 /** A step's parts and photo. Their buttons come first, so that they stay above the keyboard. */
-export function StepAttachments({
+export const StepAttachments = memo(function StepAttachments({
   editor,
   stepId,
   onPickPhoto,
 }: StepAttachmentsProps): ReactElement {
   const styles = useStyles(createStyles);
-  const parts = useAssignedParts(editor, stepId);
   const imageUri = useStore(editor, ({ draft }) => findDraftStep(draft, stepId)?.imageUri);
   const isPhotoPending = useStore(editor, ({ draft }) => draft.pendingPhotoStepId !== undefined);
   const photoError = useStore(editor, (state) => state.photoError);
@@ -63,21 +54,13 @@ export function StepAttachments({
           disabled={isPhotoPending}
           onPress={() => {
             Keyboard.dismiss();
-            onPickPhoto();
+            void onPickPhoto(stepId);
           }}
           style={styles.button}
         />
       </View>
       {photoError?.stepId === stepId ? <PhotoError cause={photoError.cause} /> : null}
-      {parts.slice(0, MAX_PART_ROW_COUNT).map((part) => (
-        <StepPartRow key={part.id} editor={editor} stepId={stepId} part={part} />
-      ))}
-      {parts.length > MAX_PART_ROW_COUNT ? (
-        <TextButton
-          label={`Show all ${formatCount(parts.length, 'part')}`}
-          onPress={openPartPicker}
-        />
-      ) : null}
+      <StepPartList editor={editor} stepId={stepId} onShowAll={openPartPicker} />
       {imageUri ? (
         <View>
           <StepPhoto imageUri={imageUri} contentFit="contain" style={styles.photo} />
@@ -92,26 +75,7 @@ export function StepAttachments({
       ) : null}
     </>
   );
-}
-
-function PhotoError({ cause }: { cause: PhotoErrorCause }): ReactElement {
-  const styles = useStyles(createStyles);
-  const { openSystemSettings } = useDependencies();
-  return (
-    <View>
-      <FieldError message={PHOTO_ERROR_MESSAGES[cause]} />
-      {cause === 'denied' ? (
-        <TextButton
-          role="link"
-          label="Open Settings"
-          icon={Settings}
-          onPress={() => openSystemSettings()}
-          style={styles.settingsLink}
-        />
-      ) : null}
-    </View>
-  );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
@@ -119,5 +83,4 @@ const createStyles = ({ colors }: Theme) =>
     button: { flexGrow: 1, minWidth: '45%', gap: 6, borderRadius: radii.inset },
     photo: { height: 180, borderRadius: radii.inset, backgroundColor: colors.inset },
     removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-    settingsLink: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   });

@@ -11,42 +11,46 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import { countStepPieces } from '@/services/editor/assignments';
 import { getStepError } from '@/services/editor/listErrors';
+import { findDraftStep, findStepRowIndex } from '@/services/editor/stepEdits';
 import { radii, spacing, type Theme } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
-import type { DraftStep } from '@/types/draft';
 import { formatCount } from '@/utils/format';
 
-import type { EditorProps } from '../../editorStore';
+import type { StepProps } from '../../editorStore';
 import { useAssignedParts } from '../../hooks/useAssignedParts';
 import { EditorRow } from '../EditorRow';
 
 const MAX_PICTURE_COUNT = 4;
 const PICTURE_SIZE_POINTS = 26;
 
-interface StepRowProps extends EditorProps {
-  step: DraftStep;
-}
-
-export const StepRow = memo(function StepRow({ editor, step }: StepRowProps): ReactElement {
+export const StepRow = memo(function StepRow({ editor, stepId }: StepProps): ReactElement | null {
   const styles = useStyles(createStyles);
   const { hasLargeText } = useScreenLayout();
+  const step = useStore(editor, ({ draft }) => findDraftStep(draft, stepId));
   // FlashList doesn't render an item again when only its index changes.
-  const rowIndex = useStore(editor, ({ draft }) => draft.steps.indexOf(step));
+  const rowIndex = useStore(editor, ({ draft }) => findStepRowIndex(draft, stepId));
   const showsError = useStore(
     editor,
-    (state) => state.showsListErrors && state.editedStepId !== step.id,
+    (state) => state.showsListErrors && state.editedStepId !== stepId,
   );
-  const pieceCount = useStore(editor, ({ draft }) => countStepPieces(draft, step.id));
-  const parts = useAssignedParts(editor, step.id);
+  const pieceCount = useStore(editor, ({ draft }) => countStepPieces(draft, stepId));
+  const parts = useAssignedParts(editor, stepId);
+  if (!step) {
+    return null;
+  }
+
   const stepIndex = rowIndex + 1;
   const hasText = step.text.trim() !== '';
   const text = hasText ? step.text.trim() : 'No instruction yet';
   const piecesText = pieceCount > 0 ? formatCount(pieceCount, 'piece') : 'No parts';
+  const photo = step.imageUri ? (
+    <StepPhoto imageUri={step.imageUri} contentFit="cover" style={styles.photo} />
+  ) : null;
 
   return (
     <EditorRow
       label={`Edit step ${stepIndex}, ${piecesText}${step.imageUri ? ', photo' : ''}: ${text}`}
-      onPress={() => editor.setState({ editedStepId: step.id })}
+      onPress={() => editor.setState({ editedStepId: stepId })}
       error={showsError ? getStepError(step, rowIndex) : undefined}
       action={
         <IconButton
@@ -54,7 +58,7 @@ export const StepRow = memo(function StepRow({ editor, step }: StepRowProps): Re
           icon={EllipsisVertical}
           variant="plain"
           color="textSecondary"
-          onPress={() => editor.setState({ actionsStepId: step.id })}
+          onPress={() => editor.setState({ actionsStepId: stepId })}
         />
       }
     >
@@ -67,24 +71,21 @@ export const StepRow = memo(function StepRow({ editor, step }: StepRowProps): Re
           {stepIndex}
         </AppText>
       </View>
-      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
-        <View style={styles.text}>
-          <AppText color={hasText ? 'text' : 'textSecondary'} numberOfLines={2}>
-            {text}
+      <View style={styles.text}>
+        <AppText color={hasText ? 'text' : 'textSecondary'} numberOfLines={2}>
+          {text}
+        </AppText>
+        <View style={styles.parts}>
+          {parts.slice(0, MAX_PICTURE_COUNT).map(({ id, code, colorHex }) => (
+            <PartThumbnail key={id} code={code} colorHex={colorHex} size={PICTURE_SIZE_POINTS} />
+          ))}
+          <AppText variant="caption" color="textSecondary">
+            {piecesText}
           </AppText>
-          <View style={styles.parts}>
-            {parts.slice(0, MAX_PICTURE_COUNT).map(({ id, code, colorHex }) => (
-              <PartThumbnail key={id} code={code} colorHex={colorHex} size={PICTURE_SIZE_POINTS} />
-            ))}
-            <AppText variant="caption" color="textSecondary">
-              {piecesText}
-            </AppText>
-          </View>
         </View>
-        {step.imageUri ? (
-          <StepPhoto imageUri={step.imageUri} contentFit="cover" style={styles.photo} />
-        ) : null}
+        {hasLargeText ? photo : null}
       </View>
+      {hasLargeText ? null : photo}
     </EditorRow>
   );
 });
@@ -101,9 +102,7 @@ const createStyles = ({ tones }: Theme) =>
       backgroundColor: tones.blue.background,
     },
     index: { color: tones.blue.foreground },
-    content: { flex: 1, gap: spacing.sm },
-    inlineContent: { flexDirection: 'row', alignItems: 'center' },
-    text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+    text: { flex: 1, gap: spacing.xs },
     parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
     photo: { width: 52, height: 52, borderRadius: radii.small },
   });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
@@ -19,19 +19,20 @@ import { MAX_STEP_TEXT_LENGTH } from '@/types/records';
 import { updateDraft, type StepProps } from '../../editorStore';
 import { useFormChanges } from '../../hooks/useFormChanges';
 import type { StepActions } from '../../hooks/useStepActions';
+import type { PickStepPhoto } from '../../hooks/useStepPhotos';
 import { FormTextField } from '../fields/FormTextField';
 import { FormFooter } from '../FormFooter';
 import { StepAttachments } from './StepAttachments';
 
 /** Keeps the field and its error above the keyboard. Longer text scrolls inside the field. */
-const FIELD_TO_WINDOW_HEIGHT_RATIO = 0.14;
+const FIELD_TO_WINDOW_HEIGHT_RATIOS = { regularText: 0.14, largeText: 0.2 };
 
 interface StepSheetProps extends StepProps {
   actions: StepActions;
-  onPickPhoto: () => void;
+  onPickPhoto: PickStepPhoto;
 }
 
-export function StepSheet(props: StepSheetProps): ReactElement {
+export const StepSheet = memo(function StepSheet(props: StepSheetProps): ReactElement {
   const { editor, stepId, actions } = props;
   const rowIndex = useStore(editor, ({ draft }) => findStepRowIndex(draft, stepId));
   return (
@@ -39,11 +40,13 @@ export function StepSheet(props: StepSheetProps): ReactElement {
       <StepForm key={stepId} {...props} />
     </Sheet>
   );
-}
+});
 
 /** Edits the draft's step directly, so closing the sheet loses nothing. */
 function StepForm({ editor, stepId, actions, onPickPhoto }: StepSheetProps): ReactElement {
-  const fieldHeight = useScreenLayout().height * FIELD_TO_WINDOW_HEIGHT_RATIO;
+  const { height, hasLargeText } = useScreenLayout();
+  const fieldHeight =
+    height * FIELD_TO_WINDOW_HEIGHT_RATIOS[hasLargeText ? 'largeText' : 'regularText'];
   const [initialText] = useState(() => findDraftStep(editor.getState().draft, stepId)?.text ?? '');
   const form = useForm({
     resolver: zodResolver(stepFormSchema),

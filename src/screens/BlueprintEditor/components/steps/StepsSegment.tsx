@@ -2,11 +2,11 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { BottomBar } from '@/components/shared/BottomBar';
 import { Button } from '@/components/shared/Button';
 import { NO_STEPS_MESSAGE } from '@/services/editor/listErrors';
-import type { DraftStep } from '@/types/draft';
 
 import type { EditorProps } from '../../editorStore';
 import { EditorList } from '../EditorList';
@@ -19,22 +19,26 @@ interface StepsSegmentProps extends EditorProps {
 }
 
 export function StepsSegment({ editor, onAddStep }: StepsSegmentProps): ReactElement {
-  const steps = useStore(editor, ({ draft }) => draft.steps);
+  // Each row reads its own step, so that a keystroke doesn't render the list.
+  const stepIds = useStore(
+    editor,
+    useShallow(({ draft }) => draft.steps.map((step) => step.id)),
+  );
   const renderRow = useCallback(
-    ({ item }: ListRenderItemInfo<DraftStep>) => <StepRow editor={editor} step={item} />,
+    ({ item }: ListRenderItemInfo<string>) => <StepRow editor={editor} stepId={item} />,
     [editor],
   );
 
   function appendStep(): void {
     // The second tap of a double tap can arrive before the sheet covers the button.
     if (editor.getState().editedStepId === undefined) {
-      onAddStep(steps.length);
+      onAddStep(stepIds.length);
     }
   }
 
   return (
     <>
-      {steps.length === 0 ? (
+      {stepIds.length === 0 ? (
         <EmptyList
           editor={editor}
           title="No steps yet"
@@ -44,7 +48,8 @@ export function StepsSegment({ editor, onAddStep }: StepsSegmentProps): ReactEle
       ) : (
         <EditorList
           editor={editor}
-          rows={steps}
+          rows={stepIds}
+          getRowId={(stepId) => stepId}
           renderRow={renderRow}
           header={<TotalsHint editor={editor} />}
         />
