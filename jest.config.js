@@ -16,6 +16,8 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
+    // Tabs, toasts and animations set timers. A real one would fire outside `act`, or after its test.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
     moduleNameMapper: {

@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { toast } from 'sonner-native';
 
 import type { AppDependencies } from '@/types/dependencies';
@@ -7,8 +7,8 @@ import type { WorkshopChanges } from '@/types/workshop';
 import { App } from '../App';
 import { createTestDependencies } from './createTestDependencies';
 
-// The default of one second leaves a slow machine little time after Finish's 600 ms delay.
-configure({ asyncUtilTimeout: 10_000 });
+/** Longer than a tab's transition, which ends 48 ms after the tap. */
+const FLUSH_DURATION_MS = 50;
 
 // Toasts live in a module-level store, which would carry them into the next test.
 afterEach(() => {
@@ -23,20 +23,22 @@ afterEach(() => jest.clearAllMocks());
 // React captures a stack trace for each element, and Jest raises its depth from 10 to 100 frames.
 Error.stackTraceLimit = 10;
 
-/** Lets queued writes finish and their results render. */
-export async function flushUpdates() {
-  await act(async () => {});
+/** Timers are fake: they fire only here, and while a `findBy` query or `waitFor` polls. */
+export async function advanceTimers(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** The tab navigator sets its state once more, 32 ms after a tab is shown. */
-export async function waitForTabTransition() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+/** Lets queued writes finish and their results render, then fires the short timers that those set. */
+export async function flushUpdates() {
+  await act(async () => {});
+  await advanceTimers(FLUSH_DURATION_MS);
 }
+
+export const waitForTabTransition = flushUpdates;
 
 async function launchApp(dependencies: AppDependencies) {
   render(<App dependencies={dependencies} />);
   await flushUpdates();
-  await waitForTabTransition();
 }
 
 /** Launches the whole app, with its real navigator, on `data`. */
@@ -70,7 +72,6 @@ export async function pressButton(name: string | RegExp) {
 /** On iOS a tab is a button named "Vault, tab, 2 of 4". */
 export async function openTab(name: string) {
   await pressControl(/^(tab|button)$/, new RegExp(`^${name}(, tab|$)`));
-  await waitForTabTransition();
 }
 
 export async function typeText(label: string | RegExp, text: string) {
