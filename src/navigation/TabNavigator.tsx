@@ -1,8 +1,4 @@
-import {
-  createBottomTabNavigator,
-  type BottomTabNavigationOptions,
-} from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Blocks from 'lucide-react-native/icons/blocks';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Heart from 'lucide-react-native/icons/heart';
@@ -18,19 +14,17 @@ import { VaultScreen } from '@/screens/Vault/VaultScreen';
 import { fontFamilies } from '@/theme/typography';
 import type { TabParamList } from '@/types/navigation';
 
+import { createTabOptions } from './createTabOptions';
 import { renderScreenLayout } from './screenLayout';
 
 const TAB_BAR_HEIGHT_POINTS = 60;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-function createTabOptions(Icon: LucideIcon): BottomTabNavigationOptions {
-  return {
-    tabBarIcon: ({ color, focused }) => (
-      <Icon size={24} color={color} strokeWidth={focused ? 2.6 : 1.8} />
-    ),
-  };
-}
+const CATALOG_OPTIONS = createTabOptions('Catalog', Blocks);
+const VAULT_OPTIONS = createTabOptions('Vault', Heart);
+const HISTORY_OPTIONS = createTabOptions('History', RotateCcwClock);
+const STATS_OPTIONS = createTabOptions('Stats', ChartColumn);
 
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
@@ -47,14 +41,10 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT_POINTS + bottom, paddingTop: 2 },
       }}
     >
-      <Tab.Screen name="Catalog" component={CatalogScreen} options={createTabOptions(Blocks)} />
-      <Tab.Screen name="Vault" component={VaultScreen} options={createTabOptions(Heart)} />
-      <Tab.Screen
-        name="History"
-        component={HistoryScreen}
-        options={createTabOptions(RotateCcwClock)}
-      />
-      <Tab.Screen name="Stats" component={StatsScreen} options={createTabOptions(ChartColumn)} />
+      <Tab.Screen name="Catalog" component={CatalogScreen} options={CATALOG_OPTIONS} />
+      <Tab.Screen name="Vault" component={VaultScreen} options={VAULT_OPTIONS} />
+      <Tab.Screen name="History" component={HistoryScreen} options={HISTORY_OPTIONS} />
+      <Tab.Screen name="Stats" component={StatsScreen} options={STATS_OPTIONS} />
     </Tab.Navigator>
   );
 }
