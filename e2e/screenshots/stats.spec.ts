@@ -37,5 +37,6 @@ test('a streak of a deleted blueprint', async ({ page }) => {
   await pressButton(page, 'Delete');
   await pressButton(page, 'Delete blueprint');
   await expect(page.getByLabel(/^Streak: 3 days\. Wonderfully/)).toBeInViewport();
+  await expect(page.getByText('Blueprint deleted')).toBeHidden();
   await captureScreen(page, 'stats-deleted-blueprint');
 });

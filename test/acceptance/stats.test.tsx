@@ -74,13 +74,23 @@ describe('streak tile', () => {
 
     expect(screen.getByLabelText(/^Streak/)).not.toHaveProp('role', 'button');
   });
+});
 
-  it('shows a lapsed streak as 0, without a blueprint, and keeps the longest streak', async () => {
-    await openStats(content, { stepLogs: createDailyStepLogs('2026-03-07', '2026-03-08') });
+describe('a lapsed streak', () => {
+  beforeEach(() =>
+    openStats(content, { stepLogs: createDailyStepLogs('2026-03-07', '2026-03-08') }),
+  );
 
+  it('shows 0 days', () => {
     expect(screen.getByLabelText('Current streak: 0 days')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Longest streak: 2 days')).toBeOnTheScreen();
+  });
+
+  it('names no blueprint', () => {
     expect(screen.queryByText(/Test Crane/)).toBeNull();
+  });
+
+  it('still counts as the longest streak', () => {
+    expect(screen.getByLabelText('Longest streak: 2 days')).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme/theme';
 
 import { AppText } from './AppText';
@@ -15,6 +16,7 @@ export interface Bar {
 
 /** A horizontal bar chart, in which the largest value fills the width. */
 export function BarList({ bars }: { bars: readonly Bar[] }): ReactElement {
+  const { colors } = useTheme();
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
   return (
     <View style={styles.list}>
@@ -29,6 +31,7 @@ export function BarList({ bars }: { bars: readonly Bar[] }): ReactElement {
               label={label}
               percent={(value * 100) / maxValue}
               fillColor={color}
+              trackColor={colors.divider}
               style={styles.bar}
             />
           </View>

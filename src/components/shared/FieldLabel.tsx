@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { spacing } from '@/theme/theme';
 
 import { AppText } from './AppText';
+import { CaptionedRow } from './CaptionedRow';
 
 interface FieldLabelProps {
   label: string;
@@ -12,23 +10,8 @@ interface FieldLabelProps {
 
 export function FieldLabel({ label, hint }: FieldLabelProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <CaptionedRow caption={hint}>
       <AppText variant="bodyStrong">{label}</AppText>
-      {hint ? (
-        <AppText variant="caption" color="textSecondary">
-          {hint}
-        </AppText>
-      ) : null}
-    </View>
+    </CaptionedRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-});

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/shared/AppText';
 import { BarList, type Bar } from '@/components/shared/BarList';
-import { Card } from '@/components/shared/Card';
+import { ChartCard } from '@/components/shared/ChartCard';
 import { useTheme } from '@/hooks/useTheme';
 import { calculateMinutesOverEstimate } from '@/services/history';
-import { spacing } from '@/theme/theme';
 import type { HistoryEntry } from '@/types/records';
 import { formatDuration, formatMinutes } from '@/utils/format';
 
@@ -25,20 +22,13 @@ function createDurationBar(label: string, seconds: number, color: string): Bar {
 export function TimeComparison({ entry }: { entry: HistoryEntry }): ReactElement {
   const { colors } = useTheme();
   return (
-    <Card style={styles.card}>
-      <AppText role="heading" variant="subheading">
-        {describeDifference(calculateMinutesOverEstimate(entry))}
-      </AppText>
+    <ChartCard title={describeDifference(calculateMinutesOverEstimate(entry))}>
       <BarList
         bars={[
           createDurationBar('Your time', entry.activeSeconds, colors.accent),
           createDurationBar('Estimated', entry.estMinutes * 60, colors.accentMuted),
         ]}
       />
-    </Card>
+    </ChartCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-});

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/shared/AppText';
 import { BarList } from '@/components/shared/BarList';
-import { Card } from '@/components/shared/Card';
+import { ChartCard } from '@/components/shared/ChartCard';
 import { useTheme } from '@/hooks/useTheme';
 import type { CategoryTotal } from '@/services/stats/totals';
-import { CATEGORY_TONES, spacing } from '@/theme/theme';
+import { CATEGORY_TONES } from '@/theme/theme';
 import { formatCount } from '@/utils/format';
 import { CATEGORY_LABELS } from '@/utils/labels';
 
@@ -19,15 +17,8 @@ export function CategoryChart({ totals }: { totals: readonly CategoryTotal[] }):
     color: tones[CATEGORY_TONES[category]].solid,
   }));
   return (
-    <Card style={styles.card}>
-      <AppText role="heading" variant="subheading">
-        Builds by category
-      </AppText>
+    <ChartCard title="Builds by category">
       <BarList bars={bars} />
-    </Card>
+    </ChartCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-});

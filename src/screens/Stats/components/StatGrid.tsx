@@ -57,5 +57,11 @@ export function StatGrid({ stats }: { stats: Stats }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  grid: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: spacing.md,
+  },
 });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppIcon } from '@/components/shared/AppIcon';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -17,7 +18,7 @@ interface StatTileProps {
 }
 
 /** Takes half of a wrapping row, or all of it when the text is large. */
-export function StatTile({ label, value, icon: Icon, tone }: StatTileProps): ReactElement {
+export function StatTile({ label, value, icon, tone }: StatTileProps): ReactElement {
   const { background, foreground } = useTheme().tones[tone];
   const { isNarrow, hasLargeText } = useScreenLayout();
   return (
@@ -26,9 +27,9 @@ export function StatTile({ label, value, icon: Icon, tone }: StatTileProps): Rea
       aria-label={`${label}: ${value}`}
       style={[styles.tile, hasLargeText && styles.wideTile]}
     >
-      <View style={isNarrow ? styles.stackedFigure : styles.figure}>
+      <View style={isNarrow && !hasLargeText ? styles.stackedFigure : styles.figure}>
         <View style={[styles.iconCircle, { backgroundColor: background }]}>
-          <Icon size={18} color={foreground} />
+          <AppIcon icon={icon} size={18} color={foreground} />
         </View>
         <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
           {value}
@@ -42,7 +43,13 @@ export function StatTile({ label, value, icon: Icon, tone }: StatTileProps): Rea
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: '40%', flexGrow: 1, paddingVertical: 10, paddingRight: 10 },
+  tile: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: 10,
+    paddingRight: 10,
+  },
   wideTile: { flexBasis: '100%' },
   figure: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.xs },
   stackedFigure: { gap: spacing.xs },

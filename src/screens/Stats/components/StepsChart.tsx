@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
-import { Card } from '@/components/shared/Card';
+import { ChartCard } from '@/components/shared/ChartCard';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import type { ChartDay } from '@/services/stats/chartDays';
 import { spacing } from '@/theme/theme';
+import { splitIntoRows } from '@/utils/gridRows';
 
-import { DayColumn } from './DayColumn';
+import { ChartRow } from './ChartRow';
 
 /** The screen's and the card's padding, on both sides. */
 const HORIZONTAL_INSET_POINTS = 4 * spacing.lg;
@@ -26,46 +27,35 @@ function countColumns(dayCount: number, chartWidth: number, labelWidth: number):
 export function StepsChart({ days }: { days: readonly ChartDay[] }): ReactElement {
   const { width, fontScale } = useScreenLayout();
   const chartWidth = width - HORIZONTAL_INSET_POINTS;
-  const maxStepCount = Math.max(1, ...days.map((day) => day.stepCount));
+  const maxStepCount = Math.max(...days.map((day) => day.stepCount));
   const digitCount = Math.max(String(maxStepCount).length, DAY_OF_MONTH_DIGIT_COUNT);
   const labelWidth = digitCount * DIGIT_WIDTH_POINTS * fontScale;
   const columnCount = countColumns(days.length, chartWidth, labelWidth);
-  const columnWidth = Math.floor(chartWidth / columnCount);
   const singleRowPlotHeight = Math.min(chartWidth / PLOT_ASPECT_RATIO, MAX_PLOT_HEIGHT_POINTS);
   const plotHeight = columnCount === days.length ? singleRowPlotHeight : WRAPPED_PLOT_HEIGHT_POINTS;
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="subheading">
-          Steps per day
+    <ChartCard title="Steps per day" caption={`Last ${days.length} days`}>
+      {maxStepCount === 0 ? (
+        <AppText color="textSecondary" isCentered style={styles.emptyMessage}>
+          The steps you complete will stack up here.
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          Last {days.length} days
-        </AppText>
-      </View>
-      <View style={[styles.columns, { width: columnCount * columnWidth }]}>
-        {days.map((day) => (
-          <DayColumn
-            key={day.date.getTime()}
-            day={day}
-            width={columnWidth}
-            pointsPerStep={plotHeight / maxStepCount}
+      ) : null}
+      <View style={styles.rows}>
+        {splitIntoRows(days, columnCount).map((rowDays, rowIndex) => (
+          <ChartRow
+            key={rowIndex}
+            days={rowDays}
+            columnWidth={Math.floor(chartWidth / columnCount)}
+            pointsPerStep={plotHeight / Math.max(1, maxStepCount)}
           />
         ))}
       </View>
-    </Card>
+    </ChartCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'center', rowGap: spacing.xl },
+  emptyMessage: { marginTop: spacing.lg },
+  rows: { alignSelf: 'center', gap: spacing.md },
 });
