@@ -10,6 +10,7 @@ import { screen } from '@testing-library/react-native';
 
 const content = createBlueprintContent({ partCount: 4, stepCount: 4, estMinutes: 45 });
 const completedBuild = { sessions: [createSession({ state: 'completed', currentStep: 4 })] };
+const openBuild = { sessions: [createSession({ id: 'session-2', currentStep: 3 })] };
 
 async function openHistoryDetail(records, entry = createHistoryEntry()) {
   const dependencies = await renderApp(createData(...records, { history: [entry] }));
@@ -55,10 +56,14 @@ describe('Build again', () => {
     expect(screen.getByText('0 of 4 ready')).toBeOnTheScreen();
   });
 
-  it('continues an unfinished session, and says so first', async () => {
-    const openBuild = { sessions: [createSession({ id: 'session-2', currentStep: 3 })] };
+  it('says when it will continue an unfinished session', async () => {
     await openHistoryDetail([content, completedBuild, openBuild]);
+
     expect(screen.getByText('Continues your build in progress at step 3.')).toBeOnTheScreen();
+  });
+
+  it('continues an unfinished session', async () => {
+    await openHistoryDetail([content, completedBuild, openBuild]);
 
     await pressButton('Build again');
 

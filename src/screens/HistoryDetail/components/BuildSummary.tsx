@@ -3,30 +3,29 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BlueprintCover } from '@/components/blueprint/BlueprintCover';
+import { BuildStats } from '@/components/blueprint/BuildStats';
 import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
 import { Card } from '@/components/shared/Card';
-import { StatRow, type Stat } from '@/components/shared/StatRow';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { HistoryEntry } from '@/types/records';
-import { formatDuration, formatNumber, pluralizeNoun } from '@/utils/format';
 import { CATEGORY_LABELS } from '@/utils/labels';
 
-import { BuildPicture } from './BuildPicture';
+const MIN_COVER_WINDOW_HEIGHT_FRACTION = 0.25;
 
-function listStats({ pieceCount, activeSeconds, sessionCount }: HistoryEntry): Stat[] {
-  return [
-    { value: formatNumber(pieceCount), label: pluralizeNoun(pieceCount, 'piece') },
-    { value: formatDuration(activeSeconds), label: 'building' },
-    { value: formatNumber(sessionCount), label: pluralizeNoun(sessionCount, 'session') },
-  ];
-}
-
+/** The cover takes the screen's free height. */
 export function BuildSummary({ entry }: { entry: HistoryEntry }): ReactElement {
+  const minHeight = useScreenLayout().height * MIN_COVER_WINDOW_HEIGHT_FRACTION;
   return (
     <Card style={styles.card}>
-      <BuildPicture entry={entry} />
+      <BlueprintCover
+        blueprintId={entry.blueprintId}
+        category={entry.category}
+        style={[styles.cover, { minHeight }]}
+      />
       <View style={styles.details}>
         <AppText role="heading" variant="figure" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {entry.titleSnapshot}
@@ -38,7 +37,7 @@ export function BuildSummary({ entry }: { entry: HistoryEntry }): ReactElement {
           <Badge label="Finished" tone="green" icon={Check} />
           <Badge label={CATEGORY_LABELS[entry.category]} tone="neutral" />
         </View>
-        <StatRow stats={listStats(entry)} />
+        <BuildStats entry={entry} />
       </View>
     </Card>
   );
@@ -46,6 +45,7 @@ export function BuildSummary({ entry }: { entry: HistoryEntry }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.sm },
+  cover: { flexGrow: 1 },
   details: { gap: 2, padding: spacing.sm, paddingTop: spacing.md },
   badges: {
     flexDirection: 'row',
