@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { bundledCatalog } from '@/repositories/bundledCatalog';
 import { createBlueprintContent, createData, createSession } from '@test/factories';
@@ -22,7 +23,7 @@ function listCardTitles() {
 
 async function selectFilter(group, label) {
   await pressButton(group);
-  await pressControl('checkbox', label);
+  await pressControl(/checkbox|radio/, label);
   await pressButton(/^Show \d+ model/);
 }
 
@@ -94,6 +95,14 @@ describe('search', () => {
     expect(field).toBeOnTheScreen();
   });
 
+  it('announces its result count to a screen reader', async () => {
+    await launchCatalog();
+
+    await typeText('Search models', 'tower');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 model');
+  });
+
   it('says when nothing matches', async () => {
     await launchCatalog();
 
@@ -130,6 +139,15 @@ describe('filters', () => {
     expect(listCardTitles()).toEqual(['Test Crane', 'Test Tower']);
   });
 
+  it('drop the time limit on Any time', async () => {
+    await launchCatalog();
+    await selectFilter('Time', 'Up to 15 min');
+
+    await selectFilter('Time', 'Any time');
+
+    expect(listCardTitles()).toEqual(['Test Crane', 'Test Tower']);
+  });
+
   it('can be cleared while they have results', async () => {
     await launchCatalog();
     await selectFilter('Difficulty', 'Expert');
@@ -156,5 +174,46 @@ describe('filters', () => {
     await pressButton('Clear filters');
 
     expect(listCardTitles()).toEqual(['Test Crane', 'Test Tower']);
+  });
+});
+
+describe('draft cards', () => {
+  /** Each draft is a day newer than the one before it. */
+  function launchWithDrafts(titles) {
+    const drafts = titles.map((title, index) => ({
+      blueprintId: `draft-${index}`,
+      title,
+      category: 'micro',
+      difficulty: 'beginner',
+      estMinutes: '',
+      updatedAt: `2026-03-0${index + 1}T12:00:00.000Z`,
+    }));
+    return launchCatalog({ drafts });
+  }
+
+  function listDraftTitles() {
+    return screen
+      .getAllByRole('button', { name: /^Continue unfinished blueprint/ })
+      .map((card) => card.props.accessibilityLabel.split(': ')[1]);
+  }
+
+  it('list two drafts, newest first', async () => {
+    await launchWithDrafts(['Barge', 'Kite']);
+
+    expect(listDraftTitles()).toEqual(['Kite', 'Barge']);
+  });
+
+  it('collapse three drafts to the newest', async () => {
+    await launchWithDrafts(['Barge', 'Kite', 'Sled']);
+
+    expect(listDraftTitles()).toEqual(['Sled']);
+  });
+
+  it('expand to every draft', async () => {
+    await launchWithDrafts(['Barge', 'Kite', 'Sled']);
+
+    await pressButton('Show 2 more drafts');
+
+    expect(listDraftTitles()).toEqual(['Sled', 'Kite', 'Barge']);
   });
 });

@@ -1,11 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useScrollToTop } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BlueprintGrid } from '@/components/blueprint/BlueprintGrid';
 import { Screen } from '@/components/shared/Screen';
+import { useTabListRef } from '@/hooks/useTabListRef';
 import type { TabParamList } from '@/types/navigation';
+import type { Blueprint } from '@/types/records';
 
 import { CatalogOverview } from './components/CatalogOverview';
 import { EmptyResults } from './components/EmptyResults';
@@ -16,14 +17,11 @@ import { useSearchScroll } from './hooks/useSearchScroll';
 export function CatalogScreen({
   route,
 }: BottomTabScreenProps<TabParamList, 'Catalog'>): ReactElement {
-  return <Catalog key={route.params?.resetKey} />;
-}
-
-function Catalog(): ReactElement {
-  const search = useCatalogSearch();
-  const { gridRef, minContentHeight, measureViewport, measureOverview, scrollToSearch } =
-    useSearchScroll();
-  useScrollToTop(gridRef);
+  const resetKey = route.params?.resetKey;
+  const search = useCatalogSearch(resetKey);
+  const gridRef = useTabListRef<Blueprint[]>(resetKey);
+  const { minContentHeight, measureViewport, measureOverview, scrollToSearch } =
+    useSearchScroll(gridRef);
 
   return (
     <Screen isFullWidth>

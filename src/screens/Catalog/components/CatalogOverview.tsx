@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DraftCards } from '@/components/draft/DraftCards';
 import { IconButton } from '@/components/shared/IconButton';
 import { TabHeader } from '@/components/shared/TabHeader';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -12,6 +11,7 @@ import { findBannerBlueprint } from '@/services/resumeBanner';
 import { spacing } from '@/theme/theme';
 
 import { CategoryTile } from './CategoryTile';
+import { DraftCards } from './DraftCards';
 import { ResumeBanner } from './ResumeBanner';
 
 const GAP_POINTS = 10;

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/shared/Chip';
@@ -14,7 +14,9 @@ interface FilterChipsProps {
   onOpenGroup: (group: FilterGroup) => void;
 }
 
-export function FilterChips({ onOpenGroup }: FilterChipsProps): ReactElement {
+export const FilterChips = memo(function FilterChips({
+  onOpenGroup,
+}: FilterChipsProps): ReactElement {
   const { width, isTablet } = useScreenLayout();
   return (
     <View style={styles.row}>
@@ -30,7 +32,7 @@ export function FilterChips({ onOpenGroup }: FilterChipsProps): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -1,13 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
-import { Chip } from '@/components/shared/Chip';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { SheetFooter } from '@/components/shared/overlay/SheetFooter';
 import { SheetScrollView } from '@/components/shared/overlay/SheetScrollView';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
 import {
   CATALOG_FILTERS,
   isSingleChoice,
@@ -17,6 +14,7 @@ import { spacing } from '@/theme/theme';
 import { formatCount } from '@/utils/format';
 
 import type { CatalogSearch } from '../hooks/useCatalogSearch';
+import { FilterOption } from './FilterOption';
 
 interface FilterSheetProps {
   group: FilterGroup;
@@ -26,28 +24,30 @@ interface FilterSheetProps {
 
 /** A choice applies at once, so the main button shows the result count and only closes the sheet. */
 export function FilterSheet({ group, search, onClose }: FilterSheetProps): ReactElement {
-  const { hasLargeText } = useScreenLayout();
+  const role = isSingleChoice(group) ? 'radio' : 'checkbox';
   const groupFilters = CATALOG_FILTERS.filter((filter) => filter.group === group);
+  const activeFilters = search.filters.filter((filter) => filter.group === group);
   return (
     <Sheet title={group} isOpen onClose={onClose}>
       <SheetScrollView>
         <View style={styles.options}>
-          {groupFilters.map((filter) => {
-            const isActive = search.filters.includes(filter);
-            return (
-              <Chip
-                key={filter.label}
-                role={isSingleChoice(group) ? 'radio' : 'checkbox'}
-                label={filter.label}
-                aria-checked={isActive}
-                isActive={isActive}
-                icon={isActive ? Check : undefined}
-                surface="inset"
-                onPress={() => search.toggleFilter(filter)}
-                style={hasLargeText ? styles.wideOption : styles.option}
-              />
-            );
-          })}
+          {role === 'radio' ? (
+            <FilterOption
+              role={role}
+              label={`Any ${group.toLowerCase()}`}
+              isChecked={activeFilters.length === 0}
+              onPress={() => activeFilters.forEach(search.toggleFilter)}
+            />
+          ) : null}
+          {groupFilters.map((filter) => (
+            <FilterOption
+              key={filter.label}
+              role={role}
+              label={filter.label}
+              isChecked={activeFilters.includes(filter)}
+              onPress={() => search.toggleFilter(filter)}
+            />
+          ))}
         </View>
       </SheetScrollView>
       <SheetFooter>
@@ -68,8 +68,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: spacing.sm,
   },
-  // Fixed widths, so that a check mark moves no other option.
-  option: { width: '48.8%' },
-  wideOption: { width: '100%' },
   showButton: { flexGrow: 1 },
 });

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/shared/SearchField';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import type { FilterGroup } from '@/services/catalogSearch/filters';
 import { spacing } from '@/theme/theme';
+import { formatCount } from '@/utils/format';
 
 import type { CatalogSearch } from '../hooks/useCatalogSearch';
 import { ActiveFilters } from './ActiveFilters';
@@ -16,11 +17,22 @@ interface SearchControlsProps {
   onShowResults: () => void;
 }
 
+/** A screen reader's focus stays in the field, where the results can't be perceived. */
+function useResultAnnouncement({ text, results }: CatalogSearch): void {
+  const announcement = text === '' ? undefined : formatCount(results.length, 'model');
+  useEffect(() => {
+    if (announcement) {
+      AccessibilityInfo.announceForAccessibility(announcement);
+    }
+  }, [announcement]);
+}
+
 export function SearchControls({ search, onShowResults }: SearchControlsProps): ReactElement {
   const { isTablet, hasLargeText } = useScreenLayout();
   const [openGroup, setOpenGroup] = useState<FilterGroup>();
   const isSingleRow = isTablet && !hasLargeText;
   const hasFilters = search.filters.length > 0;
+  useResultAnnouncement(search);
 
   function changeText(text: string): void {
     search.setText(text);

@@ -17,8 +17,15 @@ export interface CatalogSearch extends CatalogQuery {
   clearFilters: () => void;
 }
 
-export function useCatalogSearch(): CatalogSearch {
+/** A change of `resetKey` clears the query. */
+export function useCatalogSearch(resetKey: string | undefined): CatalogSearch {
   const [query, setQuery] = useState(EMPTY_QUERY);
+  const [previousResetKey, setPreviousResetKey] = useState(resetKey);
+  if (resetKey !== previousResetKey) {
+    setPreviousResetKey(resetKey);
+    setQuery(EMPTY_QUERY);
+  }
+
   const blueprints = useWorkshop((data) => data.blueprints);
   const sessions = useWorkshop((data) => data.sessions);
   const results = useMemo(

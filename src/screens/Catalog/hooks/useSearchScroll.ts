@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type RefObject } from 'react';
+import { useCallback, type RefObject } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
@@ -9,7 +9,6 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Blueprint } from '@/types/records';
 
 interface SearchScroll {
-  gridRef: RefObject<FlashListRef<Blueprint[]> | null>;
   /** Lets the search field stay at the top of the viewport, however few results remain. */
   minContentHeight: number;
   measureViewport: (event: LayoutChangeEvent) => void;
@@ -19,8 +18,9 @@ interface SearchScroll {
 }
 
 /** Scrolls the search field to the top when the keyboard opens, so that results show above it. */
-export function useSearchScroll(): SearchScroll {
-  const gridRef = useRef<FlashListRef<Blueprint[]>>(null);
+export function useSearchScroll(
+  gridRef: RefObject<FlashListRef<Blueprint[]> | null>,
+): SearchScroll {
   const isMotionReduced = useReducedMotion();
   const viewport = useLayoutSize();
   const overview = useLayoutSize();
@@ -28,7 +28,7 @@ export function useSearchScroll(): SearchScroll {
 
   const scrollToSearch = useCallback(() => {
     gridRef.current?.scrollToOffset({ offset: overviewHeight, animated: !isMotionReduced });
-  }, [overviewHeight, isMotionReduced]);
+  }, [gridRef, overviewHeight, isMotionReduced]);
 
   useFocusEffect(
     useCallback(() => {
@@ -38,7 +38,6 @@ export function useSearchScroll(): SearchScroll {
   );
 
   return {
-    gridRef,
     minContentHeight: overviewHeight + (viewport.size?.height ?? 0),
     measureViewport: viewport.onLayout,
     measureOverview: overview.onLayout,
