@@ -1,6 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { CardGrid } from '@/components/blueprint/CardGrid';
 import { countCoverCardColumns } from '@/components/blueprint/CoverCard';
@@ -8,6 +6,7 @@ import { EmptyScreenContent } from '@/components/illustration/EmptyScreenContent
 import { Screen } from '@/components/shared/Screen';
 import { TabHeader } from '@/components/shared/TabHeader';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useTabListRef } from '@/hooks/useTabListRef';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { listHistoryItems, type HistoryItem } from '@/services/history';
 
@@ -26,14 +25,8 @@ export function HistoryScreen(): ReactElement {
   const history = useWorkshop((data) => data.history);
   const items = useMemo(() => listHistoryItems(history), [history]);
   const columnCount = countCoverCardColumns(useScreenLayout());
-  const listRef = useRef<FlashListRef<HistoryItem[]>>(null);
-  useScrollToTop(listRef);
-
   // The tab keeps its scroll offset, which would hide a build that was just finished.
-  const newestEntryId = history.at(-1)?.id;
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [newestEntryId]);
+  const listRef = useTabListRef<HistoryItem[]>(history.at(-1)?.id);
 
   return (
     <Screen isFullWidth>

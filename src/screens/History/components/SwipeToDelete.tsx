@@ -1,15 +1,15 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import useLatestCallback from 'use-latest-callback';
 
-import { AppText } from '@/components/shared/AppText';
 import { useStyles } from '@/hooks/useStyles';
-import { useTheme } from '@/hooks/useTheme';
-import { radii, spacing, type Theme } from '@/theme/theme';
+import { radii, type Theme } from '@/theme/theme';
+
+import { DeletePanel } from './DeletePanel';
 
 interface SwipeToDeleteProps {
   /** A recycled row gets another `itemId`, and must not keep the previous item's offset. */
@@ -21,7 +21,6 @@ interface SwipeToDeleteProps {
 }
 
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
-  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemId]);
@@ -30,30 +29,22 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     swipeableRef.current?.reset();
   }, [itemId]);
 
-  async function deleteAndClose(): Promise<void> {
+  // A new handler would make the swipeable rebuild its gestures each time the row is recycled.
+  const startSwipe = useLatestCallback(() => setIsSwiping(true));
+  const endSwipe = useLatestCallback(() => setIsSwiping(false));
+  const deleteAndClose = useLatestCallback(async () => {
     await onDelete();
     swipeableRef.current?.close();
-  }
-
-  function renderDeletePanel(): ReactElement {
-    return (
-      <View aria-hidden style={styles.panel}>
-        <Trash2 size={22} color={colors.onAccent} />
-        <AppText variant="captionStrong" color="onAccent">
-          Delete
-        </AppText>
-      </View>
-    );
-  }
+  });
 
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootFriction={8}
-      renderRightActions={renderDeletePanel}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      renderRightActions={() => <DeletePanel isRevealed={isSwiping} />}
+      onSwipeableOpenStartDrag={startSwipe}
       onSwipeableWillOpen={deleteAndClose}
-      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableClose={endSwipe}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
     >
@@ -72,11 +63,4 @@ const createStyles = ({ colors, shadow }: Theme) =>
       boxShadow: shadow,
     },
     content: { flexGrow: 1, backgroundColor: colors.card },
-    panel: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.xs,
-      paddingHorizontal: spacing.xl,
-      backgroundColor: colors.danger,
-    },
   });
