@@ -120,13 +120,21 @@ describe('removing a favorite', () => {
     expect(listTitles()).toEqual(['Barge']);
   });
 
-  it('keeps the row and offers no Undo when the write fails', async () => {
+  it('keeps the row when the write fails', async () => {
     const { repository } = await openVault();
     repository.failNextWrite();
 
     await pressButton('Remove Barge from Vault');
 
     expect(listTitles()).toContain('Barge');
+  });
+
+  it('offers no Undo when the write fails', async () => {
+    const { repository } = await openVault();
+    repository.failNextWrite();
+
+    await pressButton('Remove Barge from Vault');
+
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });

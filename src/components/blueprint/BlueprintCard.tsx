@@ -54,7 +54,7 @@ export const BlueprintCard = memo(function BlueprintCard({
     <View style={styles.container}>
       <TouchableCard label={label} onPress={openDetail} style={styles.card}>
         <View style={[styles.cover, hasLargeText && styles.wideCover]}>
-          <BlueprintCover blueprintId={blueprintId} category={category} />
+          <BlueprintCover blueprintId={blueprintId} category={category} style={styles.picture} />
           <ProgressBadge progress={progress} />
           <View style={styles.favoriteBackground} />
         </View>
@@ -90,12 +90,15 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { flexGrow: 1 },
     card: { flexGrow: 1, padding: COVER_INSET_POINTS },
-    cover: { alignItems: 'flex-start', aspectRatio: 1.22, padding: COVER_INSET_POINTS },
+    cover: { alignItems: 'flex-start', aspectRatio: 1.18, padding: COVER_INSET_POINTS },
     wideCover: { aspectRatio: 1.8 },
+    // The padding lowers the model from under the badge and the favorite button.
+    picture: { position: 'absolute', inset: 0, paddingTop: spacing.md },
     details: { flexGrow: 1, padding: spacing.xs, paddingTop: spacing.sm },
+    // In a narrow card the time wraps upward, so that the badges of a row stay aligned.
     tags: {
       flexDirection: 'row',
-      flexWrap: 'wrap',
+      flexWrap: 'wrap-reverse',
       alignItems: 'center',
       justifyContent: 'space-between',
       gap: spacing.xs,

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -11,6 +10,7 @@ import { CATEGORY_TONES, radii } from '@/theme/theme';
 import type { Category } from '@/types/records';
 
 import { CategoryEmblem } from './CategoryEmblem';
+import { ModelImage } from './ModelImage';
 import { StepPhoto } from './StepPhoto';
 
 interface CoverSubject {
@@ -31,18 +31,14 @@ export const BlueprintCover = memo(function BlueprintCover({
   style = StyleSheet.absoluteFill,
 }: BlueprintCoverProps): ReactElement {
   const { background } = useTheme().tones[CATEGORY_TONES[category]];
-  const thumbnail = findThumbnail(blueprintId);
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: background }, style]}>
-      {thumbnail === undefined ? (
+      {findThumbnail(blueprintId) === undefined ? (
         <UserCover blueprintId={blueprintId} category={category} />
       ) : (
-        <Image
-          source={thumbnail}
-          recyclingKey={blueprintId}
-          contentFit="contain"
-          style={styles.thumbnail}
-        />
+        <View style={styles.thumbnail}>
+          <ModelImage blueprintId={blueprintId} />
+        </View>
       )}
     </View>
   );
@@ -71,6 +67,6 @@ function UserCover({ blueprintId, category }: CoverSubject): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radii.inset },
-  thumbnail: { position: 'absolute', top: '6%', right: '6%', bottom: '6%', left: '6%' },
-  emblem: { position: 'absolute', top: '14%', right: '14%', bottom: '14%', left: '14%' },
+  thumbnail: { flex: 1, margin: '5%' },
+  emblem: { position: 'absolute', inset: '14%' },
 });

@@ -8,19 +8,21 @@ import type { Blueprint } from '@/types/records';
 import { BlueprintCard } from './BlueprintCard';
 import { CardGrid } from './CardGrid';
 
-const MIN_TABLET_COLUMN_WIDTH_POINTS = 200;
+const DEFAULT_MIN_COLUMN_WIDTH_POINTS = 200;
 
 interface BlueprintGridProps {
   ref?: Ref<FlashListRef<Blueprint[]>>;
   blueprints: readonly Blueprint[];
+  /** Applies where there is room for more than two columns. */
+  minColumnWidth?: number;
   /** An element, not a component: that would remount and drop a search field's focus. */
   header?: ReactElement;
   emptyState?: ReactElement;
   contentStyle?: ViewStyle;
 }
 
-function countColumns({ width, hasLargeText }: ScreenLayout): number {
-  const columnCount = Math.max(2, Math.floor(width / MIN_TABLET_COLUMN_WIDTH_POINTS));
+function countColumns({ width, hasLargeText }: ScreenLayout, minColumnWidth: number): number {
+  const columnCount = Math.max(2, Math.floor(width / minColumnWidth));
   return hasLargeText ? Math.ceil(columnCount / 2) : columnCount;
 }
 
@@ -31,6 +33,7 @@ function renderCard(blueprint: Blueprint): ReactElement {
 export function BlueprintGrid({
   ref,
   blueprints,
+  minColumnWidth = DEFAULT_MIN_COLUMN_WIDTH_POINTS,
   header,
   emptyState,
   contentStyle,
@@ -39,7 +42,7 @@ export function BlueprintGrid({
     <CardGrid
       ref={ref}
       items={blueprints}
-      columnCount={countColumns(useScreenLayout())}
+      columnCount={countColumns(useScreenLayout(), minColumnWidth)}
       renderItem={renderCard}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

@@ -24,17 +24,21 @@ export function countCoverCardColumns({ width, isTablet, hasLargeText }: ScreenL
   return hasLargeText ? 2 : Math.floor(width / MIN_TABLET_COLUMN_WIDTH_POINTS);
 }
 
-/** The cover is beside `children` on a phone, and above them on a tablet or with large text. */
+/** Otherwise the cover is above the text. */
+export function isCoverBesideText({ isTablet, hasLargeText }: ScreenLayout): boolean {
+  return !isTablet && !hasLargeText;
+}
+
 export function CoverCard({
   blueprintId,
   category,
   children,
   ...touchableProps
 }: CoverCardProps): ReactElement {
-  const { isTablet, isNarrow, hasLargeText } = useScreenLayout();
-  const isRow = !isTablet && !hasLargeText;
-  const rowCoverStyle = isNarrow ? styles.smallCover : styles.cover;
-  const stackedCoverStyle = hasLargeText ? styles.wideCover : styles.largeCover;
+  const layout = useScreenLayout();
+  const isRow = isCoverBesideText(layout);
+  const rowCoverStyle = layout.isNarrow ? styles.smallCover : styles.cover;
+  const stackedCoverStyle = layout.hasLargeText ? styles.wideCover : styles.largeCover;
   return (
     <TouchableCard style={[styles.card, isRow && styles.row]} {...touchableProps}>
       <BlueprintCover

@@ -12,6 +12,9 @@ import type { RootScreenProps } from '@/types/navigation';
 import { formatCount } from '@/utils/format';
 import { CATEGORY_LABELS } from '@/utils/labels';
 
+/** A collection is short, so on a tablet its cards are larger than the Catalog's. */
+const MIN_COLUMN_WIDTH_POINTS = 260;
+
 export function CategoryCollectionScreen({
   route,
 }: RootScreenProps<'CategoryCollection'>): ReactElement {
@@ -33,6 +36,7 @@ export function CategoryCollectionScreen({
       />
       <BlueprintGrid
         blueprints={blueprints}
+        minColumnWidth={MIN_COLUMN_WIDTH_POINTS}
         contentStyle={{ paddingBottom: bottom + spacing.md }}
       />
     </Screen>

@@ -1,6 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { CardGrid } from '@/components/blueprint/CardGrid';
@@ -10,6 +8,7 @@ import { Screen } from '@/components/shared/Screen';
 import { SegmentedControl, type Segment } from '@/components/shared/SegmentedControl';
 import { TabHeader } from '@/components/shared/TabHeader';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useTabListRef } from '@/hooks/useTabListRef';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { listVaultItems, type VaultItem, type VaultSortOrder } from '@/services/vault';
 
@@ -21,8 +20,8 @@ const SORT_SEGMENTS: readonly Segment<VaultSortOrder>[] = [
   { value: 'recently_favorited', label: 'Recent' },
 ];
 
-function renderItem(item: VaultItem): ReactElement {
-  return <VaultRow item={item} />;
+function renderItem({ blueprint, favorite }: VaultItem): ReactElement {
+  return <VaultRow blueprint={blueprint} favorite={favorite} />;
 }
 
 function useVaultItems(sortOrder: VaultSortOrder): VaultItem[] {
@@ -41,8 +40,7 @@ export function VaultScreen(): ReactElement {
   const [sortOrder, setSortOrder] = useState<VaultSortOrder>('progress_descending');
   const items = useVaultItems(sortOrder);
   const columnCount = countCoverCardColumns(useScreenLayout());
-  const listRef = useRef<FlashListRef<VaultItem[]>>(null);
-  useScrollToTop(listRef);
+  const listRef = useTabListRef<VaultItem[]>();
 
   return (
     <Screen isFullWidth>
