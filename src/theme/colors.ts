@@ -34,6 +34,8 @@ export const lightColors = {
   success: '#146C35',
   danger: '#B42318',
   favorite: '#D6336C',
+  /** Takes the hero card's text colors, and stands out from it. */
+  toast: '#1C1F2E',
   hero: '#0C3B5A',
   heroTrack: '#3B617A',
   heroAccent: '#7DD3FC',
@@ -66,6 +68,7 @@ export const darkColors: Colors = {
   success: '#5FD68B',
   danger: '#FF9B90',
   favorite: '#FF7AA6',
+  toast: '#39425A',
   hero: '#11476B',
   heroTrack: '#3D6A88',
   heroAccent: '#7DD3FC',

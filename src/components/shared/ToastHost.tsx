@@ -17,7 +17,7 @@ import {
 } from '@/theme/theme';
 import { MAX_FONT_SCALE, typography } from '@/theme/typography';
 
-const HEADER_CLEARANCE_POINTS = 52;
+const HEADER_CLEARANCE_POINTS = 48;
 /** Clears the tab bar and a screen's main button. */
 const BOTTOM_BAR_CLEARANCE_POINTS = 72;
 
@@ -62,7 +62,14 @@ export function ToastHost(): ReactElement {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH_POINTS },
-    toast: { paddingVertical: spacing.xs, borderRadius: radii.card, backgroundColor: colors.hero },
+    toast: {
+      marginHorizontal: spacing.xl,
+      paddingVertical: spacing.xs,
+      borderWidth: 1,
+      borderRadius: radii.card,
+      borderColor: colors.outline,
+      backgroundColor: colors.toast,
+    },
     content: { alignItems: 'center', gap: spacing.md, minHeight: MIN_TARGET_POINTS },
     textRow: { flexDirection: 'row', alignItems: 'center' },
     title: {

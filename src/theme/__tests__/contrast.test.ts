@@ -22,6 +22,8 @@ const TEXT_PAIRS = [
   ['onHero', 'hero'],
   ['onHeroSecondary', 'hero'],
   ['heroAccent', 'hero'],
+  ['onHero', 'toast'],
+  ['heroAccent', 'toast'],
 ];
 
 /** As WCAG 2 defines it. */

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '@/hooks/useStyles';
 import { radii, spacing, type Theme } from '@/theme/theme';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from '../AppText';
 import { Overlay } from './Overlay';
@@ -25,7 +26,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
       <View style={[styles.container, { marginTop: top, marginBottom: bottom }]}>
         <View role="alertdialog" aria-label={title} style={styles.panel}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <OverlayTitle title={title} />
+            <OverlayTitle title={title} maxFontSizeMultiplier={MAX_FONT_SCALE} />
             <AppText color="textSecondary">{message}</AppText>
             <View style={styles.buttons}>{children}</View>
           </ScrollView>

@@ -2,12 +2,16 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, type Text } from 'react-native';
 
 import { useDependencies } from '@/hooks/useDependencies';
-import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from '../AppText';
 
+interface OverlayTitleProps {
+  title: string;
+  maxFontSizeMultiplier: number;
+}
+
 /** The heading of a sheet or dialog. It takes the screen reader's focus once it is laid out. */
-export function OverlayTitle({ title }: { title: string }): ReactElement {
+export function OverlayTitle({ title, maxFontSizeMultiplier }: OverlayTitleProps): ReactElement {
   const { focusScreenReader } = useDependencies();
   const titleRef = useRef<Text>(null);
 
@@ -22,7 +26,7 @@ export function OverlayTitle({ title }: { title: string }): ReactElement {
       ref={titleRef}
       role="heading"
       variant="heading"
-      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       onLayout={focusTitle}
       style={styles.title}
     >

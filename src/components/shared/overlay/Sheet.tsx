@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '@/hooks/useStyles';
 import { MAX_CONTENT_WIDTH_POINTS, radii, spacing, type Theme } from '@/theme/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 
 import { IconButton } from '../IconButton';
 import { Overlay } from './Overlay';
@@ -66,7 +67,7 @@ function SheetPanel({ title, onClose, isTall = false, children }: SheetPanelProp
           <View collapsable={false}>
             <View style={styles.grabber} />
             <View style={styles.titleRow}>
-              <OverlayTitle title={title} />
+              <OverlayTitle title={title} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} />
               <IconButton label="Close" icon={X} variant="plain" onPress={() => onClose()} />
             </View>
           </View>
