@@ -7,6 +7,7 @@ import { Screen } from '@/components/shared/Screen';
 import { useOpenCatalog } from '@/hooks/useOpenCatalog';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { findHistoryEntry } from '@/services/lookups';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { BuildSummary } from './components/BuildSummary';
@@ -29,10 +30,15 @@ export function BuildCompleteScreen({
         ) : null}
       </ScrollView>
       <BottomBar>
-        <Button label="Find your next build" onPress={openCatalog} />
+        <Button
+          label="Find your next build"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          onPress={openCatalog}
+        />
         <Button
           label="See it in History"
           variant="secondary"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           onPress={() => navigation.popTo('Tabs', { screen: 'History' })}
         />
       </BottomBar>

@@ -1,4 +1,5 @@
-import { createLookup, findUnfinishedSession, getParts } from '@/services/lookups';
+import { findUnfinishedSession, getParts } from '@/services/lookups';
+import { getGroup } from '@/services/recordGroups';
 import type { Part, PartCheck } from '@/types/records';
 import type { WorkshopChanges, WorkshopData } from '@/types/workshop';
 import { memoizeByReference } from '@/utils/collections';
@@ -10,8 +11,6 @@ export type ReadyChecks = ReadonlyMap<string, PartCheck>;
 
 export const NO_READY_CHECKS: ReadyChecks = new Map();
 
-const lookUpChecks = createLookup<PartCheck>((check) => check.sessionId);
-
 const indexReadyChecks = memoizeByReference(
   (checks: readonly PartCheck[]): ReadyChecks =>
     new Map(checks.filter((check) => check.ready).map((check) => [check.partId, check])),
@@ -20,7 +19,9 @@ const indexReadyChecks = memoizeByReference(
 /** The ready checks of the blueprint's unfinished session. The reference is stable. */
 export function getReadyChecks(data: ChecklistData, blueprintId: string): ReadyChecks {
   const session = findUnfinishedSession(data, blueprintId);
-  return session ? indexReadyChecks(lookUpChecks(data.partChecks, session.id)) : NO_READY_CHECKS;
+  return session
+    ? indexReadyChecks(getGroup(data.partChecks, 'sessionId', session.id))
+    : NO_READY_CHECKS;
 }
 
 /** The parts that have stayed ready since `snapshot`. Checking a part again makes a new record. */

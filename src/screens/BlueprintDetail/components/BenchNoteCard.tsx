@@ -25,6 +25,8 @@ export function BenchNoteCard({ blueprintId, onEdit }: BenchNoteCardProps): Reac
   const noteText = useWorkshop((data) => findNote(data, blueprintId)?.text);
   const currentStep = useWorkshop((data) => findOpenSession(data, blueprintId)?.currentStep);
   const hasIcon = !isNarrow && !hasLargeText;
+  const editButton = <TextButton label="Edit note" onPress={onEdit} style={styles.editButton} />;
+
   return (
     <Card style={[styles.card, { backgroundColor: colors.note }]}>
       <View style={styles.titleRow}>
@@ -32,11 +34,12 @@ export function BenchNoteCard({ blueprintId, onEdit }: BenchNoteCardProps): Reac
         <AppText role="heading" variant="bodyStrong" style={styles.title}>
           {currentStep === undefined ? 'Bench note' : `Bench note · Step\u00A0${currentStep}`}
         </AppText>
-        <TextButton label="Edit note" onPress={onEdit} style={styles.editButton} />
+        {hasLargeText ? null : editButton}
       </View>
       <AppText color={noteText ? 'text' : 'textSecondary'} numberOfLines={MAX_NOTE_LINE_COUNT}>
         {noteText ?? 'Leave a note for next time.'}
       </AppText>
+      {hasLargeText ? editButton : null}
     </Card>
   );
 }
@@ -45,11 +48,10 @@ const styles = StyleSheet.create({
   card: { paddingTop: 0, paddingBottom: spacing.md },
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     marginBottom: -6,
   },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
-  editButton: { paddingHorizontal: 0 },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  editButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

@@ -24,7 +24,7 @@ export function BlueprintOverview({ blueprint }: { blueprint: Blueprint }): Reac
 
   return (
     <ScrollView contentContainerStyle={[styles.content, isShort && styles.shortContent]}>
-      <BlueprintHero blueprint={blueprint} isCompact={hasOpenSession} />
+      <BlueprintHero blueprint={blueprint} isCompact={isShort && hasOpenSession} />
       {isDescriptionLast ? null : description}
       <BlueprintCards blueprint={blueprint} />
       {isDescriptionLast ? description : null}

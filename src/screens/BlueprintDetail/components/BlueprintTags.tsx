@@ -14,7 +14,7 @@ export function BlueprintTags({ blueprint }: { blueprint: Blueprint }): ReactEle
       <DifficultyBadge difficulty={difficulty} />
       <AppText variant="caption" color="textSecondary">
         {CATEGORY_LABELS[category]}
-        {source === 'user' ? ' · My blueprint' : null}
+        {source === 'user' ? ' · My\u00A0blueprint' : null}
       </AppText>
     </View>
   );

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   },
   progressRow: { width: '100%' },
   label: { flexShrink: 1 },
-  progressBar: { flex: 1 },
+  progressBar: { flex: 1, minWidth: spacing.xxl },
   optionsButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });

@@ -17,12 +17,12 @@ const PART_CODES = ['3004', '3005', '3022', '3003', '3023'];
 
 /** Lowest first, and toward the sides and the top, which a model leaves free. */
 const FINAL_POSES = [
-  { left: '98%', top: '43%', degrees: 24 },
-  { left: '3%', top: '41%', degrees: -18 },
-  { left: '94%', top: '25%', degrees: -32 },
-  { left: '2%', top: '24%', degrees: 38 },
-  { left: '79%', top: '17%', degrees: 44 },
-  { left: '18%', top: '17%', degrees: -14 },
+  { left: '98%', top: '49%', degrees: 24 },
+  { left: '3%', top: '52%', degrees: -18 },
+  { left: '93%', top: '27%', degrees: -32 },
+  { left: '2%', top: '28%', degrees: 38 },
+  { left: '80%', top: '14%', degrees: 44 },
+  { left: '17%', top: '15%', degrees: -14 },
   { left: '96%', top: '6%', degrees: -26 },
   { left: '4%', top: '4%', degrees: 20 },
   { left: '72%', top: '1%', degrees: 16 },

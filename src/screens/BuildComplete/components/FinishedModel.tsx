@@ -14,7 +14,7 @@ import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { FallingBricks } from './FallingBricks';
 
 const ENTRANCE_TIMING = { durationMs: 700, easing: Easing.out(Easing.back(1.6)) };
-const MAX_COVER_TO_WINDOW_WIDTH_RATIO = 0.6;
+const MAX_COVER_TO_WINDOW_WIDTH_RATIO = 0.56;
 const MAX_COVER_TO_WINDOW_HEIGHT_RATIO = 0.28;
 
 /** The finished model among falling bricks in its colors. Takes the screen's free height. */
@@ -53,7 +53,7 @@ function FramedCover({ entry }: { entry: HistoryEntry }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: 180 },
+  area: { flexGrow: 1, minHeight: 200 },
   picture: {
     position: 'absolute',
     top: '15%',

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
+import { CaptionedRow } from '@/components/shared/CaptionedRow';
 import { useStyles } from '@/hooks/useStyles';
 import type { ColorItem } from '@/services/checklist/checklistItems';
 import { radii, spacing, type Theme } from '@/theme/theme';
@@ -11,23 +12,17 @@ import { formatCount } from '@/utils/format';
 export function ColorHeading({ colorName, partCount }: ColorItem): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <View style={styles.heading}>
-      <AppText role="heading" variant="subheading" style={styles.name}>
+    <CaptionedRow caption={formatCount(partCount, 'part')} style={styles.heading}>
+      <AppText role="heading" variant="subheading">
         {colorName}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
-        {formatCount(partCount, 'part')}
-      </AppText>
-    </View>
+    </CaptionedRow>
   );
 }
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     heading: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
       marginTop: spacing.md,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
@@ -35,5 +30,4 @@ const createStyles = ({ colors }: Theme) =>
       borderTopRightRadius: radii.card,
       backgroundColor: colors.card,
     },
-    name: { flex: 1 },
   });

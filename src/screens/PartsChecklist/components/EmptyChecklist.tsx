@@ -10,18 +10,22 @@ interface EmptyChecklistProps {
 }
 
 export function EmptyChecklist({ hasQuery, onShowAll }: EmptyChecklistProps): ReactElement {
-  const illustrationSize = useScreenLayout().isShort ? 80 : 160;
+  const { isShort, hasLargeText } = useScreenLayout();
+  // With large text, an illustration would push the message out of view.
+  const illustration = hasLargeText ? null : (
+    <BrickIllustration name={hasQuery ? 'search' : 'pile'} size={isShort ? 80 : 160} />
+  );
 
   return hasQuery ? (
     <EmptyState
-      illustration={<BrickIllustration name="search" size={illustrationSize} />}
+      illustration={illustration}
       title="No parts match"
       message="Try a color, a part code or a size like 2x4."
       action={{ label: 'Show all parts', onPress: onShowAll }}
     />
   ) : (
     <EmptyState
-      illustration={<BrickIllustration name="pile" size={illustrationSize} />}
+      illustration={illustration}
       title="Nothing left to find"
       message="Every part is ready. Time to build."
     />

@@ -22,8 +22,8 @@ interface FilterControlProps {
 
 function describeStage({ name, firstStepIndex, lastStepIndex }: Stage): string {
   return firstStepIndex === lastStepIndex
-    ? `${name} · Step ${firstStepIndex}`
-    : `${name} · Steps ${firstStepIndex}–${lastStepIndex}`;
+    ? `${name} · Step\u00A0${firstStepIndex}`
+    : `${name} · Steps\u00A0${firstStepIndex}–${lastStepIndex}`;
 }
 
 export function FilterControl({

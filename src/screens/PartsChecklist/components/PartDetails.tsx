@@ -7,10 +7,12 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import type { PartItem } from '@/services/checklist/checklistItems';
 import { radii, spacing, type Theme } from '@/theme/theme';
+import { typography } from '@/theme/typography';
 import { preventDimensionBreaks } from '@/utils/text';
 
 const PICTURE_SIZE_POINTS = 56;
 const NARROW_PICTURE_SIZE_POINTS = 46;
+const SWATCH_SIZE_POINTS = 12;
 
 /** The content of a row that a check doesn't change. */
 export const PartDetails = memo(function PartDetails({
@@ -19,7 +21,12 @@ export const PartDetails = memo(function PartDetails({
   quantity,
 }: Pick<PartItem, 'part' | 'colorName' | 'quantity'>): ReactElement {
   const styles = useStyles(createStyles);
-  const { isNarrow, hasLargeText } = useScreenLayout();
+  const { isNarrow, hasLargeText, fontScale } = useScreenLayout();
+  // Centered on the first line of a caption that may wrap.
+  const swatchStyle = {
+    marginTop: (typography.caption.lineHeight * fontScale - SWATCH_SIZE_POINTS) / 2,
+    backgroundColor: part.colorHex,
+  };
 
   const picture = (
     <PartThumbnail
@@ -32,7 +39,7 @@ export const PartDetails = memo(function PartDetails({
     <View style={!hasLargeText && styles.filling}>
       <AppText variant="bodyStrong">{preventDimensionBreaks(part.name)}</AppText>
       <View style={styles.colorRow}>
-        <View style={[styles.swatch, { backgroundColor: part.colorHex }]} />
+        <View style={[styles.swatch, swatchStyle]} />
         <AppText variant="caption" color="textSecondary" style={styles.filling}>
           {part.code ? `${colorName} · ${part.code}` : colorName}
         </AppText>
@@ -76,10 +83,10 @@ const createStyles = ({ colors }: Theme) =>
       columnGap: spacing.md,
     },
     quantityColumn: { alignItems: 'flex-end' },
-    colorRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    colorRow: { flexDirection: 'row', gap: 6 },
     swatch: {
-      width: 12,
-      height: 12,
+      width: SWATCH_SIZE_POINTS,
+      height: SWATCH_SIZE_POINTS,
       borderWidth: StyleSheet.hairlineWidth,
       borderRadius: radii.pill,
       borderColor: colors.outline,
