@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import * as screenLayout from '@/hooks/useScreenLayout';
 import { NewerFormatError } from '@/types/repository';
-
-import { createFakeRepository } from '../fakes/createFakeRepository';
-import { pressButton, renderApp, waitForTabTransition } from '../renderApp';
+import { createFakeRepository } from '@test/fakes/createFakeRepository';
+import { pressButton, renderApp, waitForTabTransition } from '@test/renderApp';
 
 async function renderAppWithFailedRead(error?) {
   const repository = createFakeRepository();

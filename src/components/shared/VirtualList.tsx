@@ -47,7 +47,10 @@ function Cell({ index, onLayout, ...viewProps }: CellProps): ReactElement {
  * With a `keyExtractor`, FlashList can render a cell past the end of shrunken `data`, and throws:
  * https://github.com/Shopify/flash-list/issues/2440
  */
-export interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'keyExtractor'> {
+export interface VirtualListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'keyExtractor' | 'drawDistance' | 'onScrollBeginDrag'
+> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
