@@ -36,7 +36,7 @@ function createActivityRecords(activity: SampleActivity, now: Date): WorkshopCha
     ({ category, difficulty }) => `${category} ${difficulty}` === activity.model,
   );
   if (!blueprint) {
-    return {};
+    throw new Error(`The bundled catalog has no "${activity.model}" model.`);
   }
   const blueprintId = blueprint.id;
   const addedAt = subDays(now, activity.daysAgo[0]).toISOString();

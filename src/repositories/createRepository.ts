@@ -2,11 +2,11 @@ import { applyCatalogUpdate } from '@/services/catalogUpdate';
 import type { KeyValueStorage, Repository } from '@/types/repository';
 import { COLLECTION_NAMES, type WorkshopChanges } from '@/types/workshop';
 
+import { mergeChanges } from './storage/changes';
 import { createEntryReader } from './storage/entryReader';
 import {
   createTransactionWriter,
   getCommittedValues,
-  type Change,
   type TransactionWriter,
 } from './storage/journal';
 import { getPageChanges } from './storage/pages';
@@ -15,16 +15,6 @@ import { parseSnapshot, type Snapshot } from './storage/snapshot';
 interface Connection {
   snapshot: Snapshot;
   writeTransaction: TransactionWriter;
-}
-
-/** One change per key, from its first `previousValue` to its last `value`. */
-function mergeChanges(changes: readonly Change[]): Change[] {
-  const changesByKey = new Map<string, Change>();
-  for (const change of changes) {
-    const { previousValue } = changesByKey.get(change.key) ?? change;
-    changesByKey.set(change.key, { ...change, previousValue });
-  }
-  return [...changesByKey.values()].filter((change) => change.value !== change.previousValue);
 }
 
 /** docs/storage.md describes the stored format. */

@@ -15,7 +15,7 @@ interface EmblemPiece {
   offset: Point;
 }
 
-export interface Emblem {
+interface Emblem {
   /** In paint order. */
   pieces: EmblemPiece[];
   viewBox: Bounds;

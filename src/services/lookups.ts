@@ -10,7 +10,7 @@ import type {
   StepPart,
 } from '@/types/records';
 import type { WorkshopData } from '@/types/workshop';
-import { groupBy, memoizeByReference, sumBy } from '@/utils/collections';
+import { memoizeByReference, sumBy } from '@/utils/collections';
 
 import { getGroup } from './recordGroups';
 
@@ -114,12 +114,4 @@ export function findHistoryEntry(
 
 export function getSettings(data: Pick<WorkshopData, 'settings'>): Settings {
   return data.settings[0] ?? DEFAULT_SETTINGS;
-}
-
-export function createLookup<Item>(
-  getKey: (record: Item) => string,
-): (records: readonly Item[], key: string) => readonly Item[] {
-  const noRecords: readonly Item[] = [];
-  const getIndex = memoizeByReference((records: readonly Item[]) => groupBy(records, getKey));
-  return (records, key) => getIndex(records).get(key) ?? noRecords;
 }

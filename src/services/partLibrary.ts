@@ -64,11 +64,7 @@ function measureColorDistance(first: readonly number[], second: readonly number[
 function findNearestColor(hex: string): NamedColor {
   const channels = parseChannels(hex);
   const distances = REFERENCE_CHANNELS.map((other) => measureColorDistance(channels, other));
-  const nearestIndex = distances.reduce(
-    (bestIndex, distance, index) => (distance < distances[bestIndex] ? index : bestIndex),
-    0,
-  );
-  return REFERENCE_COLORS[nearestIndex];
+  return REFERENCE_COLORS[distances.indexOf(Math.min(...distances))];
 }
 
 /** The library's name for `hex` (#RRGGBB), or the name of the nearest color. */

@@ -6,42 +6,45 @@ import { archiveStepLogs } from '@/services/stepLogArchive';
 import type { OpenResult, Repository } from '@/types/repository';
 import type { BundledCatalog, WorkshopChanges, WorkshopData } from '@/types/workshop';
 
-export interface LaunchResult extends OpenResult {
+interface LaunchData {
   data: WorkshopData;
   /** Included in `data`, but not stored yet. If they never are, the next launch repeats them. */
   unsavedChanges: WorkshopChanges;
 }
 
-/** Returns the changes that could not be stored, so that a full disk still shows the catalog. */
-async function updateCatalog(
-  repository: Repository,
-  catalog: BundledCatalog,
-): Promise<WorkshopChanges> {
+/** If the write fails, the update is applied in memory, so that a full disk still shows the catalog. */
+async function updateCatalog(repository: Repository, catalog: BundledCatalog): Promise<LaunchData> {
   try {
     await repository.upsertBundled(catalog, catalog.contentVersion);
-    return {};
+    return { data: await loadAllCollections(repository), unsavedChanges: {} };
   } catch {
-    return applyCatalogUpdate(await loadAllCollections(repository), catalog);
+    const storedData = await loadAllCollections(repository);
+    const unsavedChanges = applyCatalogUpdate(storedData, catalog);
+    return { data: { ...storedData, ...unsavedChanges }, unsavedChanges };
   }
 }
 
 export async function launchWorkshop(
   repository: Repository,
   catalog: BundledCatalog,
-): Promise<LaunchResult> {
+): Promise<LaunchData & OpenResult> {
   const { hasCorruptData } = await repository.open();
+  const storedData = await loadAllCollections(repository);
 
   // After corruption the update also stores the repair, and clamps sessions that lost steps.
-  const needsUpdate =
-    hasCorruptData || !isCatalogCurrent(await loadAllCollections(repository), catalog);
-  const catalogChanges = needsUpdate ? await updateCatalog(repository, catalog) : {};
+  const needsUpdate = hasCorruptData || !isCatalogCurrent(storedData, catalog);
+  const { data, unsavedChanges } = needsUpdate
+    ? await updateCatalog(repository, catalog)
+    : { data: storedData, unsavedChanges: {} };
 
-  const data = { ...(await loadAllCollections(repository)), ...catalogChanges };
-  const unsavedChanges = {
-    ...catalogChanges,
+  const launchChanges = {
     ...pauseInterruptedBuilds(data),
     ...clearBannerDismissal(data),
     ...archiveStepLogs(data),
   };
-  return { data: { ...data, ...unsavedChanges }, unsavedChanges, hasCorruptData };
+  return {
+    data: { ...data, ...launchChanges },
+    unsavedChanges: { ...unsavedChanges, ...launchChanges },
+    hasCorruptData,
+  };
 }

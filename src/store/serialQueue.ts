@@ -1,4 +1,4 @@
-export type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in call order. A rejected task doesn't block the later ones. */
 export function createSerialQueue(): SerialQueue {

@@ -28,7 +28,7 @@ export type StoreDependencies = Pick<
   'repository' | 'bundledCatalog' | 'getCurrentTime' | 'generateId'
 >;
 
-export interface StoreListeners {
+interface StoreListeners {
   onSaveFailed: (error: unknown) => void;
   onDataRepaired: () => void;
 }

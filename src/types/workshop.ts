@@ -37,7 +37,7 @@ export const RECORD_SCHEMAS = {
 };
 
 export type CollectionName = keyof typeof RECORD_SCHEMAS;
-export type CollectionRecord<Name extends CollectionName> = z.infer<(typeof RECORD_SCHEMAS)[Name]>;
+type CollectionRecord<Name extends CollectionName> = z.infer<(typeof RECORD_SCHEMAS)[Name]>;
 
 export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
 

@@ -1,13 +1,7 @@
 import type { KeyValueStorage } from '@/types/repository';
 
+import type { Change } from './changes';
 import { JOURNAL_KEY_PREFIX, TRANSACTION_KEY } from './keys';
-
-/** `undefined` means that the key is absent. */
-export interface Change {
-  key: string;
-  previousValue: string | undefined;
-  value: string | undefined;
-}
 
 /** Applies every change or, if it rejects or the process dies before the commit, none. */
 export type TransactionWriter = (changes: readonly Change[]) => Promise<void>;

@@ -1,6 +1,6 @@
 import type { CollectionName } from '@/types/workshop';
 
-import type { Change } from './journal';
+import type { Change } from './changes';
 import { getPageKey } from './keys';
 import { assertRecordsValid } from './validation';
 

@@ -16,24 +16,6 @@ export function hasSameFields<Item extends object>(first: Item, second: Item): b
   return keys.every((key) => first[key] === second[key]);
 }
 
-/**
- * Puts `replacements` at the index of the first matching record, or at the end, so that few stored
- * pages change. Returns `records` itself if no reference differs.
- */
-export function replaceMatchingRecords<Item>(
-  records: readonly Item[],
-  isMatch: (record: Item) => boolean,
-  replacements: readonly Item[],
-): readonly Item[] {
-  const matchIndex = records.findIndex(isMatch);
-  const startIndex = matchIndex === -1 ? records.length : matchIndex;
-  const laterRecords = records.slice(startIndex).filter((record) => !isMatch(record));
-  const result = records.slice(0, startIndex).concat(replacements, laterRecords);
-  const isUnchanged =
-    result.length === records.length && result.every((record, index) => record === records[index]);
-  return isUnchanged ? records : result;
-}
-
 export function replaceBlueprintRecords<Item extends { blueprintId: string }>(
   records: readonly Item[],
   blueprintId: string,
