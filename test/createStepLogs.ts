@@ -11,3 +11,10 @@ export function createStepLogs(completedAt: string, count = 1, blueprintId = BLU
 export function createDailyStepLogs(...dates: string[]) {
   return dates.flatMap((date) => createStepLogs(`${date}T12:00:00.000+00:00`));
 }
+
+/** Each log is of another session, which no longer exists. Equal calls give equal logs. */
+export function createEndedSessionLogs(count: number) {
+  return Array.from({ length: count }, (_, index) =>
+    createStepLog({ id: `log-${index}`, sessionId: `earlier-session-${index}` }),
+  );
+}

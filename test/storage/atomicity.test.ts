@@ -6,6 +6,7 @@ import { deleteBlueprint } from '@/services/editor/deleteBlueprint';
 import { createDraft, pruneStepParts } from '@/services/editor/drafts';
 import { saveBlueprint } from '@/services/editor/saveBlueprint';
 import { completeStep } from '@/services/sessions/stepProgress';
+import { createEndedSessionLogs } from '@test/createStepLogs';
 import {
   BLUEPRINT_ID,
   createBlueprintContent,
@@ -21,7 +22,6 @@ import {
   BUNDLED_ID,
   createCatalog,
   createSeededStorage,
-  createStepLogs,
   readStoredData,
   readStoredValues,
 } from './storedData';
@@ -54,7 +54,7 @@ function createInitialStorage() {
     favorites: [createFavorite()],
     notes: [createNote()],
     // The next log adds a page.
-    stepLogs: createStepLogs(RECORDS_PER_PAGE.stepLogs - 1),
+    stepLogs: createEndedSessionLogs(RECORDS_PER_PAGE.stepLogs - 1),
   });
 }
 

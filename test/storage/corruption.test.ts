@@ -1,5 +1,6 @@
 import { RECORDS_PER_PAGE } from '@/repositories/storage/pages';
 import { toggleFavorite } from '@/services/favorites';
+import { createEndedSessionLogs } from '@test/createStepLogs';
 import {
   createBlueprintContent,
   createFavorite,
@@ -13,7 +14,6 @@ import {
   BUNDLED_ID,
   createCatalog,
   createSeededStorage,
-  createStepLogs,
   readStoredData,
   readStoredValues,
 } from './storedData';
@@ -160,7 +160,7 @@ describe.each([
   ['last', 'stepLogs:2', 2],
 ])('a missing %s page', (_, key, pageIndex) => {
   const pageSize = RECORDS_PER_PAGE.stepLogs;
-  const stepLogs = createStepLogs(pageSize * 2.5);
+  const stepLogs = createEndedSessionLogs(pageSize * 2.5);
 
   async function launchWithoutPage() {
     const storage = await createSeededStorage({ stepLogs });

@@ -2,17 +2,12 @@ import { bundledCatalog } from '@/repositories/bundledCatalog';
 import { toggleFavorite } from '@/services/favorites';
 import { dismissBanner } from '@/services/settings';
 import { ARCHIVE_THRESHOLD_LOG_COUNT } from '@/services/stepLogArchive';
+import { createEndedSessionLogs } from '@test/createStepLogs';
 import { createData, createFavorite, createSession } from '@test/factories';
 import { createFakeStorage } from '@test/fakes/createFakeStorage';
 
 import { launchStore } from './launchStore';
-import {
-  BUNDLED_ID,
-  createCatalog,
-  createSeededStorage,
-  createStepLogs,
-  readStoredData,
-} from './storedData';
+import { BUNDLED_ID, createCatalog, createSeededStorage, readStoredData } from './storedData';
 
 describe('launch', () => {
   test('stores the catalog and no user records on a fresh install', async () => {
@@ -66,7 +61,7 @@ describe('launch', () => {
   });
 
   test('archives the step logs of ended sessions', async () => {
-    const stepLogs = createStepLogs(ARCHIVE_THRESHOLD_LOG_COUNT);
+    const stepLogs = createEndedSessionLogs(ARCHIVE_THRESHOLD_LOG_COUNT);
     const storage = await createSeededStorage({ stepLogs });
 
     await launchStore(storage);
@@ -122,7 +117,7 @@ describe('launch on a full disk', () => {
 
 describe('a rejected read', () => {
   async function launchWithReadFailure(failure: 'failNextRead' | 'failNextFileRead') {
-    const storage = await createSeededStorage({ stepLogs: createStepLogs(50) });
+    const storage = await createSeededStorage({ stepLogs: createEndedSessionLogs(50) });
     storage[failure]();
     return { storage, store: await launchStore(storage) };
   }

@@ -5,20 +5,16 @@ import { createDraft } from '@/services/editor/drafts';
 import { saveBlueprint } from '@/services/editor/saveBlueprint';
 import { getParts } from '@/services/lookups';
 import { replaceRecord } from '@/utils/collections';
+import { createEndedSessionLogs } from '@test/createStepLogs';
 import { BLUEPRINT_ID, createBlueprintContent } from '@test/factories';
 
 import { launchStore } from './launchStore';
-import {
-  createSeededStorage,
-  createStepLogs,
-  readStoredData,
-  readStoredValues,
-} from './storedData';
+import { createSeededStorage, readStoredData, readStoredValues } from './storedData';
 
 const PAGE_SIZE = RECORDS_PER_PAGE.stepLogs;
 
 async function openRepository(stepLogCount: number) {
-  const storage = await createSeededStorage({ stepLogs: createStepLogs(stepLogCount) });
+  const storage = await createSeededStorage({ stepLogs: createEndedSessionLogs(stepLogCount) });
   const repository = createRepository(storage);
   return { storage, repository, stepLogs: await repository.load('stepLogs') };
 }
@@ -62,7 +58,7 @@ test.each([
   [PAGE_SIZE * 3, 0],
 ])('stores the same values after going from %i to %i records as a first save', async (from, to) => {
   const { storage, repository, stepLogs } = await openRepository(from);
-  const nextStepLogs = [...stepLogs.slice(0, to), ...createStepLogs(to).slice(from)];
+  const nextStepLogs = [...stepLogs.slice(0, to), ...createEndedSessionLogs(to).slice(from)];
 
   await repository.save('stepLogs', nextStepLogs);
 

@@ -1,9 +1,8 @@
 import { createRepository } from '@/repositories/createRepository';
 import { loadAllCollections } from '@/repositories/loadAllCollections';
 import { applyCatalogUpdate } from '@/services/catalogUpdate';
-import type { StepLog } from '@/types/records';
 import type { BundledCatalog, WorkshopChanges, WorkshopData } from '@/types/workshop';
-import { createBlueprintContent, createData, createStepLog } from '@test/factories';
+import { createBlueprintContent, createData } from '@test/factories';
 import { createFakeStorage, type FakeStorage } from '@test/fakes/createFakeStorage';
 
 export const BUNDLED_ID = 'tower';
@@ -13,12 +12,6 @@ export function createCatalog(contentVersion = 1, stepCount = 20): BundledCatalo
     contentVersion,
     ...createBlueprintContent({ id: BUNDLED_ID, source: 'bundled', title: 'Tower', stepCount }),
   };
-}
-
-export function createStepLogs(count: number): StepLog[] {
-  return Array.from({ length: count }, (_, index) =>
-    createStepLog({ id: `log-${index}`, sessionId: `earlier-session-${index}` }),
-  );
 }
 
 /** Storage as an earlier launch left it: `createCatalog()` and the records of `sources`. */

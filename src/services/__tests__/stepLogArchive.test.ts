@@ -1,9 +1,9 @@
+import { createEndedSessionLogs } from '@test/createStepLogs';
 import { createData, createSession, createStepLog } from '@test/factories';
-import { createStepLogs } from '@test/storage/storedData';
 
 import { ARCHIVE_THRESHOLD_LOG_COUNT, archiveStepLogs } from '../stepLogArchive';
 
-const ENDED_LOGS = createStepLogs(ARCHIVE_THRESHOLD_LOG_COUNT);
+const ENDED_LOGS = createEndedSessionLogs(ARCHIVE_THRESHOLD_LOG_COUNT);
 
 test('changes nothing below the threshold', () => {
   expect(archiveStepLogs(createData({ stepLogs: ENDED_LOGS.slice(1) }))).toEqual({});

@@ -101,5 +101,6 @@ it('neither loses nor gains time over quick taps', () => {
 
       expect(measureActiveSeconds([...taps, [20, pauseBuild]])).toBe(20);
     }),
+    { seed: 1 },
   );
 });

@@ -1,6 +1,3 @@
-import { format } from 'date-fns/format';
-
-import { stepLogSchema } from '@/types/records';
 import {
   BLUEPRINT_ID,
   createBlueprintContent,
@@ -14,6 +11,7 @@ import {
   createStepLog,
   SESSION_ID,
 } from '@test/factories';
+import { setTimeZone } from '@test/setTimeZone';
 
 import { completeStep, continueFromStep, recordStepActivity } from '../stepProgress';
 
@@ -38,16 +36,11 @@ describe('completeStep', () => {
   });
 
   it('writes completedAt in local time with its UTC offset', () => {
-    const { now } = createRuleContext();
+    setTimeZone('Asia/Kolkata');
 
-    const { completedAt } = stepLogSchema.parse(
-      applyStepRule(completeStep, createBuild(), 1).stepLogs[0],
-    );
+    const { stepLogs } = applyStepRule(completeStep, createBuild(), 1);
 
-    expect(completedAt).toMatch(
-      new RegExp(`^${format(now, "yyyy-MM-dd'T'HH")}.*[+-]\\d\\d:\\d\\d$`),
-    );
-    expect(new Date(completedAt)).toEqual(now);
+    expect(stepLogs[0].completedAt).toBe('2026-03-10T17:30:00.000+05:30');
   });
 
   it.each([0, 2, 4, 9])('neither logs nor advances for index %d while on step 3', (stepIndex) => {
