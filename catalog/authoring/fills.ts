@@ -1,20 +1,15 @@
 import type { Color } from '../data/colorSpecs';
-import {
-  type Extent,
-  flattenGroup,
-  type Footprint,
-  getExtent,
-  listCells,
-  parseSize,
-} from './footprint';
+import { BRICK_HEIGHT_PLATES } from '../data/dimensions';
+import { type Extent, type Footprint, getExtent, listCells, parseSize } from './footprint';
 import { type CourseCell, type FillFamily, packCourse } from './packCourse';
+import { flattenGroup } from './transforms';
 import type { Group, Piece, Position, Size } from './types';
 
 /** One color, or the color of each cell in model coordinates. `undefined` leaves a cell empty. */
 export type Paint =
   Color | ((cell: { x: number; z: number; courseIndex: number }) => Color | undefined);
 
-export interface FillOptions {
+interface FillOptions {
   /** The number of layers, each bonded to the one below. Defaults to 1. */
   courseCount?: number;
   /** The longest piece to use, in studs. */
@@ -31,7 +26,11 @@ interface OutlineOptions extends FillOptions {
   thickness?: number;
 }
 
-const COURSE_HEIGHTS_PLATES: Record<FillFamily, number> = { brick: 3, plate: 1, tile: 1 };
+const COURSE_HEIGHTS_PLATES: Record<FillFamily, number> = {
+  brick: BRICK_HEIGHT_PLATES,
+  plate: 1,
+  tile: 1,
+};
 
 export function createOpening(size: Size, [x, y, z]: Position, heightPlates: number): Extent {
   return { x, y, z, heightPlates, ...parseSize(size) };

@@ -1,7 +1,7 @@
 import type { Cell } from '@/types/partLibrary';
 
 import { getPartSpec } from '../data/partSpecs';
-import type { Axis, Group, Piece, Side, Size } from './types';
+import type { Axis, Piece, Side, Size } from './types';
 
 export interface Footprint {
   sizeX: number;
@@ -14,10 +14,6 @@ export interface Extent extends Footprint {
   y: number;
   z: number;
   heightPlates: number;
-}
-
-export function flattenGroup(group: Group): Piece[] {
-  return 'code' in group ? [group] : group.flatMap(flattenGroup);
 }
 
 export function listIndexes(count: number): number[] {
@@ -62,9 +58,4 @@ export function locateCell(piece: Piece, [x, z]: Cell): Cell {
     [sizeZ - 1 - z, x],
   ][piece.quarterTurnCount];
   return [piece.x + offsetX, piece.z + offsetZ];
-}
-
-/** Removes floating-point error and negative zero, so that equal coordinates compare equal. */
-export function roundCoordinate(value: number): number {
-  return Math.round(value * 1000) / 1000 + 0;
 }

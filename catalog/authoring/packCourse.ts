@@ -25,7 +25,7 @@ export interface CourseCell {
   color: Color;
 }
 
-export interface Course {
+interface Course {
   family: FillFamily;
   y: number;
   cells: readonly CourseCell[];
@@ -83,28 +83,26 @@ function indexSupportStuds({ supports, y }: Course): Map<number, Piece> {
   );
 }
 
-/** Every piece that covers `cell`, and otherwise only empty cells of its color. */
+/** Every piece that covers the cell, and otherwise only empty cells of its color. */
 function listCandidates(
   { x, z, color }: CourseCell,
   emptyCells: ReadonlyMap<number, Color>,
   context: PackingContext,
 ): Candidate[] {
-  return context.shapes
-    .filter((shape) => shape.knownColors.includes(color))
-    .flatMap(({ code, turnCount, offsets }) =>
-      offsets
-        .map(([offsetX, offsetZ]) => [x - offsetX, z - offsetZ])
-        .filter(([left, back]) =>
-          offsets.every(
-            (cell) => emptyCells.get(getCellKey(left + cell[0], back + cell[1])) === color,
-          ),
-        )
-        .map(([left, back]) => {
-          const cellKeys = offsets.map((cell) => getCellKey(left + cell[0], back + cell[1]));
-          const piece = createPiece(code, color, [left, context.y, back], turnCount);
-          return { piece, cellKeys, penalty: calculatePenalty(cellKeys, context) };
-        }),
-    );
+  const candidates: Candidate[] = [];
+  const shapes = context.shapes.filter((shape) => shape.knownColors.includes(color));
+  for (const { code, turnCount, offsets } of shapes) {
+    for (const [offsetX, offsetZ] of offsets) {
+      const left = x - offsetX;
+      const back = z - offsetZ;
+      const cellKeys = offsets.map((offset) => getCellKey(left + offset[0], back + offset[1]));
+      if (cellKeys.every((key) => emptyCells.get(key) === color)) {
+        const piece = createPiece(code, color, [left, context.y, back], turnCount);
+        candidates.push({ piece, cellKeys, penalty: calculatePenalty(cellKeys, context) });
+      }
+    }
+  }
+  return candidates;
 }
 
 function packGreedily(cells: readonly CourseCell[], context: PackingContext): Candidate[] {

@@ -23,6 +23,10 @@ export function getCellKey(x: number, z: number): number {
   return z * KEY_STRIDE + x;
 }
 
+function listNeighborKeys(key: number): number[] {
+  return NEIGHBOR_KEY_OFFSETS.map((offset) => key + offset);
+}
+
 /** Counts the edges of a piece, inside the course, that lie directly over a seam. */
 function countAlignedSeams(cellKeys: readonly number[], grid: CourseGrid): number {
   const { colorsByCell, supportsByCell } = grid;
@@ -30,7 +34,7 @@ function countAlignedSeams(cellKeys: readonly number[], grid: CourseGrid): numbe
   return sumBy(
     cellKeys.filter((key) => supportsByCell.has(key)),
     (key) =>
-      NEIGHBOR_KEY_OFFSETS.map((offset) => key + offset).filter(
+      listNeighborKeys(key).filter(
         (neighborKey) =>
           !ownKeys.has(neighborKey) &&
           colorsByCell.has(neighborKey) &&
@@ -50,29 +54,35 @@ export function calculatePenalty(cellKeys: readonly number[], grid: CourseGrid):
   );
 }
 
+/** Whether a straight run of empty cells of one color leads from `startKey` to a stud. */
+function canReachStud(
+  startKey: number,
+  blockedKeys: readonly number[],
+  emptyCells: ReadonlyMap<number, Color>,
+  { supportsByCell }: CourseGrid,
+): boolean {
+  const color = emptyCells.get(startKey);
+  const isFree = (key: number): boolean =>
+    emptyCells.get(key) === color && !blockedKeys.includes(key);
+  return NEIGHBOR_KEY_OFFSETS.some((offset) => {
+    let key = startKey;
+    while (isFree(key) && !supportsByCell.has(key)) {
+      key += offset;
+    }
+    return isFree(key);
+  });
+}
+
 /** Penalizes a piece for each neighboring cell that it leaves with no straight run to a stud. */
 export function calculateIsolationPenalty(
   cellKeys: readonly number[],
   emptyCells: ReadonlyMap<number, Color>,
-  { supportsByCell }: CourseGrid,
+  grid: CourseGrid,
 ): number {
-  const canReachStud = (startKey: number, blockedKeys: readonly number[]): boolean =>
-    NEIGHBOR_KEY_OFFSETS.some((offset) => {
-      const color = emptyCells.get(startKey);
-      for (
-        let key = startKey;
-        emptyCells.get(key) === color && !blockedKeys.includes(key);
-        key += offset
-      ) {
-        if (supportsByCell.has(key)) {
-          return true;
-        }
-      }
-      return false;
-    });
   const isolatedKeys = cellKeys
-    .flatMap((key) => NEIGHBOR_KEY_OFFSETS.map((offset) => key + offset))
+    .flatMap(listNeighborKeys)
     .filter((key) => emptyCells.has(key) && !cellKeys.includes(key))
-    .filter((key) => canReachStud(key, []) && !canReachStud(key, cellKeys));
+    .filter((key) => canReachStud(key, [], emptyCells, grid))
+    .filter((key) => !canReachStud(key, cellKeys, emptyCells, grid));
   return isolatedKeys.length * ISOLATED_CELL_PENALTY;
 }

@@ -2,7 +2,7 @@ import { normalizeTurnCount } from '@/services/diagram/space';
 import type { QuarterTurnCount } from '@/types/geometry';
 
 import type { Color } from '../data/colorSpecs';
-import { rotateFootprint, roundCoordinate } from './footprint';
+import { rotateFootprint } from './footprint';
 import { FAMILIES, type Family, CORNER_CODES } from './partFamilies';
 import {
   type Axis,
@@ -19,6 +19,11 @@ type SizedFactory = (size: Size, color: Color, position: Position) => Piece;
 type FacingFactory = (size: Size, color: Color, position: Position, facing: Side) => Piece;
 type AxialFactory = (size: Size, color: Color, position: Position, axis: Axis) => Piece;
 type CornerFactory = (color: Color, position: Position, corner: Corner) => Piece;
+
+/** Removes floating-point error and negative zero, so that equal coordinates compare equal. */
+function roundCoordinate(value: number): number {
+  return Math.round(value * 1000) / 1000 + 0;
+}
 
 export function createPiece(
   code: string,

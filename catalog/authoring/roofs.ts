@@ -1,11 +1,10 @@
 import type { Color } from '../data/colorSpecs';
-import { flattenGroup, getSideAxis, listIndexes, parseSize, rotateFootprint } from './footprint';
+import { BRICK_HEIGHT_PLATES } from '../data/dimensions';
+import { getSideAxis, listIndexes, parseSize, rotateFootprint } from './footprint';
 import { FAMILIES } from './partFamilies';
 import { createCornerSlope, createPiece } from './parts';
-import { addMirrorX, addMirrorZ, rotateGroup, translateGroup } from './transforms';
+import { addMirrorX, addMirrorZ, flattenGroup, rotateGroup, translateGroup } from './transforms';
 import { type Axis, type Piece, type Position, type Side, SIDES, type Size } from './types';
-
-const COURSE_HEIGHT_PLATES = 3;
 
 interface RowOptions {
   family?: 'slope' | 'invertedSlope' | 'ridge';
@@ -46,12 +45,12 @@ export function fillSlopeRow(
 function createGableRoof(length: number, span: number, color: Color): Piece[] {
   const courseCount = span / 2 - 1;
   const courses = listIndexes(courseCount).map((index) => {
-    const y = index * COURSE_HEIGHT_PLATES;
+    const y = index * BRICK_HEIGHT_PLATES;
     const isStaggered = index % 2 === 1;
     const backRow = fillSlopeRow(`${length}x2`, color, [0, y, index], 'back', { isStaggered });
     return addMirrorZ(backRow, span / 2);
   });
-  const ridgePosition: Position = [0, courseCount * COURSE_HEIGHT_PLATES, courseCount];
+  const ridgePosition: Position = [0, courseCount * BRICK_HEIGHT_PLATES, courseCount];
   const ridgeRow = fillSlopeRow(`${length}x2`, color, ridgePosition, 'front', {
     family: 'ridge',
   });
@@ -96,7 +95,7 @@ export function fillHipRoof(
   return listIndexes(Math.min(courseCount, maxCourseCount)).flatMap((index) =>
     translateGroup(createHipCourse(sizeX - 2 * index, sizeZ - 2 * index, color), [
       x + index,
-      y + index * COURSE_HEIGHT_PLATES,
+      y + index * BRICK_HEIGHT_PLATES,
       z + index,
     ]),
   );

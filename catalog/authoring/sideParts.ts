@@ -3,8 +3,9 @@ import { PLATE_HEIGHT_LDU, STUD_PITCH_LDU } from '@/services/diagram/space';
 import type { Color } from '../data/colorSpecs';
 import { HOLDER_PIN_DEPTH_LDU, HOLE_DEPTH_LDU } from '../data/dimensions';
 import { getPartSpec } from '../data/partSpecs';
-import { flattenGroup, getExtent, getSideAxis, rotateFootprint } from './footprint';
+import { getExtent, getSideAxis, rotateFootprint } from './footprint';
 import { createPiece } from './parts';
+import { flattenGroup } from './transforms';
 import type { Axis, Group, Piece, Position, Side } from './types';
 
 const WHEEL_CODES = {

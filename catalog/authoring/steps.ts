@@ -1,5 +1,5 @@
-import { flattenGroup, getExtent } from './footprint';
-import { translateGroup } from './transforms';
+import { getExtent } from './footprint';
+import { flattenGroup, translateGroup } from './transforms';
 import type { Group, Piece, Position, StageSource, StepSource } from './types';
 
 export function createStage(

@@ -1,6 +1,6 @@
 import { normalizeTurnCount } from '@/services/diagram/space';
 
-import { flattenGroup, getExtent, listIndexes } from './footprint';
+import { getExtent, listIndexes } from './footprint';
 import { CORNER_CODES } from './partFamilies';
 import { createPiece } from './parts';
 import type { Group, Piece, Position } from './types';
@@ -14,6 +14,10 @@ const MIRRORED_TURN_COUNTS: Readonly<Record<string, number>> = {
   [CORNER_CODES.plate]: 1,
   [CORNER_CODES.slope]: 3,
 };
+
+export function flattenGroup(group: Group): Piece[] {
+  return 'code' in group ? [group] : group.flatMap(flattenGroup);
+}
 
 export function translateGroup(group: Group, [offsetX, offsetY, offsetZ]: Position): Piece[] {
   return flattenGroup(group).map(({ code, color, x, y, z, quarterTurnCount }) =>

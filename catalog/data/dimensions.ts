@@ -6,3 +6,5 @@ export const HOLE_DEPTH_LDU = 10;
 
 /** From a wheel holder's top face down to the center of its pins. */
 export const HOLDER_PIN_DEPTH_LDU = 5;
+
+export const BRICK_HEIGHT_PLATES = 3;

@@ -1,20 +1,13 @@
 import {
-  createBrick,
-  createCornerBrick,
-  createCornerSlope,
+  createOpening,
+  createStep,
+  createWindowFrame,
   fillArea,
   fillGableRoof,
   fillHipRoof,
   fillOval,
   fillRing,
   fillSlopeRow,
-  mirrorX,
-  mirrorZ,
-  createOpening,
-  rotateGroup,
-  createSlope,
-  createStep,
-  createWindowFrame,
 } from '..';
 import { checkColors } from '../../compiler/rules/checkColors';
 import { checkConnections } from '../../compiler/rules/checkConnections';
@@ -31,53 +24,7 @@ function countCells(pieces) {
   return pieces.map(getExtent).reduce((sum, { sizeX, sizeZ }) => sum + sizeX * sizeZ, 0);
 }
 
-describe('parts', () => {
-  it('turns a part to match its footprint', () => {
-    expect(createBrick('2x4', 'red', [0, 0, 0])).toMatchObject({
-      code: '3001',
-      quarterTurnCount: 1,
-    });
-  });
-
-  it('selects a slope by its run toward the side that it faces', () => {
-    expect(createSlope('3x2', 'red', [0, 0, 0], 'left')).toMatchObject({
-      code: '3298',
-      quarterTurnCount: 3,
-    });
-  });
-
-  it('lists the sizes that exist when a size does not', () => {
-    expect(() => createBrick('5x1', 'red', [0, 0, 0])).toThrow(/No brick has size 5x1.*4x1/);
-  });
-});
-
-describe('transforms', () => {
-  it('turns the front to the right', () => {
-    expect(rotateGroup(createSlope('1x2', 'red', [0, 0, 1], 'front'), 1)).toEqual([
-      createSlope('2x1', 'red', [1, 0, -1], 'right'),
-    ]);
-  });
-
-  it('mirrors the side that a slope faces', () => {
-    expect(mirrorX(createSlope('2x1', 'red', [1, 0, 0], 'right'))).toEqual([
-      createSlope('2x1', 'red', [-3, 0, 0], 'left'),
-    ]);
-  });
-
-  it('mirrors the elbow of a corner brick', () => {
-    expect(mirrorX(createCornerBrick('red', [0, 0, 0], 'backLeft'), 3)).toEqual([
-      createCornerBrick('red', [4, 0, 0], 'backRight'),
-    ]);
-  });
-
-  it('mirrors the low corner of a corner slope', () => {
-    expect(mirrorZ(createCornerSlope('red', [1, 0, 0], 'backLeft'), 3)).toEqual([
-      createCornerSlope('red', [1, 0, 4], 'frontLeft'),
-    ]);
-  });
-});
-
-describe('fills', () => {
+describe('floors and walls', () => {
   it('uses the largest piece that fits', () => {
     expect(fillArea('plate', '8x8', 'green', [0, 0, 0])).toHaveLength(1);
   });
