@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import * as screenLayout from '@/hooks/useScreenLayout';
 import { NewerFormatError } from '@/types/repository';
 import { createFakeRepository } from '@test/fakes/createFakeRepository';
-import { pressButton, renderApp, waitForTabTransition } from '@test/renderApp';
+import { pressButton, renderApp } from '@test/renderApp';
 
 async function renderAppWithFailedRead(error?) {
   const repository = createFakeRepository();
@@ -33,7 +33,6 @@ describe('a rejected read', () => {
     await renderAppWithFailedRead();
 
     await pressButton('Retry');
-    await waitForTabTransition();
 
     expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
   });
@@ -68,7 +67,6 @@ describe('a render error', () => {
     await renderAppWithRenderError();
 
     await pressButton('Retry');
-    await waitForTabTransition();
 
     expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
   });

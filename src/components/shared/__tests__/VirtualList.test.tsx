@@ -3,8 +3,6 @@ import { Keyboard, Text } from 'react-native';
 
 import { VirtualList } from '../VirtualList';
 
-jest.useFakeTimers();
-
 function createList(data) {
   return <VirtualList data={data} renderItem={({ item }) => <Text>{item}</Text>} />;
 }

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { DraftCard } from '@/components/draft/DraftCard';
 import { TextButton } from '@/components/shared/TextButton';
 import { useWorkshop } from '@/hooks/useWorkshop';
+import { sortDraftsNewestFirst } from '@/services/editor/draftStorage';
 import { spacing } from '@/theme/theme';
 
 /** With fewer drafts, the button would take the room of the card that it hides. */
@@ -16,9 +17,8 @@ export function DraftCards(): ReactElement {
   const drafts = useWorkshop((data) => data.drafts);
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = drafts.length >= MIN_COLLAPSIBLE_DRAFT_COUNT;
-  const visibleDrafts = [...drafts]
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
-    .slice(0, isCollapsible && !isExpanded ? 1 : drafts.length);
+  const visibleCount = isCollapsible && !isExpanded ? 1 : drafts.length;
+  const visibleDrafts = sortDraftsNewestFirst(drafts).slice(0, visibleCount);
 
   return (
     <>
