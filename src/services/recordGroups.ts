@@ -3,24 +3,28 @@ import { groupBy, memoizeByReference, sumBy } from '@/utils/collections';
 /** A group is the records of a collection that have the same value in one field, in their order. */
 type Groups<Item> = ReadonlyMap<string, readonly Item[]>;
 
+/** An edited collection shares `initialGroups` with its source, so an edit copies no index. */
+interface GroupIndex<Item> {
+  initialGroups: Groups<Item>;
+  replacedGroups: Groups<Item>;
+}
+
 const NO_RECORDS: readonly never[] = [];
 
-const getGroupsByField = memoizeByReference(
-  (_records: readonly object[]) => new Map<string, Groups<object>>(),
+const getIndexesByField = memoizeByReference(
+  (_records: readonly object[]) => new Map<string, GroupIndex<object>>(),
 );
 
-function getGroups<Field extends string, Item extends Record<Field, string>>(
+function getGroupIndex<Field extends string, Item extends Record<Field, string>>(
   records: readonly Item[],
   field: Field,
-): Groups<Item> {
-  const groupsByField = getGroupsByField(records);
-  if (!groupsByField.has(field)) {
-    groupsByField.set(
-      field,
-      groupBy(records, (record) => record[field]),
-    );
+): GroupIndex<Item> {
+  const indexesByField = getIndexesByField(records);
+  if (!indexesByField.has(field)) {
+    const initialGroups = groupBy(records, (record) => record[field]);
+    indexesByField.set(field, { initialGroups, replacedGroups: new Map() });
   }
-  return groupsByField.get(field) as Groups<Item>;
+  return indexesByField.get(field) as GroupIndex<Item>;
 }
 
 /**
@@ -32,7 +36,8 @@ export function getGroup<Field extends string, Item extends Record<Field, string
   field: Field,
   key: string,
 ): readonly Item[] {
-  return getGroups(records, field).get(key) ?? NO_RECORDS;
+  const { initialGroups, replacedGroups } = getGroupIndex(records, field);
+  return replacedGroups.get(key) ?? initialGroups.get(key) ?? NO_RECORDS;
 }
 
 function hasSameReferences(first: readonly object[], second: readonly object[]): boolean {
@@ -59,11 +64,14 @@ function overwriteGroups<Field extends string, Item extends Record<Field, string
     }
   }
 
+  const previousRecords = new Set(
+    [...writtenGroups.keys()].flatMap((key) => getGroup(records, field, key)),
+  );
   const writtenRecords = [...writtenGroups.values()].flat();
   let nextIndex = 0;
   return records
     .slice(0, length)
-    .map((record) => (writtenGroups.has(record[field]) ? writtenRecords[nextIndex++] : record))
+    .map((record) => (previousRecords.has(record) ? writtenRecords[nextIndex++] : record))
     .concat(writtenRecords.slice(nextIndex));
 }
 
@@ -80,12 +88,11 @@ export function replaceGroups<Field extends string, Item extends Record<Field, s
   removedKeys: readonly string[],
   replacements: readonly Item[],
 ): readonly Item[] {
-  const previousGroups = getGroups(records, field);
   const replacementGroups = groupBy(replacements, (record): string => record[field]);
   const changedGroups = new Map<string, readonly Item[]>();
   for (const key of new Set([...replacementGroups.keys(), ...removedKeys])) {
     const group = replacementGroups.get(key) ?? NO_RECORDS;
-    if (!hasSameReferences(group, previousGroups.get(key) ?? NO_RECORDS)) {
+    if (!hasSameReferences(group, getGroup(records, field, key))) {
       changedGroups.set(key, group);
     }
   }
@@ -95,8 +102,10 @@ export function replaceGroups<Field extends string, Item extends Record<Field, s
 
   // The result inherits the unchanged groups, so their subscribers don't render again.
   const result = overwriteGroups(records, field, changedGroups);
-  const groups = new Map(previousGroups);
-  changedGroups.forEach((group, key) => groups.set(key, group));
-  getGroupsByField(result).set(field, groups);
+  const { initialGroups, replacedGroups } = getGroupIndex(records, field);
+  getIndexesByField(result).set(field, {
+    initialGroups,
+    replacedGroups: new Map([...replacedGroups, ...changedGroups]),
+  });
   return result;
 }

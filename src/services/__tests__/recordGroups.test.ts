@@ -46,6 +46,18 @@ describe('replaceGroups', () => {
     expect(getGroup(result, 'key', key)).toBe(getGroup(records, 'key', key));
   });
 
+  it('keeps an earlier replacement through a later one', () => {
+    const result = replaceGroups(replaceGroups(records, 'key', ['a'], []), 'key', ['b'], []);
+
+    expect(getGroup(result, 'key', 'a')).toEqual([]);
+  });
+
+  it('leaves the groups of its input as they are, in case the save fails', () => {
+    replaceGroups(records, 'key', ['a'], []);
+
+    expect(formatRecords(getGroup(records, 'key', 'a'))).toBe('a1 a2');
+  });
+
   it('keeps every group complete and in order, whatever is replaced', () => {
     const keys = ['a', 'b', 'c', 'd', 'e'];
     const recordArbitrary = fc.record({ key: fc.constantFrom(...keys), name: fc.uuid() });
