@@ -2,6 +2,7 @@ import { loadAllCollections } from '@/repositories/loadAllCollections';
 import { applyCatalogUpdate, isCatalogCurrent } from '@/services/catalogUpdate';
 import { pauseInterruptedBuilds } from '@/services/sessions/lifecycle';
 import { clearBannerDismissal } from '@/services/settings';
+import { indexArchivedLogs } from '@/services/stats/dailyActivity';
 import { archiveStepLogs } from '@/services/stepLogArchive';
 import type { OpenResult, Repository } from '@/types/repository';
 import type { BundledCatalog, WorkshopChanges, WorkshopData } from '@/types/workshop';
@@ -42,8 +43,10 @@ export async function launchWorkshop(
     ...clearBannerDismissal(data),
     ...archiveStepLogs(data),
   };
+  const launchedData = { ...data, ...launchChanges };
+  indexArchivedLogs(launchedData);
   return {
-    data: { ...data, ...launchChanges },
+    data: launchedData,
     unsavedChanges: { ...unsavedChanges, ...launchChanges },
     hasCorruptData,
   };

@@ -1,4 +1,4 @@
-import { sumStepCounts, type DailyActivity } from './dailyActivity';
+import { countDaySteps, type DailyActivity } from './dailyActivity';
 import { getLocalDate, type EpochDay } from './epochDays';
 
 const CHART_DAY_COUNT = 14;
@@ -17,7 +17,7 @@ export function listChartDays(activity: DailyActivity, today: EpochDay): ChartDa
     const day = firstDay + index;
     return {
       date: getLocalDate(day),
-      stepCount: sumStepCounts(activity.get(day) ?? []),
+      stepCount: countDaySteps(activity, day),
       isToday: day === today,
     };
   });

@@ -6,16 +6,14 @@ import { parseEpochDay, type EpochDay } from './epochDays';
 
 const ISO_DATE_LENGTH = 'yyyy-MM-dd'.length;
 
-/** Consecutive step logs that share a day and a blueprint. */
-export interface LogSummary {
+/** Consecutive step logs that share a day. */
+export interface LogBatch {
   day: EpochDay;
-  blueprintId: string;
-  stepCount: number;
-  lastCompletedAt: string;
+  logs: StepLog[];
 }
 
-/** Has a key for each day with a step log. A blueprint can have several summaries on one day. */
-export type DailyActivity = ReadonlyMap<EpochDay, readonly LogSummary[]>;
+/** Has a key for each day with a step log. A day has several batches if its logs aren't adjacent. */
+export type DailyActivity = ReadonlyMap<EpochDay, readonly LogBatch[]>;
 
 export type StepLogData = Pick<WorkshopData, 'stepLogs' | 'archivedStepLogs'>;
 
@@ -24,42 +22,29 @@ function getLogDate(log: StepLog): string {
   return log.completedAt.slice(0, ISO_DATE_LENGTH);
 }
 
-/** The index of the first log after `startIndex` that has another date or blueprint. */
-function findSummaryEndIndex(logs: readonly StepLog[], startIndex: number): number {
-  const { blueprintId } = logs[startIndex];
-  const date = getLogDate(logs[startIndex]);
-  for (let index = startIndex + 1; index < logs.length; index += 1) {
-    const log = logs[index];
-    if (log.blueprintId !== blueprintId || getLogDate(log) !== date) {
-      return index;
+const splitByDay = memoizeByReference((logs: readonly StepLog[]): LogBatch[] => {
+  const batches: LogBatch[] = [];
+  let endIndex = 0;
+  while (endIndex < logs.length) {
+    const startIndex = endIndex;
+    const date = getLogDate(logs[startIndex]);
+    while (endIndex < logs.length && getLogDate(logs[endIndex]) === date) {
+      endIndex += 1;
     }
+    batches.push({ day: parseEpochDay(date), logs: logs.slice(startIndex, endIndex) });
   }
-  return logs.length;
-}
-
-const summarizeLogs = memoizeByReference((logs: readonly StepLog[]): LogSummary[] => {
-  const summaries: LogSummary[] = [];
-  let startIndex = 0;
-  while (startIndex < logs.length) {
-    const endIndex = findSummaryEndIndex(logs, startIndex);
-    const lastLog = logs[endIndex - 1];
-    summaries.push({
-      day: parseEpochDay(getLogDate(lastLog)),
-      blueprintId: lastLog.blueprintId,
-      stepCount: endIndex - startIndex,
-      lastCompletedAt: lastLog.completedAt,
-    });
-    startIndex = endIndex;
-  }
-  return summaries;
+  return batches;
 });
 
-/** The archive changes only at launch, so summarizing it separately reads its logs only once. */
-export function getDailyActivity({ stepLogs, archivedStepLogs }: StepLogData): DailyActivity {
-  const summaries = summarizeLogs(archivedStepLogs).concat(summarizeLogs(stepLogs));
-  return groupBy(summaries, (summary) => summary.day);
+/** The archive changes only at launch. Once it is indexed there, no tap has to scan it. */
+export function indexArchivedLogs({ archivedStepLogs }: StepLogData): void {
+  splitByDay(archivedStepLogs);
 }
 
-export function sumStepCounts(summaries: readonly LogSummary[]): number {
-  return sumBy(summaries, (summary) => summary.stepCount);
+export function getDailyActivity({ stepLogs, archivedStepLogs }: StepLogData): DailyActivity {
+  return groupBy(splitByDay(archivedStepLogs).concat(splitByDay(stepLogs)), (batch) => batch.day);
+}
+
+export function countDaySteps(activity: DailyActivity, day: EpochDay): number {
+  return sumBy(activity.get(day) ?? [], (batch) => batch.logs.length);
 }

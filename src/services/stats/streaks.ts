@@ -1,8 +1,8 @@
 import type { WorkshopData } from '@/types/workshop';
-import { groupBy } from '@/utils/collections';
+import { groupBy, memoizeByReference, sumBy } from '@/utils/collections';
 
 import { findBlueprint } from '../lookups';
-import { sumStepCounts, type DailyActivity, type LogSummary } from './dailyActivity';
+import type { DailyActivity, LogBatch } from './dailyActivity';
 import type { EpochDay } from './epochDays';
 
 export interface CurrentStreak {
@@ -10,6 +10,12 @@ export interface CurrentStreak {
   /** The blueprint that keeps the streak going. It may have been deleted. */
   blueprintId: string;
   needsStepToday: boolean;
+}
+
+interface BlueprintTotal {
+  blueprintId: string;
+  stepCount: number;
+  lastLogTimeMs: number;
 }
 
 /** The consecutive counted days that include `countedDay`, in ascending order. */
@@ -25,14 +31,22 @@ function listRunDays(activity: DailyActivity, countedDay: EpochDay): EpochDay[] 
   return days;
 }
 
+const listBatchTotals = memoizeByReference((batch: LogBatch): BlueprintTotal[] =>
+  [...groupBy(batch.logs, (log) => log.blueprintId)].map(([blueprintId, logs]) => ({
+    blueprintId,
+    stepCount: logs.length,
+    lastLogTimeMs: Date.parse(logs[logs.length - 1].completedAt),
+  })),
+);
+
 /** The blueprint with the most steps. A tie goes to the one with the most recent log. */
-function selectTopBlueprintId(runSummaries: readonly LogSummary[]): string {
-  const summariesByBlueprint = groupBy(runSummaries, (summary) => summary.blueprintId);
-  const [topTotal] = [...summariesByBlueprint]
-    .map(([blueprintId, summaries]) => ({
+function selectTopBlueprintId(batches: readonly LogBatch[]): string {
+  const totalsByBlueprint = groupBy(batches.flatMap(listBatchTotals), (total) => total.blueprintId);
+  const [topTotal] = [...totalsByBlueprint]
+    .map(([blueprintId, totals]) => ({
       blueprintId,
-      stepCount: sumStepCounts(summaries),
-      lastLogTimeMs: Math.max(...summaries.map((summary) => Date.parse(summary.lastCompletedAt))),
+      stepCount: sumBy(totals, (total) => total.stepCount),
+      lastLogTimeMs: Math.max(...totals.map((total) => total.lastLogTimeMs)),
     }))
     .sort(
       (first, second) =>

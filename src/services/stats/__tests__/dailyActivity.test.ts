@@ -1,19 +1,20 @@
 import { createStepLog, START_TIME } from '@test/factories';
 
-import { getDailyActivity } from '../dailyActivity';
+import { getDailyActivity, indexArchivedLogs } from '../dailyActivity';
 
-describe('getDailyActivity', () => {
-  it('reads no archived log again after a step is logged', () => {
-    const getCompletedAt = jest.fn(() => START_TIME);
-    const archivedStepLogs = [
-      Object.defineProperty(createStepLog(), 'completedAt', { get: getCompletedAt }),
-    ];
-    getDailyActivity({ archivedStepLogs, stepLogs: [] });
-    expect(getCompletedAt).toHaveBeenCalled();
-    getCompletedAt.mockClear();
+it.each([
+  ['an earlier call', getDailyActivity],
+  ['indexArchivedLogs', indexArchivedLogs],
+])('getDailyActivity reads no archived log after %s', (_, readArchive) => {
+  const getCompletedAt = jest.fn(() => START_TIME);
+  const archivedStepLogs = [
+    Object.defineProperty(createStepLog(), 'completedAt', { get: getCompletedAt }),
+  ];
+  readArchive({ archivedStepLogs, stepLogs: [] });
+  expect(getCompletedAt).toHaveBeenCalled();
+  getCompletedAt.mockClear();
 
-    getDailyActivity({ archivedStepLogs, stepLogs: [createStepLog()] });
+  getDailyActivity({ archivedStepLogs, stepLogs: [createStepLog()] });
 
-    expect(getCompletedAt).not.toHaveBeenCalled();
-  });
+  expect(getCompletedAt).not.toHaveBeenCalled();
 });
