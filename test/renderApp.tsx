@@ -34,8 +34,6 @@ export async function flushUpdates() {
   await advanceTimers(FLUSH_DURATION_MS);
 }
 
-export const waitForTabTransition = flushUpdates;
-
 async function launchApp(dependencies: AppDependencies) {
   render(<App dependencies={dependencies} />);
   await flushUpdates();
