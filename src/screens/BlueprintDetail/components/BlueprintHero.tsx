@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BlueprintCover } from '@/components/blueprint/BlueprintCover';
-import { Card } from '@/components/shared/Card';
+import { FramedCover } from '@/components/blueprint/FramedCover';
 import { spacing } from '@/theme/theme';
 import type { Blueprint } from '@/types/records';
 
@@ -33,9 +32,7 @@ export function BlueprintHero({ blueprint, isCompact }: BlueprintHeroProps): Rea
           <TurnableModel blueprintId={id} view={view} onTurn={turnModel} />
         </View>
       ) : (
-        <Card style={[styles.growing, styles.coverCard, { minHeight }]}>
-          <BlueprintCover blueprintId={id} category={category} style={styles.growing} />
-        </Card>
+        <FramedCover blueprintId={id} category={category} style={[styles.cover, { minHeight }]} />
       )}
       <View style={styles.tagRow}>
         <BlueprintTags blueprint={blueprint} />
@@ -48,7 +45,7 @@ export function BlueprintHero({ blueprint, isCompact }: BlueprintHeroProps): Rea
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
-  coverCard: { marginTop: spacing.xs, marginBottom: spacing.md, padding: 6 },
+  cover: { flexGrow: 1, marginTop: spacing.xs, marginBottom: spacing.md },
   tagRow: {
     flexDirection: 'row',
     alignItems: 'flex-end',

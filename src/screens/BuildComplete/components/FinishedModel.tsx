@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 
-import { BlueprintCover } from '@/components/blueprint/BlueprintCover';
+import { FramedCover } from '@/components/blueprint/FramedCover';
 import { ModelImage } from '@/components/blueprint/ModelImage';
-import { Card } from '@/components/shared/Card';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { rankPartColors } from '@/services/cover';
 import { findBlueprint, getParts } from '@/services/lookups';
@@ -14,12 +12,10 @@ import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { FallingBricks } from './FallingBricks';
 
 const ENTRANCE_TIMING = { durationMs: 700, easing: Easing.out(Easing.back(1.6)) };
-const MAX_COVER_TO_WINDOW_WIDTH_RATIO = 0.56;
-const MAX_COVER_TO_WINDOW_HEIGHT_RATIO = 0.28;
 
 /** The finished model among falling bricks in its colors. Takes the screen's free height. */
 export function FinishedModel({ entry }: { entry: HistoryEntry }): ReactElement {
-  const { blueprintId, titleSnapshot } = entry;
+  const { blueprintId, category, titleSnapshot } = entry;
   const colorHexes = useWorkshop((data) => rankPartColors(getParts(data, blueprintId)));
   const isBundled = useWorkshop((data) => findBlueprint(data, blueprintId)?.source === 'bundled');
   const progress = useEntranceProgress(ENTRANCE_TIMING);
@@ -29,26 +25,13 @@ export function FinishedModel({ entry }: { entry: HistoryEntry }): ReactElement 
     <View accessible role="img" aria-label={`${titleSnapshot}, finished`} style={styles.area}>
       <FallingBricks colorHexes={colorHexes} />
       <Animated.View style={[styles.picture, { transform: [{ scale }] }]}>
-        {isBundled ? <ModelImage blueprintId={blueprintId} /> : <FramedCover entry={entry} />}
+        {isBundled ? (
+          <ModelImage blueprintId={blueprintId} />
+        ) : (
+          <FramedCover blueprintId={blueprintId} category={category} style={styles.cover} />
+        )}
       </Animated.View>
     </View>
-  );
-}
-
-function FramedCover({ entry }: { entry: HistoryEntry }): ReactElement {
-  const { width, height } = useScreenLayout();
-  const size = Math.min(
-    width * MAX_COVER_TO_WINDOW_WIDTH_RATIO,
-    height * MAX_COVER_TO_WINDOW_HEIGHT_RATIO,
-  );
-  return (
-    <Card style={[styles.coverCard, { width: size, height: size }]}>
-      <BlueprintCover
-        blueprintId={entry.blueprintId}
-        category={entry.category}
-        style={styles.cover}
-      />
-    </Card>
   );
 }
 
@@ -63,6 +46,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  coverCard: { maxHeight: '100%', padding: 6 },
-  cover: { flex: 1 },
+  cover: { width: '62%', maxHeight: '100%', aspectRatio: 1 },
 });
