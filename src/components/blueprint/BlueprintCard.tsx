@@ -65,7 +65,7 @@ export const BlueprintCard = memo(function BlueprintCard({
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" style={styles.pieces}>
             {piecesText}
           </AppText>
           <View style={styles.tags}>
@@ -95,6 +95,7 @@ const createStyles = ({ colors }: Theme) =>
     // The padding lowers the model from under the badge and the favorite button.
     picture: { position: 'absolute', inset: 0, paddingTop: spacing.md },
     details: { flexGrow: 1, padding: spacing.xs, paddingTop: spacing.sm },
+    pieces: { marginBottom: spacing.xs },
     // In a narrow card the time wraps upward, so that the badges of a row stay aligned.
     tags: {
       flexDirection: 'row',
@@ -103,7 +104,6 @@ const createStyles = ({ colors }: Theme) =>
       justifyContent: 'space-between',
       gap: spacing.xs,
       marginTop: 'auto',
-      paddingTop: 6,
     },
     favorite: { position: 'absolute', top: spacing.xs, right: spacing.xs },
     // Concentric with the favorite button. It keeps the icon's contrast on any photo.

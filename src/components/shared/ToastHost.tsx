@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import {
@@ -28,6 +29,7 @@ const BOTTOM_BAR_CLEARANCE_POINTS = 72;
 export function ToastHost(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const { hasLargeText } = useScreenLayout();
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const clearance = {
@@ -52,7 +54,8 @@ export function ToastHost(): ReactElement {
         style: styles.toast,
         toastContentStyle: styles.content,
         textContainerStyle: styles.textRow,
-        titleStyle: styles.title,
+        // With large text the button wraps below the message.
+        titleStyle: { ...styles.title, flexBasis: hasLargeText ? '100%' : 0 },
         buttonsStyle: styles.buttons,
       }}
     />
@@ -71,10 +74,15 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.toast,
     },
     content: { alignItems: 'center', gap: spacing.md, minHeight: MIN_TARGET_POINTS },
-    textRow: { flexDirection: 'row', alignItems: 'center' },
+    textRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+    },
     title: {
       ...typography.bodyStrong,
-      flex: 1,
+      flexGrow: 1,
       paddingVertical: spacing.sm,
       fontWeight: 'normal',
       color: colors.onHero,
