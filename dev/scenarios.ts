@@ -1,4 +1,4 @@
-import { createBlueprintContent } from '@test/factories';
+import { createBlueprintContent, createHistoryEntry } from '@test/factories';
 import { createFakeRepository, type FakeRepository } from '@test/fakes/createFakeRepository';
 
 import { bundledCatalog } from '@/repositories/bundledCatalog';
@@ -43,7 +43,11 @@ const SCENARIOS: Record<string, Scenario | undefined> = {
     repository: { ...createInstalledRepository(), open: async () => ({ hasCorruptData: true }) },
   }),
   'incomplete-blueprint': () => ({
-    repository: createFakeRepository({ ...createBlueprintContent(), steps: [] }),
+    repository: createFakeRepository({
+      ...createBlueprintContent(),
+      steps: [],
+      history: [createHistoryEntry()],
+    }),
   }),
   // The long-text blueprint's cover is a photo, so the Catalog throws while it renders.
   'render-fails': () => ({
