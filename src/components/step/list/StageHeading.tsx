@@ -2,53 +2,57 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import { countCompletedSteps, countStageSteps } from '@/services/stepViewer/stageProgress';
-import { spacing, type Theme } from '@/theme/theme';
+import { radii, spacing, type Theme } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { Stage } from '@/types/geometry';
 import { formatCount } from '@/utils/format';
 
+import { getItemLayout } from './itemLayout';
+
+const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE };
+
 interface StageHeadingProps {
   stage: Stage;
+  stageNumber: number;
   currentStep?: number;
 }
 
-export function StageHeading({ stage, currentStep = 1 }: StageHeadingProps): ReactElement {
+export function StageHeading({
+  stage,
+  stageNumber,
+  currentStep = 1,
+}: StageHeadingProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { height } = getItemLayout(useScreenLayout());
   const stepCount = countStageSteps(stage);
   const completedCount = countCompletedSteps(stage, currentStep);
+  const progressText =
+    completedCount > 0 ? `${completedCount} of ${stepCount} done` : formatCount(stepCount, 'step');
   return (
-    <View style={styles.row}>
-      <AppText
-        role="heading"
-        variant="subheading"
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-        style={styles.name}
-      >
-        {stage.name}
-      </AppText>
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
-        {completedCount > 0
-          ? `${completedCount} of ${stepCount} done`
-          : formatCount(stepCount, 'step')}
-      </AppText>
+    <View style={[styles.item, { height }]}>
+      <View style={styles.panel}>
+        <AppText role="heading" variant="subheading" {...SINGLE_LINE_PROPS}>
+          {stage.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" {...SINGLE_LINE_PROPS}>
+          {`Stage ${stageNumber} · ${progressText}`}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      alignItems: 'baseline',
-      gap: spacing.sm,
+    item: { paddingHorizontal: spacing.lg, paddingVertical: 6, backgroundColor: colors.card },
+    panel: {
+      flex: 1,
+      justifyContent: 'center',
       paddingHorizontal: spacing.lg,
-      paddingTop: spacing.md,
-      paddingBottom: spacing.sm,
-      borderBottomWidth: 1,
-      borderBottomColor: colors.divider,
-      backgroundColor: colors.card,
+      borderRadius: radii.inset,
+      backgroundColor: colors.inset,
     },
-    name: { flex: 1 },
   });

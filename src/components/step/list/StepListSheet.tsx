@@ -13,7 +13,7 @@ import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import { StageHeading } from './StageHeading';
 import { StepRow } from './StepRow';
 
-/** The list opens with this many rows above the displayed step. */
+/** The list opens with this many rows above the displayed step. A stage's heading covers one. */
 const LEADING_ROW_COUNT = 2;
 
 interface StepListProps {
@@ -74,7 +74,10 @@ function StepList({
 
   function renderItem({ item }: { item: StepListItem }): ReactElement {
     if (item.type === 'stage') {
-      return <StageHeading stage={item.stage} currentStep={currentStep} />;
+      const stageNumber = instructions.stages.indexOf(item.stage) + 1;
+      return (
+        <StageHeading stage={item.stage} stageNumber={stageNumber} currentStep={currentStep} />
+      );
     }
     return (
       <StepRow
@@ -87,11 +90,11 @@ function StepList({
     );
   }
 
+  // With `getItemType`, FlashList would guess the headings' height until it had measured one.
   return (
     <VirtualList
       data={items}
       renderItem={renderItem}
-      getItemType={(item) => item.type}
       initialScrollIndex={Math.max(0, displayedItemIndex - LEADING_ROW_COUNT)}
       stickyHeaderIndices={items.flatMap((item, index) => (item.type === 'stage' ? [index] : []))}
     />

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import TextInitial from 'lucide-react-native/icons/text-initial';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,10 +8,13 @@ import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
 import { AppIcon } from '@/components/shared/AppIcon';
 import { AppText } from '@/components/shared/AppText';
 import { Touchable } from '@/components/shared/Touchable';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { listUsedParts, type Instructions } from '@/services/stepViewer/instructions';
 import { radii, spacing, type Theme } from '@/theme/theme';
+
+import { getItemLayout } from './itemLayout';
 
 const PICTURE_SIZE_POINTS = 48;
 
@@ -31,6 +35,8 @@ export const StepRow = memo(function StepRow({
 }: StepRowProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const screenLayout = useScreenLayout();
+  const { height, textLineCount } = getItemLayout(screenLayout);
   const step = instructions.steps[stepIndex - 1];
   const firstPart = listUsedParts(instructions, step.id).at(0);
   const isDone = currentStep !== undefined && stepIndex < currentStep;
@@ -42,7 +48,7 @@ export const StepRow = memo(function StepRow({
       label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isDisplayed}
       onPress={() => onPress(stepIndex)}
-      style={[styles.row, isDisplayed && styles.displayedRow]}
+      style={[styles.row, { height }, isDisplayed && styles.displayedRow]}
     >
       {firstPart ? (
         <PartThumbnail
@@ -57,13 +63,16 @@ export const StepRow = memo(function StepRow({
       )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isCurrent ? 'accent' : 'text'}>
-          {isCurrent ? `Step ${stepIndex} · Current` : `Step ${stepIndex}`}
+          {isCurrent && !screenLayout.hasLargeText
+            ? `Step ${stepIndex} · Current`
+            : `Step ${stepIndex}`}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={textLineCount}>
           {step.text}
         </AppText>
       </View>
       {isDone ? <AppIcon icon={CircleCheck} size={20} color={colors.success} /> : null}
+      {isCurrent ? <AppIcon icon={CircleDot} size={20} color={colors.accent} /> : null}
     </Touchable>
   );
 });
