@@ -34,8 +34,10 @@ export function useBuildSteps(blueprintId: string, stepCount: number): BuildStep
   const confirm = useConfirm();
   const navigation = useRootNavigation();
   const { playLightHaptic } = useDependencies();
+  // The current step while no session is open: before Start is saved, and after Finish.
+  const [fallbackStep, setFallbackStep] = useState(1);
   const currentStep = useWorkshop((data) =>
-    Math.min(findOpenSession(data, blueprintId)?.currentStep ?? 1, stepCount),
+    Math.min(findOpenSession(data, blueprintId)?.currentStep ?? fallbackStep, stepCount),
   );
   // While undefined, the display follows `currentStep`, which a failed save leaves unchanged.
   const [selectedStep, setSelectedStep] = useState<number>();
@@ -75,8 +77,7 @@ export function useBuildSteps(blueprintId: string, stepCount: number): BuildStep
   }
 
   async function finishBuild(): Promise<void> {
-    // Holds the last step on screen once the session is no longer open.
-    setSelectedStep(stepIndex);
+    setFallbackStep(stepIndex);
     const isSaved = await saveProgress(completeStep);
     const entry = store.getState().data.history.at(-1);
     if (isSaved && entry && navigation.isFocused()) {
