@@ -1,6 +1,6 @@
 import { openScenario, pressButton } from './support/app';
 import { openBlueprint } from './support/openBlueprint';
-import { expectStep, followSteps, MODELS, openLaterStep } from './support/steps';
+import { expectStep, findDensestStep, followSteps, MODELS, openLaterStep } from './support/steps';
 import { swipeLeft } from './support/swipeLeft';
 import { expect, test } from './support/test';
 
@@ -53,6 +53,29 @@ test('completes a stage without moving the diagram or Next', async ({ page }) =>
   await expect.poll(measureBoxes).toEqual(firstBoxes);
 });
 
+test("keeps the diagram's size on the densest step", async ({ page }) => {
+  const firstBox = await getDiagram(page).boundingBox();
+
+  await openLaterStep(page, findDensestStep({ steps }).index);
+
+  expect(await getDiagram(page).boundingBox()).toEqual(firstBox);
+});
+
+test("starts each step's words at its first piece", async ({ page }) => {
+  const { index } = findDensestStep({ steps });
+  await openLaterStep(page, index);
+  await pressButton(page, 'In words');
+  await page
+    .getByText(/^Piece \d+ of/)
+    .last()
+    .scrollIntoViewIfNeeded();
+
+  await pressButton(page, 'Back');
+
+  await expectStep(page, index - 1);
+  await expect(page.getByText(/^Piece 1 of/)).toBeInViewport();
+});
+
 test("shows each step's text in full on the smallest phone", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
 
@@ -70,6 +93,19 @@ test('continues from the last step, picked in the step list', async ({ page }) =
   await pressButton(page, 'Continue');
 
   await expect(page.getByRole('button', { name: 'Finish' })).toBeEnabled();
+});
+
+test("opens the step list on the displayed step, below a late stage's heading", async ({
+  page,
+}) => {
+  const { firstStepIndex } = stages.at(-3);
+  await openLaterStep(page, firstStepIndex);
+
+  await pressButton(page, 'All steps');
+
+  await expect(page.getByRole('button', { name: `Step ${firstStepIndex},` })).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('turns the model', async ({ page }) => {

@@ -20,6 +20,17 @@ export const MODELS = CATALOG.blueprints
   }))
   .sort((first, second) => first.placements.length - second.placements.length);
 
+/** Of the steps with the most parts, the one with the longest text. */
+export function findDensestStep({ steps }) {
+  const countParts = ({ id }) => CATALOG.stepParts.filter(({ stepId }) => stepId === id).length;
+  return steps
+    .toSorted(
+      (first, second) =>
+        countParts(first) - countParts(second) || first.text.length - second.text.length,
+    )
+    .at(-1);
+}
+
 export async function expectStep(page: Page, stepIndex: number) {
   await expect(page.getByRole('heading', { name: `Step ${stepIndex} of` })).toBeVisible();
 }
@@ -43,7 +54,8 @@ export async function openLaterStep(page: Page, stepIndex: number) {
       await page.mouse.wheel(0, 500);
     }
     await expect(row).toBeVisible({ timeout: 200 });
+    // A row that is mounted during the scroll can be recycled when it stops.
+    await row.click({ timeout: 5000 });
   }).toPass({ intervals: [0] });
-  await row.click();
   await expectStep(page, stepIndex);
 }

@@ -1,9 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
-import { createBlueprintContent } from '@test/factories';
+import { createBlueprintContent, createHistoryEntry } from '@test/factories';
 import { openBlueprint } from '@test/openBlueprint';
-import { flushUpdates, pressButton, relaunchApp, renderApp, typeText } from '@test/renderApp';
+import {
+  flushUpdates,
+  openTab,
+  pressButton,
+  relaunchApp,
+  renderApp,
+  typeText,
+} from '@test/renderApp';
 import { getDisplayedStep, resumeBuild, swipePage } from '@test/stepViewer';
 
 describe('Pause', () => {
@@ -231,6 +238,16 @@ it('saves the build note from Notes', async () => {
   await pressButton('Save note');
 
   expect(await repository.load('notes')).toMatchObject([{ text: 'One plate short' }]);
+});
+
+it('says so when storage has lost the steps', async () => {
+  await renderApp({ ...createBlueprintContent(), steps: [], history: [createHistoryEntry()] });
+  await openTab('History');
+  await pressButton(/^Test Crane,/);
+
+  await pressButton('Build again');
+
+  expect(screen.getByText('No steps to show')).toBeOnTheScreen();
 });
 
 it('keeps the screen awake until Build Steps closes', async () => {

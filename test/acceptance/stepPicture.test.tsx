@@ -1,14 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { StepDiagram } from '@/components/diagram/StepDiagram';
+import { Touchable } from '@/components/shared/Touchable';
 import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
 import { getModelBounds } from '@/services/diagram/bounds';
 import { describeStep } from '@/services/stepWords/describeStep';
 import { getBundledContent } from '@test/bundledContent';
 import { createBlueprintContent, createStep } from '@test/factories';
 import { LARGEST_BLUEPRINT } from '@test/largestBlueprint';
-import { pressButton, pressControl, relaunchApp } from '@test/renderApp';
+import { advanceTimers, pressButton, pressControl, relaunchApp } from '@test/renderApp';
 import {
   getDisplayedStep,
   layOutPicture,
@@ -18,16 +20,15 @@ import {
 } from '@test/stepViewer';
 
 jest.mock('@/components/diagram/StepDiagram', () => ({ StepDiagram: jest.fn(() => null) }));
+jest.mock('@/components/shared/Touchable', () => ({
+  Touchable: jest.fn(jest.requireActual('@/components/shared/Touchable').Touchable),
+}));
 
 const GEOMETRY = loadGeometry(LARGEST_BLUEPRINT.id);
 const STEP_INDEX = GEOMETRY.stepViewIndexes.length - 2;
 
-beforeEach(() => jest.useRealTimers());
-
 async function openPicture(sessionOverrides, content) {
   const dependencies = await resumeBuild(sessionOverrides, content);
-  // A zoom animates, and must not end in the middle of another action.
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await layOutPicture();
   return dependencies;
 }
@@ -62,6 +63,33 @@ describe('rendering', () => {
     expect(StepDiagram).toHaveBeenCalledTimes(1);
   });
 
+  it('renders no control on Next', async () => {
+    await openDiagram();
+    jest.mocked(Touchable).mockClear();
+
+    await pressButton('Next');
+
+    expect(Touchable).not.toHaveBeenCalled();
+  });
+
+  it('keeps the progress on screen between Finish and the next screen', async () => {
+    await resumeBuild({ currentStep: 4 });
+    jest.mocked(Touchable).mockClear();
+
+    await pressButton('Finish');
+
+    expect(Touchable.mock.calls.map(([{ label }]) => label)).not.toContain('Return to step 1');
+  });
+
+  it.each(['step-swipe', 'zoom-pinch'])('keeps the %s gesture on Next', async (testId) => {
+    await openDiagram();
+    const { handlers } = getByGestureTestId(testId);
+
+    await pressButton('Next');
+
+    expect(getByGestureTestId(testId).handlers).toBe(handlers);
+  });
+
   it.each(['Notes', 'All steps'])('does not render the diagram on "%s"', async (name) => {
     await openDiagram();
     jest.mocked(StepDiagram).mockClear();
@@ -81,6 +109,12 @@ it('shows the whole model in one tap', async () => {
   const modelBounds = getModelBounds(GEOMETRY, viewIndex, STEP_INDEX);
   expect(viewBox.width).toBeGreaterThan(modelBounds.width);
   expect(viewBox.height).toBeGreaterThan(modelBounds.height);
+});
+
+it("marks the model's front", async () => {
+  await openDiagram(LARGEST_BLUEPRINT.id, 1);
+
+  expect(screen.getByText('Front')).toBeOnTheScreen();
 });
 
 describe('turning', () => {
@@ -178,7 +212,7 @@ describe('the zoomed diagram', () => {
     const { viewBox } = getDiagramProps();
 
     await pressButton('Zoom in');
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTimers(1000);
 
     expect(getDiagramProps().viewBox.width).toBeLessThan(viewBox.width / 2);
   });
@@ -225,7 +259,6 @@ describe('the overview below the diagram', () => {
 it('keeps fading switched off after a relaunch', async () => {
   const dependencies = await openDiagram();
   await pressControl('switch', 'Fade earlier pieces');
-  jest.useRealTimers();
 
   await relaunchApp(dependencies);
   await pressButton(/^Resume /);

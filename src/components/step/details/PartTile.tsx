@@ -14,7 +14,9 @@ import { preventDimensionBreaks } from '@/utils/text';
 import { TILE_PADDING_POINTS, type TileLayout } from './tileLayout';
 
 const DIGIT_WIDTH_TO_FONT_SIZE_RATIO = 0.62;
-const MIN_PICTURE_WIDTH_POINTS = 16;
+/** The quantity and the picture take at most this share of the panel. */
+const PANEL_CONTENT_WIDTH_RATIO = 0.86;
+const MIN_PICTURE_WIDTH_RATIO = 0.35;
 
 interface PartTileProps {
   /** With the quantity that the step uses. */
@@ -36,7 +38,7 @@ export function PartTile({
     quantityFontSize *
     DIGIT_WIDTH_TO_FONT_SIZE_RATIO *
     Math.min(fontScale, MAX_TITLE_FONT_SCALE);
-  const freeWidth = panel.width - quantityWidth - 3 * TILE_PADDING_POINTS;
+  const freeWidth = panel.width * PANEL_CONTENT_WIDTH_RATIO - quantityWidth;
   return (
     <View
       accessible
@@ -57,7 +59,7 @@ export function PartTile({
           code={code}
           colorHex={colorHex}
           size={panel.height - 2 * TILE_PADDING_POINTS}
-          maxWidth={Math.max(freeWidth, MIN_PICTURE_WIDTH_POINTS)}
+          maxWidth={Math.max(freeWidth, panel.width * MIN_PICTURE_WIDTH_RATIO)}
         />
       </View>
       <View style={[styles.labels, isWide && styles.wideLabels]}>

@@ -7,12 +7,18 @@ import type { Part } from '@/types/records';
 import { PartTile } from './PartTile';
 import { getTileLayout, TILE_GAP_POINTS } from './tileLayout';
 
-export function PartTiles({ parts }: { parts: readonly Part[] }): ReactElement | null {
+interface PartTilesProps {
+  parts: readonly Part[];
+  /** In points. A tile grows beyond it if its labels need the room. */
+  tileHeight: number;
+}
+
+export function PartTiles({ parts, tileHeight }: PartTilesProps): ReactElement | null {
   const screenLayout = useScreenLayout();
   if (parts.length === 0) {
     return null;
   }
-  const layout = getTileLayout(parts, screenLayout);
+  const layout = getTileLayout(parts, tileHeight, screenLayout);
   return (
     <View style={styles.tiles}>
       {parts.map((part, index) => (

@@ -23,6 +23,7 @@ export function StepScrollView({
     if (offsetRef.current > 0) {
       scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     }
+    scrollViewRef.current?.flashScrollIndicators();
   }, [stepIndex]);
 
   return (

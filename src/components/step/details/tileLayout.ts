@@ -4,6 +4,7 @@ import { getColorName } from '@/services/partLibrary';
 import type { Part } from '@/types/records';
 
 import { getPageMargin } from '../pageMargin';
+import { estimateTextWidth } from './estimateTextWidth';
 
 export const TILE_GAP_POINTS = 6;
 /** Around the panel, and above and below the labels. */
@@ -14,8 +15,9 @@ export const MAX_TILE_COLUMN_COUNT = 4;
 const MAX_COLUMN_NAME_LENGTH = 24;
 const MIN_WIDE_TILE_WIDTH_POINTS = 280;
 const MIN_PANEL_HEIGHT_POINTS = 28;
+/** Leaves most of a wide tile to long labels. */
+const COMPACT_PANEL_HEIGHT_POINTS = 62;
 const WIDE_PANEL_ASPECT_RATIO = 1.8;
-const CHARACTER_WIDTH_TO_FONT_SIZE_RATIO = 0.49;
 
 /** In points. */
 interface TileTypography {
@@ -31,14 +33,13 @@ export interface TileLayout extends TileTypography {
   panel: Size;
 }
 
-/** In points. Labels of four lines, or large text, make a tile higher. */
-function getTileHeight({ isShort }: ScreenLayout): number {
-  return isShort ? 76 : 104;
+function hasLongLabels(parts: readonly Part[], { hasLargeText }: ScreenLayout): boolean {
+  return hasLargeText || parts.some((part) => part.name.length > MAX_COLUMN_NAME_LENGTH);
 }
 
-function countColumns(parts: readonly Part[], { isTablet, hasLargeText }: ScreenLayout): number {
-  if (hasLargeText || parts.some((part) => part.name.length > MAX_COLUMN_NAME_LENGTH)) {
-    return Math.min(parts.length, isTablet ? 2 : 1);
+function countColumns(parts: readonly Part[], screenLayout: ScreenLayout): number {
+  if (hasLongLabels(parts, screenLayout)) {
+    return Math.min(parts.length, screenLayout.isTablet ? 2 : 1);
   }
   const rowCount = Math.ceil(parts.length / MAX_TILE_COLUMN_COUNT);
   return Math.ceil(parts.length / rowCount);
@@ -70,8 +71,13 @@ function getTileTypography(tileWidth: number): TileTypography {
 }
 
 /** Of the tile with the most lines. A name and a color each take one or two. */
-function estimateLabelLineCount(parts: readonly Part[], charactersPerLine: number): number {
-  const countLines = (label: string): number => (label.length > charactersPerLine ? 2 : 1);
+function estimateLabelLineCount(
+  parts: readonly Part[],
+  fontSize: number,
+  lineWidth: number,
+): number {
+  const countLines = (label: string): number =>
+    estimateTextWidth(label, fontSize) > lineWidth ? 2 : 1;
   return Math.max(
     ...parts.map(({ name, colorHex }) => countLines(name) + countLines(getColorName(colorHex))),
   );
@@ -84,20 +90,25 @@ function getUpperPanelSize(
   { labelStyle }: TileTypography,
 ): Size {
   const lineWidth = content.width - 2 * labelStyle.paddingHorizontal;
-  const characterWidth = labelStyle.fontSize * CHARACTER_WIDTH_TO_FONT_SIZE_RATIO;
-  const lineCount = estimateLabelLineCount(parts, lineWidth / characterWidth);
+  const lineCount = estimateLabelLineCount(parts, labelStyle.fontSize, lineWidth);
   const labelsHeight = lineCount * labelStyle.lineHeight + 2 * TILE_PADDING_POINTS;
   return { ...content, height: Math.max(content.height - labelsHeight, MIN_PANEL_HEIGHT_POINTS) };
 }
 
 /** For a non-empty `parts`. */
-export function getTileLayout(parts: readonly Part[], screenLayout: ScreenLayout): TileLayout {
+export function getTileLayout(
+  parts: readonly Part[],
+  tileHeight: number,
+  screenLayout: ScreenLayout,
+): TileLayout {
   const columnCount = countColumns(parts, screenLayout);
   const rowWidth = screenLayout.width - 2 * getPageMargin(screenLayout);
   const width = Math.floor((rowWidth - (columnCount - 1) * TILE_GAP_POINTS) / columnCount);
   const content = {
     width: width - 2 * TILE_PADDING_POINTS,
-    height: getTileHeight(screenLayout) - 2 * TILE_PADDING_POINTS,
+    height: hasLongLabels(parts, screenLayout)
+      ? COMPACT_PANEL_HEIGHT_POINTS
+      : tileHeight - 2 * TILE_PADDING_POINTS,
   };
   const typography = getTileTypography(width);
   const isWide = width >= MIN_WIDE_TILE_WIDTH_POINTS;

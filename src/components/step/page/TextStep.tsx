@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { PartPicture } from '@/components/diagram/PartPicture';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import type { StepContent } from '@/services/stepViewer/stepContent';
 import { MAX_CONTENT_WIDTH_POINTS, radii, spacing, type Theme } from '@/theme/theme';
-import { fontFamilies } from '@/theme/typography';
+import { fontFamilies, type TextVariant } from '@/theme/typography';
 
+import { getDetailsLayout } from '../details/detailsLayout';
 import { PartTiles } from '../details/PartTiles';
 import { StepScrollView } from '../details/StepScrollView';
 
@@ -25,11 +26,19 @@ interface TextStepProps {
   step: StepContent;
 }
 
+function getHeadlineVariant({ isShort, isTablet }: ScreenLayout): TextVariant {
+  if (isShort) {
+    return 'heading';
+  }
+  return isTablet ? 'title' : 'figure';
+}
+
 /** A user's step without a photo: its text replaces the picture. */
 export function TextStep({ step }: TextStepProps): ReactElement {
   const { index, text, parts } = step;
   const styles = useStyles(createStyles);
-  const { isShort } = useScreenLayout();
+  const screenLayout = useScreenLayout();
+  const { tileHeight } = getDetailsLayout(text, screenLayout);
   return (
     <StepScrollView stepIndex={index} contentStyle={styles.content}>
       <Card style={styles.card}>
@@ -37,7 +46,7 @@ export function TextStep({ step }: TextStepProps): ReactElement {
           <>
             <StepFigure step={step} />
             <AppText
-              variant={isShort ? 'heading' : 'figure'}
+              variant={getHeadlineVariant(screenLayout)}
               isCentered
               maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
               style={[styles.text, styles.headline]}
@@ -46,12 +55,15 @@ export function TextStep({ step }: TextStepProps): ReactElement {
             </AppText>
           </>
         ) : (
-          <AppText variant="step" style={styles.text}>
+          <AppText
+            variant="step"
+            style={[styles.text, screenLayout.isTablet && styles.tabletParagraph]}
+          >
             {text}
           </AppText>
         )}
       </Card>
-      <PartTiles parts={parts} />
+      <PartTiles parts={parts} tileHeight={tileHeight} />
     </StepScrollView>
   );
 }
@@ -104,5 +116,6 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.accent,
     },
     text: { width: '100%', maxWidth: MAX_CONTENT_WIDTH_POINTS, paddingHorizontal: spacing.xs },
+    tabletParagraph: { fontSize: 22, lineHeight: 34 },
     headline: { fontFamily: fontFamilies.semiBold },
   });
