@@ -15,7 +15,12 @@ export const ModelImage = memo(function ModelImage({
       source={findThumbnail(blueprintId)}
       recyclingKey={blueprintId}
       contentFit="contain"
-      style={StyleSheet.absoluteFill}
+      style={styles.image}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  // Taps and swipes belong to the parent.
+  image: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
 });

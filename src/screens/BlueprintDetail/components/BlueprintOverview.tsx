@@ -21,10 +21,11 @@ export function BlueprintOverview({ blueprint }: { blueprint: Blueprint }): Reac
     ) : null;
   // Where the content overflows, the cards stay in view and the description is scrolled to.
   const isDescriptionLast = isShort || hasLargeText;
+  const isHeroCompact = isShort && hasOpenSession;
 
   return (
     <ScrollView contentContainerStyle={[styles.content, isShort && styles.shortContent]}>
-      <BlueprintHero blueprint={blueprint} isCompact={isShort && hasOpenSession} />
+      <BlueprintHero blueprint={blueprint} isCompact={isHeroCompact} />
       {isDescriptionLast ? null : description}
       <BlueprintCards blueprint={blueprint} />
       {isDescriptionLast ? description : null}

@@ -36,15 +36,15 @@ export function FinishedModel({ entry }: { entry: HistoryEntry }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: 200 },
+  area: { flexGrow: 1, minHeight: 180 },
   picture: {
     position: 'absolute',
     top: '15%',
-    right: '6%',
+    right: '9%',
     bottom: '4%',
-    left: '6%',
+    left: '9%',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  cover: { width: '62%', maxHeight: '100%', aspectRatio: 1 },
+  cover: { width: '58%', maxHeight: '100%', aspectRatio: 1 },
 });

@@ -41,7 +41,7 @@ export const PartDetails = memo(function PartDetails({
       <View style={styles.colorRow}>
         <View style={[styles.swatch, swatchStyle]} />
         <AppText variant="caption" color="textSecondary" style={styles.filling}>
-          {part.code ? `${colorName} · ${part.code}` : colorName}
+          {part.code ? `${colorName}\u00A0· ${part.code}` : colorName}
         </AppText>
       </View>
     </View>

@@ -32,7 +32,7 @@ export function useBulkActions(blueprintId: string): BulkActions {
     if (isSaved && partIds.length > 0) {
       dismissUndoRef.current?.();
       dismissUndoRef.current = showUndoToast(
-        `${formatCount(partIds.length, 'part')} marked ready`,
+        `${formatCount(partIds.length, 'part')} marked`,
         () => void dispatch(uncheckParts, { blueprintId, partIds }),
       );
     }
