@@ -39,6 +39,8 @@ test('new part sheet', async ({ page }) => {
   await openNewBlueprint(page, /^Parts/);
   await pressButton(page, 'Add part');
   await captureState(page, 'editor-part-sheet-empty', '3005');
+  await searchLibrary(page, 'flat 2x2');
+  await captureState(page, 'editor-part-sheet-similar', 'Your own part');
   await searchLibrary(page, 'gray Worm gear');
   await fillField(page, 'Quantity', '1000');
   await pressButton(page, 'Done');

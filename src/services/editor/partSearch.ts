@@ -13,7 +13,7 @@ const PLURAL_PATTERN = /([a-z]{3})e?s\b/gi;
 export type PartIdentity = Pick<PartInput, 'name' | 'code'>;
 
 interface PartSuggestion {
-  /** The library's matches, or else a custom part named after the query. Never empty. */
+  /** The library's matches, or else a custom part named after the query and then similar parts. */
   parts: PartIdentity[];
   /** Set if the query names a color. */
   colorHex?: string;
@@ -44,10 +44,26 @@ function searchLibraryParts(query: string): LibraryPart[] {
   return [...new Set([...exactMatches, ...matches])];
 }
 
+function listSingularWords(text: string): string[] {
+  const words = normalizeSearchText(normalizeSpelling(text)).split(' ');
+  return words.map((word) => word.replace(/s$/, ''));
+}
+
+/** Finds parts that share a word or size with `query`, as the 2 × 2 plate does with "flat 2x2". */
+function searchSimilarParts(query: string): LibraryPart[] {
+  const queryWords = new Set(listSingularWords(query));
+  return LIBRARY_PARTS.filter(({ name }) =>
+    listSingularWords(name).some((word) => queryWords.has(word)),
+  );
+}
+
 export function suggestParts(query: string): PartSuggestion {
   const { partQuery, colorHex } = extractQueryColor(query);
-  const parts = searchLibraryParts(partQuery);
-  return { parts: parts.length > 0 ? parts : [{ name: partQuery, code: '' }], colorHex };
+  const matches = searchLibraryParts(partQuery);
+  if (matches.length > 0) {
+    return { parts: matches, colorHex };
+  }
+  return { parts: [{ name: partQuery, code: '' }, ...searchSimilarParts(partQuery)], colorHex };
 }
 
 /** False for a library part under its library name, and for an empty name and code. */

@@ -39,6 +39,11 @@ describe('suggestParts', () => {
     expect(suggestParts(' Worm Gears ')).toEqual({ parts: [{ name: 'Worm Gears', code: '' }] });
   });
 
+  it('suggests similar library parts after the custom part', () => {
+    const names = suggestParts('connector pins').parts.map(({ name }) => name);
+    expect(names).toEqual(['connector pins', 'Smooth Pin', 'Friction Pin']);
+  });
+
   it("leaves the color out of a custom part's name, since both are displayed together", () => {
     expect(suggestParts('blue Rubber Band')).toEqual({
       parts: [{ name: 'Rubber Band', code: '' }],
