@@ -1,7 +1,7 @@
 import { getStepParts } from '@/services/lookups';
 import { getGroup } from '@/services/recordGroups';
 import type { BlueprintDraft } from '@/types/draft';
-import type { Part } from '@/types/records';
+import type { Part, StepPart } from '@/types/records';
 import { sumBy } from '@/utils/collections';
 import { formatCount, formatNumber, pluralizeNoun } from '@/utils/format';
 

@@ -30,12 +30,17 @@ export function findStoredDraft(
   });
 }
 
+export function sortDraftsNewestFirst(drafts: readonly Draft[]): Draft[] {
+  return [...drafts].sort(
+    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+  );
+}
+
 /** The most recently changed draft of a blueprint that was never saved. */
 export function findLatestNewDraft(data: WorkshopData): Draft | undefined {
-  return data.drafts
-    .filter((draft) => !findBlueprint(data, draft.blueprintId))
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
-    .at(0);
+  return sortDraftsNewestFirst(data.drafts).find(
+    ({ blueprintId }) => !findBlueprint(data, blueprintId),
+  );
 }
 
 function replaceDraftRecords(
