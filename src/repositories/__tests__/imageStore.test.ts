@@ -33,7 +33,7 @@ jest.mock('expo-file-system', () => {
       }
     }
     async move({ uri }) {
-      await new Promise((resolve) => setTimeout(resolve));
+      await new Promise((resolve) => setImmediate(resolve));
       if (!mockExistingUris.has(uri.slice(0, uri.lastIndexOf('/')))) {
         throw new Error(`The parent directory of ${uri} does not exist`);
       }
