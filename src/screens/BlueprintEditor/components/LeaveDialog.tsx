@@ -53,7 +53,7 @@ export function LeaveDialog({
   return (
     <Dialog
       title="Leave without saving?"
-      message="A draft keeps your changes in the Catalog, so you can finish later."
+      message="You can finish a draft later, from the Catalog."
       onDismiss={closeDialog}
     >
       <Button label="Keep as draft" onPress={() => leaveEditor(blockedAction, onKeepDraft)} />

@@ -57,7 +57,7 @@ export function DetailsSegment({
             name="title"
             label="Title"
             hint="Required"
-            placeholder="Name your model"
+            placeholder="Model name"
             maxCodePointCount={MAX_TITLE_LENGTH}
             autoCapitalize="words"
             enterKeyHint="done"

@@ -62,10 +62,11 @@ interface TileProps {
 
 function Tile({ label, tone, icon, isSelected, onPress }: TileProps): ReactElement {
   const { colors, tones } = useTheme();
-  const { hasLargeText, isNarrow } = useScreenLayout();
+  const { hasLargeText, isNarrow, isTablet } = useScreenLayout();
   const styles = useStyles(createStyles);
-
-  const layoutStyle = hasLargeText ? styles.wideTile : isNarrow && styles.stackedTile;
+  const layoutStyle = hasLargeText
+    ? styles.wideTile
+    : [(isNarrow || isTablet) && styles.stackedTile, isTablet && styles.tabletTile];
   return (
     <Touchable
       role="radio"
@@ -74,7 +75,7 @@ function Tile({ label, tone, icon, isSelected, onPress }: TileProps): ReactEleme
       onPress={onPress}
       style={[styles.tile, layoutStyle, isSelected && styles.selectedTile]}
     >
-      <AppIcon icon={icon} size={20} color={tones[tone].foreground} />
+      <AppIcon icon={icon} size={isTablet ? 28 : 20} color={tones[tone].foreground} />
       <AppText variant="captionStrong" style={styles.label}>
         {label}
       </AppText>
@@ -105,7 +106,14 @@ const createStyles = ({ colors, tones }: Theme) =>
       backgroundColor: colors.inset,
     },
     wideTile: { flexBasis: '100%' },
-    stackedTile: { flexDirection: 'column', gap: 2, paddingLeft: 0, paddingVertical: 6 },
+    stackedTile: {
+      flexDirection: 'column',
+      justifyContent: 'center',
+      gap: 2,
+      paddingLeft: 0,
+      paddingVertical: 6,
+    },
+    tabletTile: { flexBasis: '20%', minHeight: 88, gap: spacing.sm },
     selectedTile: { borderColor: colors.accent, backgroundColor: tones.blue.background },
     label: { flexShrink: 1 },
     checkMark: {

@@ -29,7 +29,7 @@ export function Stepper({
         label={`Decrease ${subject}`}
         icon={Minus}
         variant="tonal"
-        accessibilityValue={{ text: String(quantity) }}
+        aria-valuetext={String(quantity)}
         disabled={quantity <= minQuantity}
         onPress={() => onChange(quantity - 1)}
       />
@@ -38,7 +38,7 @@ export function Stepper({
         label={`Increase ${subject}`}
         icon={Plus}
         variant="tonal"
-        accessibilityValue={{ text: String(quantity) }}
+        aria-valuetext={String(quantity)}
         disabled={quantity >= MAX_PART_QUANTITY}
         onPress={() => onChange(quantity + 1)}
       />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/shared/SearchField';
 import { VirtualList } from '@/components/shared/VirtualList';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import type { PartIdentity } from '@/services/editor/partSearch';
 import { spacing } from '@/theme/theme';
 import type { PartInput } from '@/types/draft';
@@ -24,6 +25,7 @@ export function LibrarySearch({ form, initialInput, autoFocus }: LibrarySearchPr
   const { query, suggestedParts, changeQuery, selectPart } = useLibrarySearch(form, initialInput);
   const [selectedName, selectedCode] = useWatch({ control: form.control, name: ['name', 'code'] });
   const colorHex = useColorHex(form) ?? initialInput.colorHex;
+  const { hasLargeText } = useScreenLayout();
   const listRef = useRef<FlashListRef<PartIdentity>>(null);
 
   function handleChangeText(text: string): void {
@@ -46,7 +48,7 @@ export function LibrarySearch({ form, initialInput, autoFocus }: LibrarySearchPr
     <View style={styles.field}>
       <SearchField
         label="Search the parts library"
-        placeholder="Name, size or code"
+        placeholder={hasLargeText ? 'Name or size' : 'Name, size or code'}
         surface="inset"
         value={query}
         onChangeText={handleChangeText}

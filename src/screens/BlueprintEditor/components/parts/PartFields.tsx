@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TextButton } from '@/components/shared/TextButton';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 import type { PartInput } from '@/types/draft';
 
@@ -20,6 +20,20 @@ interface PartFieldsProps {
   onToggleCustomPart: () => void;
 }
 
+/** The longest wording that fits on one line. */
+function getModeButtonLabel(
+  isCustomPart: boolean,
+  { isNarrow, hasLargeText }: ScreenLayout,
+): string {
+  if (isCustomPart) {
+    return hasLargeText ? 'Use the library' : 'Pick from the library instead';
+  }
+  if (hasLargeText) {
+    return 'Not listed?';
+  }
+  return isNarrow ? 'Not listed? Type your own' : 'Not listed? Type your own name and code';
+}
+
 /** Each field subscribes to its own value, so a change renders no other field. */
 export const PartFields = memo(function PartFields({
   form,
@@ -28,9 +42,7 @@ export const PartFields = memo(function PartFields({
   autoFocus,
   onToggleCustomPart,
 }: PartFieldsProps): ReactElement {
-  const { isNarrow, hasLargeText } = useScreenLayout();
-  const labelSuffix = isNarrow || hasLargeText ? '' : ' name and code';
-  const customPartLabel = `Not listed? Type your own${labelSuffix}`;
+  const layout = useScreenLayout();
   return (
     <>
       {isCustomPart ? (
@@ -39,7 +51,7 @@ export const PartFields = memo(function PartFields({
         <LibrarySearch form={form} initialInput={initialInput} autoFocus={autoFocus} />
       )}
       <TextButton
-        label={isCustomPart ? 'Pick from the library instead' : customPartLabel}
+        label={getModeButtonLabel(isCustomPart, layout)}
         onPress={() => onToggleCustomPart()}
         style={styles.modeButton}
       />

@@ -9,7 +9,6 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { countUnassignedPieces, describePartRemoval } from '@/services/editor/assignments';
 import { formatPartName, removePart } from '@/services/editor/partEdits';
-import { spacing } from '@/theme/theme';
 import type { Part } from '@/types/records';
 import { formatCount, formatNumber } from '@/utils/format';
 import { preventDimensionBreaks } from '@/utils/text';
@@ -49,7 +48,7 @@ export const PartRow = memo(function PartRow({ editor, part }: PartRowProps): Re
     <View style={!hasLargeText && styles.trailingQuantity}>
       <AppText variant="subheading">{`×${part.quantity}`}</AppText>
       {totalHint ? (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color={unassignedCount < 0 ? 'danger' : 'textSecondary'}>
           {totalHint}
         </AppText>
       ) : null}

@@ -63,6 +63,7 @@ const createStyles = ({ colors }: Theme) =>
       minWidth: 100,
       marginRight: spacing.sm,
       padding: spacing.xs,
+      paddingBottom: 6,
       borderWidth: 2,
       borderRadius: radii.inset,
       borderColor: colors.inset,

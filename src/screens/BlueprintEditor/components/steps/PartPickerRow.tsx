@@ -30,7 +30,7 @@ export const PartPickerRow = memo(function PartPickerRow(props: StepPartProps): 
         label={`${partName}, ${describeUnassignedCount(unassignedCount)}`}
         aria-checked={isSelected}
         onPress={() => setQuantity(isSelected ? 0 : Math.max(unassignedCount, 1))}
-        style={!hasLargeText && styles.inlineSummary}
+        style={[styles.row, !hasLargeText && styles.inlineSummary]}
       >
         <PartSummary part={part}>
           <UnassignedCount count={unassignedCount} />

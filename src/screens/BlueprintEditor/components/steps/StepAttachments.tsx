@@ -81,6 +81,6 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     button: { flexGrow: 1, minWidth: '45%', gap: 6, borderRadius: radii.inset },
-    photo: { height: 180, borderRadius: radii.inset, backgroundColor: colors.inset },
+    photo: { aspectRatio: 2, borderRadius: radii.inset, backgroundColor: colors.inset },
     removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   });

@@ -40,8 +40,9 @@ export const StepRow = memo(function StepRow({ editor, stepId }: StepProps): Rea
   }
 
   const stepIndex = rowIndex + 1;
-  const hasText = step.text.trim() !== '';
-  const text = hasText ? step.text.trim() : 'No instruction yet';
+  const singleLineText = step.text.trim().replace(/\s+/g, ' ');
+  const hasText = singleLineText !== '';
+  const text = hasText ? singleLineText : 'No instruction yet';
   const piecesText = pieceCount > 0 ? formatCount(pieceCount, 'piece') : 'No parts';
   const photo = step.imageUri ? (
     <StepPhoto imageUri={step.imageUri} contentFit="cover" style={styles.photo} />
