@@ -9,7 +9,7 @@ import type { WorkshopData } from '@/types/workshop';
 export type EditorSegment = 'details' | 'parts' | 'steps';
 export type PhotoErrorCause = 'denied' | 'failed';
 
-export interface EditorState {
+interface EditorState {
   isNewBlueprint: boolean;
   /** The saved blueprint, or an empty one, which `draft` is compared with. */
   baseline: BlueprintDraft;

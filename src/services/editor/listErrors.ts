@@ -9,7 +9,7 @@ export const NO_STEPS_MESSAGE = 'Add at least one step.';
 export const PART_LIMIT_MESSAGE = `A blueprint can have up to ${formatCount(MAX_PART_COUNT, 'part')}.`;
 export const STEP_LIMIT_MESSAGE = `A blueprint can have up to ${formatCount(MAX_STEP_COUNT, 'step')}.`;
 
-export interface ListError {
+interface ListError {
   list: 'parts' | 'steps';
   rowId?: string;
   message: string;
