@@ -1,4 +1,4 @@
-import { openScenario, pressButton } from './support/app';
+import { openScenario, openTab, pressButton } from './support/app';
 import { expect, test } from './support/test';
 
 // At this width some titles wrap, so the cards of a row differ in their natural height.
@@ -22,4 +22,16 @@ test('the cards of a row have equal heights after filtering', async ({ page }) =
   );
 
   expect(firstHeight).toBeCloseTo(secondHeight);
+});
+
+test('Browse the catalog returns to the top of a scrolled Catalog', async ({ page }) => {
+  await openScenario(page, 'empty');
+  const heading = page.getByRole('heading', { name: 'Catalog' });
+  await page.getByRole('searchbox').fill('robot');
+  await expect(heading).not.toBeInViewport();
+  await openTab(page, 'Vault');
+
+  await pressButton(page, 'Browse the catalog');
+
+  await expect(heading).toBeInViewport();
 });

@@ -15,7 +15,7 @@ import { useDependencies } from './useDependencies';
 import { useDispatch, useWorkshopStore } from './useWorkshop';
 
 /** None asks for confirmation. After a failed write, each resolves to a falsy value. */
-export interface BlueprintActions {
+interface BlueprintActions {
   saveBlueprint: (draft: BlueprintDraft) => Promise<boolean>;
   discardDraft: (draft: BlueprintDraft) => Promise<boolean>;
   deleteBlueprint: (blueprintId: string) => Promise<boolean>;

@@ -3,9 +3,12 @@ import { memoizeByReference } from '@/utils/collections';
 
 import { useTheme } from './useTheme';
 
-const memoizeStyleFactory = memoizeByReference(memoizeByReference<Theme, object>);
+const getMemoizedFactory = memoizeByReference((createStyles: (theme: Theme) => object) =>
+  memoizeByReference(createStyles),
+);
 
 /** `createStyles` runs once per theme, and all instances of a component share its result. */
 export function useStyles<Styles extends object>(createStyles: (theme: Theme) => Styles): Styles {
-  return memoizeStyleFactory(createStyles)(useTheme()) as Styles;
+  const getStyles = getMemoizedFactory(createStyles);
+  return getStyles(useTheme()) as Styles;
 }

@@ -68,7 +68,7 @@ export const darkColors: Colors = {
   success: '#5FD68B',
   danger: '#FF9B90',
   favorite: '#FF7AA6',
-  toast: '#39425A',
+  toast: '#46506C',
   hero: '#11476B',
   heroTrack: '#3D6A88',
   heroAccent: '#7DD3FC',

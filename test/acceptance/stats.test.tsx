@@ -130,6 +130,12 @@ describe('charts', () => {
     expect(days[13]).toHaveAccessibleName('Today: 1 step');
   });
 
+  it('says what will appear while no day has a step', async () => {
+    await openStats();
+
+    expect(screen.getByText('The steps you complete will stack up here.')).toBeOnTheScreen();
+  });
+
   it('includes the steps that launch has archived', async () => {
     await openStats({
       stepLogs: createStepLogs(`${TODAY}T09:00:00.000Z`, ARCHIVE_THRESHOLD_LOG_COUNT),
