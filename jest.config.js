@@ -9,7 +9,9 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom/portal',
   'nanoid',
   'sonner-native',
+  'clipper2-ts',
 ];
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
 
 function createProject(platform) {
   return {
@@ -28,7 +30,7 @@ function createProject(platform) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    transformIgnorePatterns,
   };
 }
 
@@ -43,6 +45,7 @@ const buildProject = {
   displayName: 'build',
   testMatch: ['<rootDir>/{catalog,plugins}/**/*.test.ts'],
   moduleNameMapper: PATH_ALIASES,
+  transformIgnorePatterns,
 };
 
 module.exports = {

@@ -61,7 +61,7 @@ export function compileModel(model: CatalogModel): CompiledModel {
     stages: compileStages(model),
     bestViewIndex,
     stepViewIndexes: selectStepViews(hiddenCounts, bestViewIndex),
-    views: compileViews(assembly),
+    ...compileViews(assembly),
   };
   const violations = [
     ...checkColors(bodies),

@@ -29,7 +29,7 @@ function createIllustrationSvg(name: string, pieces: Group): string {
     stages: compileStages(model),
     bestViewIndex: 0,
     stepViewIndexes: [0],
-    views: compileViews(assembly),
+    ...compileViews(assembly),
   };
   return createModelSvg(geometry, { viewIndex: 0, width: SIZE_PIXELS, height: SIZE_PIXELS });
 }

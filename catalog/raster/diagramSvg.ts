@@ -33,7 +33,7 @@ export function formatSvg(
   const strokeWidths = getStrokeWidths(getViewBoxScale(viewBox, size));
   const elements = paths.map((path) => {
     const { fill, fillOpacity, stroke } = getPaint(path, fadeColor);
-    const strokeWidth = path.isNew ? strokeWidths.bold : strokeWidths.regular;
+    const strokeWidth = path.isBold ? strokeWidths.bold : strokeWidths.regular;
     return `<path d="${path.pathData}" fill="${fill}" fill-opacity="${fillOpacity}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`;
   });
   return [

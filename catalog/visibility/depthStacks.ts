@@ -1,6 +1,6 @@
-import { getFaceBounds } from '@/services/diagram/partFaces';
 import { mergeBounds } from '@/services/diagram/rectangle';
 
+import { getFaceBounds } from '../projection/partFaces';
 import { rasterizeFace, type FaceRaster, type Run } from './rasterizeFace';
 import type { SceneFace } from './sceneFaces';
 

@@ -1,16 +1,16 @@
-import type { FaceTemplate } from '@/services/diagram/faceTemplate';
-import type { PositionedFace } from '@/services/diagram/partFaces';
 import { enclosePoints } from '@/services/diagram/rectangle';
-import { calculateNormal, listEdges, type Facet } from '@/services/diagram/shapes/mesh';
 import {
   getDotProduct,
   projectVector,
-  rotateVector,
   TOWARD_VIEWER,
   unprojectPoint,
   type Point,
 } from '@/services/diagram/space';
 import { groupBy, memoizeByReference } from '@/utils/collections';
+
+import type { FaceTemplate } from '../projection/faceTemplate';
+import type { PositionedFace } from '../projection/partFaces';
+import { calculateNormal, listEdges, type Facet } from '../shapes/mesh';
 
 /** Consecutive pixels of one row. A pixel is one projected LDU wide, and is sampled at its center. */
 export interface Run {
@@ -70,11 +70,7 @@ function rasterizeFacet(facet: Facet, sample: Point): FacetRun[] {
 }
 
 function rasterizeTemplate(template: FaceTemplate, sample: Point): FaceRaster['runsByRow'] {
-  const runs = template.frontFacets
-    .map((facet) =>
-      facet.map((loop) => loop.map((vertex) => rotateVector(vertex, template.quarterTurnCount))),
-    )
-    .flatMap((facet) => rasterizeFacet(facet, sample));
+  const runs = template.frontFacets.flatMap((facet) => rasterizeFacet(facet, sample));
   return groupBy(runs, ({ row }) => row);
 }
 

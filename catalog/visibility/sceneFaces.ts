@@ -1,31 +1,29 @@
+import { getMotionKey } from '@/services/diagram/entryDirection';
 import { isTransparentColor } from '@/services/diagram/paint';
-import { isFrontFace, listPieceFaces, type PositionedFace } from '@/services/diagram/partFaces';
 import { getPieces } from '@/services/diagram/pieces';
 import type { Assembly, ViewIndex } from '@/types/geometry';
 
+import { isFrontFace, listPieceFaces, type PositionedFace } from '../projection/partFaces';
+
 export interface SceneFace extends PositionedFace {
   placementIndex: number;
-  faceIndex: number;
   stepIndex: number;
-  colorHex: string;
+  motionKey: string;
   isTransparent: boolean;
 }
 
 /** Every face of the finished model that points toward the viewer, hidden or not. */
 export function listSceneFaces(assembly: Assembly, viewIndex: ViewIndex): SceneFace[] {
-  return getPieces(assembly, viewIndex).flatMap((piece, placementIndex) => {
-    const { stepIndex, colorHex } = piece;
-    const isTransparent = isTransparentColor(colorHex);
+  const pieces = getPieces(assembly, viewIndex);
+  return pieces.flatMap((piece, placementIndex) => {
+    const pieceProperties = {
+      placementIndex,
+      stepIndex: piece.stepIndex,
+      motionKey: getMotionKey(piece, pieces),
+      isTransparent: isTransparentColor(piece.colorHex),
+    };
     return listPieceFaces(piece)
-      .map(({ template, position }, faceIndex) => ({
-        template,
-        position,
-        placementIndex,
-        faceIndex,
-        stepIndex,
-        colorHex,
-        isTransparent,
-      }))
-      .filter(isFrontFace);
+      .filter(isFrontFace)
+      .map((face) => ({ ...face, ...pieceProperties }));
   });
 }

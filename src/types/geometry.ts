@@ -34,16 +34,21 @@ export interface Stage {
   lastStepIndex: number;
 }
 
-/** The visible faces of one view and their draw order, as packed integers. */
+/** What shows of each face in each step of one view, as packed integers. */
 export type CompiledView = readonly number[];
 
-export interface ModelGeometry extends Assembly {
+export interface CompiledViews {
+  /** Indexed by `ViewIndex`. */
+  views: readonly CompiledView[];
+  /** The distinct outlines in `views`, as SVG path commands relative to their start. */
+  pathCommands: readonly string[];
+}
+
+export interface ModelGeometry extends Assembly, CompiledViews {
   /** Consecutive and covering every step. A model without named stages has exactly one. */
   stages: readonly Stage[];
   /** The view of step `n` is at index `n - 1`. */
   stepViewIndexes: readonly ViewIndex[];
   /** The view of the thumbnail, and the first view of the finished model. */
   bestViewIndex: ViewIndex;
-  /** Indexed by `ViewIndex`. */
-  views: readonly CompiledView[];
 }

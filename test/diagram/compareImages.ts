@@ -2,7 +2,7 @@ import { Resvg } from '@resvg/resvg-js';
 
 import { getModelViewBox } from '@/services/diagram/bounds';
 import { isTransparentColor } from '@/services/diagram/paint';
-import { buildStepPaths } from '@/services/diagram/stepPaths';
+import { buildModelPaths, buildStepPaths } from '@/services/diagram/stepPaths';
 
 import { BACKGROUND, renderReference } from './referenceRenderer';
 
@@ -25,18 +25,23 @@ export function createFrame(viewBox) {
   };
 }
 
-/** Rasterizes the renderer's path data with resvg, each path in a color that encodes its label. */
-export function renderPaths(paths, { x, y, scale, width, height }, getLabel) {
-  const elements = paths.map(
-    (path) =>
-      `<path d="${path.pathData}" fill="#${getLabel(path).toString(16).padStart(6, '0')}"/>`,
-  );
+/** The color of each pixel, as a number. */
+function renderElements(elements, { x, y, scale, width, height }) {
   const viewBox = `${x} ${y} ${width / scale} ${height / scale}`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${viewBox}" shape-rendering="crispEdges">${elements.join('')}</svg>`;
   const { pixels } = new Resvg(svg, { font: { loadSystemFonts: false } }).render();
   return new Int32Array(width * height).map((_, index) =>
     pixels[4 * index + 3] === 0 ? BACKGROUND : pixels.readUIntBE(4 * index, 3),
   );
+}
+
+/** Rasterizes the renderer's path data with resvg, each path in a color that encodes its label. */
+export function renderPaths(paths, frame, getLabel) {
+  const elements = paths.map(
+    (path) =>
+      `<path d="${path.pathData}" fill="#${getLabel(path).toString(16).padStart(6, '0')}"/>`,
+  );
+  return renderElements(elements, frame);
 }
 
 /** The fraction of equal pixels, among those away from an edge that either image covers. */
@@ -67,6 +72,10 @@ function labelPieces(geometry) {
   return { ...geometry, placements, parts };
 }
 
+function isGlass({ parts, placements }, placementIndex) {
+  return isTransparentColor(parts[placements[placementIndex].partId].colorHex);
+}
+
 function getPlacementIndex(labeledPath) {
   return Number(labeledPath.colorHex);
 }
@@ -74,7 +83,7 @@ function getPlacementIndex(labeledPath) {
 /** The fraction of pixels that show the right piece. `omitsGlass` checks what lies behind glass. */
 export function measureStepAccuracy(geometry, viewIndex, stepIndex, { omitsGlass = false } = {}) {
   const isIncluded = geometry.placements.map(
-    ({ partId }) => !(omitsGlass && isTransparentColor(geometry.parts[partId].colorHex)),
+    (_, index) => !(omitsGlass && isGlass(geometry, index)),
   );
   const frame = createFrame(getModelViewBox(geometry, viewIndex, stepIndex));
   const expected = renderReference(geometry, viewIndex, frame, (index) =>
@@ -84,4 +93,24 @@ export function measureStepAccuracy(geometry, viewIndex, stepIndex, { omitsGlass
     (path) => isIncluded[getPlacementIndex(path)],
   );
   return measureAgreement(expected, renderPaths(paths, frame, getPlacementIndex), frame);
+}
+
+/** The fraction of pixels inside an opaque surface of the finished model that no outline crosses. */
+export function measureOutlineAccuracy(geometry, viewIndex) {
+  const frame = createFrame(getModelViewBox(geometry, viewIndex));
+  let surfaceCount = 0;
+  const expected = renderReference(geometry, viewIndex, frame, (index) => {
+    surfaceCount += 1;
+    return isGlass(geometry, index) ? undefined : surfaceCount;
+  });
+  const elements = buildModelPaths(geometry, viewIndex)
+    .filter(({ colorHex }) => !isTransparentColor(colorHex))
+    .map(
+      ({ pathData }) =>
+        `<path d="${pathData}" fill="#fff" stroke="#000" stroke-width="${1 / frame.scale}" stroke-linejoin="round"/>`,
+    );
+  const actual = renderElements(elements, frame).map((color, index) =>
+    color === 0xffffff ? expected[index] : BACKGROUND,
+  );
+  return measureAgreement(expected, actual, frame);
 }

@@ -31,6 +31,6 @@ export function compilePieces(pieces) {
     stages: [],
     stepViewIndexes: [],
     bestViewIndex: 0,
-    views: compileViews(assembly),
+    ...compileViews(assembly),
   };
 }

@@ -1,7 +1,8 @@
 // A z-buffer that shares only the part meshes with the renderer. Its placement, camera and
 // rasterizing are its own: it tests every pixel against every facet, and culls nothing.
-import { getPartShape } from '@/services/diagram/shapes/partShape';
 import { getLibraryPart } from '@/services/partLibrary';
+
+import { getPartShape } from '../../catalog/shapes/partShape';
 
 // Looking up a global is slow in Jest's sandbox, and these are called for every facet.
 const { floor, max, min } = Math;
@@ -88,7 +89,7 @@ function drawPolygon({ width, height, labels, zBuffer }, { box, normal, edges },
   }
 }
 
-/** The label of the nearest face at each pixel. A face whose label is undefined is left out. */
+/** The label of the nearest surface at each pixel. One whose label is undefined is left out. */
 export function renderReference(assembly, viewIndex, frame, getLabel) {
   const { width, height } = frame;
   const labels = new Int32Array(width * height).fill(BACKGROUND);
@@ -96,12 +97,14 @@ export function renderReference(assembly, viewIndex, frame, getLabel) {
   assembly.placements.forEach((placement, placementIndex) => {
     const part = getLibraryPart(assembly.parts[placement.partId].code);
     getPartShape(part).forEach(({ surfaces, offset }, faceIndex) => {
-      const label = getLabel(placementIndex, faceIndex);
       const project = (vertex) =>
         toScreenSpace(toModelSpace(vertex, offset, part, placement), CORNERS[viewIndex], frame);
-      for (const facet of label === undefined ? [] : surfaces.flatMap(({ facets }) => facets)) {
-        const polygon = createPolygon(facet.map((loop) => loop.map(project)));
-        drawPolygon({ width, height, labels, zBuffer }, polygon, label);
+      for (const { facets } of surfaces) {
+        const label = getLabel(placementIndex, faceIndex);
+        for (const facet of label === undefined ? [] : facets) {
+          const polygon = createPolygon(facet.map((loop) => loop.map(project)));
+          drawPolygon({ width, height, labels, zBuffer }, polygon, label);
+        }
       }
     });
   });

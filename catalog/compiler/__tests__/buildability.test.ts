@@ -10,7 +10,6 @@ import {
   createJumper,
   createPin,
   createPlate,
-  createRoundBrick,
   createRoundPlate,
   createSideStudBrick,
   createTallArch,
@@ -21,7 +20,6 @@ import {
   rotateGroup,
   translateGroup,
 } from '../../authoring';
-import { COLORS } from '../../data/colorSpecs';
 import { compileModel } from '../compileModel';
 import { formatViolation } from '../violation';
 import { createTestModel } from './createTestModel';
@@ -281,11 +279,12 @@ describe('step size', () => {
 
 describe('diagram cost', () => {
   it('rejects a model whose diagram exceeds the SVG element limit', () => {
-    // Faces share an element only if they have the same fill and layer.
-    const columns = COLORS.map((color, index) =>
-      repeatGroup(createRoundBrick('1x1', color, [index, 0, 0]), 3, [0, 3, 0]),
+    // Glass faces that overlap can't share an element.
+    const colors = ['transClear', 'transRed', 'transYellow', 'transBlue'];
+    const diagonals = colors.map((color, index) =>
+      repeatGroup(createBrick('1x1', color, [2 * index, 0, 0]), 24, [1, 2, 1]),
     );
-    expect(listViolations('diagram-cost', columns)).toContainEqual(
+    expect(listViolations('diagram-cost', diagonals)).toContainEqual(
       expect.stringMatching(/Step 1: the frontRight view has \d+ elements/),
     );
   });

@@ -5,7 +5,7 @@ import { listCells, locateCell } from '../../authoring/footprint';
 import type { Piece } from '../../authoring/types';
 import { HOLE_DEPTH_LDU, STUD_HEIGHT_LDU, STUD_RADIUS_LDU } from '../../data/dimensions';
 import { getPartSpec, type PartSpec } from '../../data/partSpecs';
-import { type Box, createCenteredBox, getBoundingBox } from './box';
+import { type Box, createCenteredBox, getBoundingBox } from '../../shapes/box';
 import { type Connector, getConnectorBox, listCylinders, listHoles } from './connectors';
 
 export interface Stud {

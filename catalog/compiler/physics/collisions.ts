@@ -1,7 +1,7 @@
 import { clamp } from '@/utils/math';
 
+import { type Box, doBoxesOverlap, getCrossAxis } from '../../shapes/box';
 import type { Body } from './body';
-import { type Box, doBoxesOverlap, getCrossAxis } from './box';
 import { type Connector, fitsInside, getConnectorBox } from './connectors';
 
 function doesCylinderHitBox(cylinder: Connector, box: Box): boolean {

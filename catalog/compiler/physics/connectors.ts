@@ -5,7 +5,13 @@ import { getHoleCenter } from '../../authoring/sideParts';
 import type { Axis, Piece } from '../../authoring/types';
 import { HOLDER_PIN_DEPTH_LDU } from '../../data/dimensions';
 import { AXLE_BRICK_CODE, getPartSpec } from '../../data/partSpecs';
-import { areClose, type Box, createCenteredBox, getCrossAxis, TOLERANCE_LDU } from './box';
+import {
+  areClose,
+  type Box,
+  createCenteredBox,
+  getCrossAxis,
+  TOLERANCE_LDU,
+} from '../../shapes/box';
 
 export type ConnectorKind = 'hole' | 'axle_hole' | 'pin' | 'axle' | 'holder_pin' | 'wheel' | 'tire';
 

@@ -1,6 +1,6 @@
 import type { Axis } from '../../authoring/types';
+import { doBoxesOverlap, TOLERANCE_LDU } from '../../shapes/box';
 import type { Body } from './body';
-import { doBoxesOverlap, TOLERANCE_LDU } from './box';
 import { type Connector, fitsInside, measureEngagement } from './connectors';
 
 /** How a piece is held: on studs below it, by its studs in a piece above, or along an axis. */

@@ -43,7 +43,7 @@ export function DiagramSvg({
           <MemoizedPath
             key={path.key}
             d={path.pathData}
-            strokeWidth={path.isNew ? strokeWidths.bold : undefined}
+            strokeWidth={path.isBold ? strokeWidths.bold : undefined}
             {...getPaint(path, fadeColor)}
           />
         ))}

@@ -19,7 +19,7 @@ export type { Bounds };
 const OUTLINE_MARGIN_RATIO = 1.04;
 
 export function getPartBounds(part: LibraryPart, quarterTurnCount: number): Bounds {
-  return getPartProjection(part, quarterTurnCount).bounds;
+  return getPartProjection(part).boundsByOrientation[quarterTurnCount];
 }
 
 /** Indexed like `pieces`. */

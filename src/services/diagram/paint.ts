@@ -4,7 +4,7 @@ import { clamp } from '@/utils/math';
 import { getBrightness, mixColors } from './colorMixing';
 import type { DiagramPath } from './paths';
 
-type PaintKey = Pick<DiagramPath, 'colorHex' | 'shade' | 'isNew'>;
+type PaintKey = Pick<DiagramPath, 'colorHex' | 'shade' | 'isNew' | 'isBold'>;
 
 export interface Paint {
   fill: string;
@@ -69,7 +69,7 @@ function getOutlineColor(baseColor: string, strength: number): string {
     : mixColors(baseColor, SHADOW_COLOR, 0.7 * strength);
 }
 
-function getNewOutlineColor(baseColor: string, fadeColor?: string): string {
+function getBoldOutlineColor(baseColor: string, fadeColor?: string): string {
   const brightness = getBrightness(baseColor);
   if (!fadeColor) {
     return brightness < MEDIUM_BRIGHTNESS ? HIGHLIGHT_ON_DARK_COLOR : HIGHLIGHT_ON_LIGHT_COLOR;
@@ -80,15 +80,15 @@ function getNewOutlineColor(baseColor: string, fadeColor?: string): string {
   return brightness < DARK_BRIGHTNESS ? mixColors(baseColor, WHITE, 0.6) : SHADOW_COLOR;
 }
 
-function createPaint({ colorHex, shade, isNew }: PaintKey, fadeColor?: string): Paint {
+function createPaint({ colorHex, shade, isNew, isBold }: PaintKey, fadeColor?: string): Paint {
   const baseColor = getBaseColor(colorHex);
   const isGlass = isTransparentColor(colorHex);
   const fill = listShades(baseColor)[shade];
   const fillOpacity = isGlass ? GLASS_OPACITY : 1;
-  if (isNew) {
-    return { fill, fillOpacity, stroke: getNewOutlineColor(baseColor, fadeColor) };
+  if (isBold) {
+    return { fill, fillOpacity, stroke: getBoldOutlineColor(baseColor, fadeColor) };
   }
-  if (fadeColor) {
+  if (fadeColor && !isNew) {
     const stroke = mixColors(
       getOutlineColor(baseColor, FADED_OUTLINE_STRENGTH),
       fadeColor,
@@ -110,7 +110,7 @@ const paintCache = new Map<string, Paint>();
  * one, all pieces keep their color and new ones are outlined in a highlight color.
  */
 export function getPaint(path: PaintKey, fadeColor?: string): Paint {
-  const key = `${path.colorHex} ${path.shade} ${path.isNew} ${fadeColor}`;
+  const key = `${path.colorHex} ${path.shade} ${path.isNew} ${path.isBold} ${fadeColor}`;
   const paint = paintCache.get(key) ?? createPaint(path, fadeColor);
   paintCache.set(key, paint);
   return paint;

@@ -1,65 +1,78 @@
-import { createSubpath, formatSubpaths } from './contour';
-import { clipContour, type HalfPlane } from './halfPlane';
-import type { PositionedFace } from './partFaces';
-import type { ProjectedFace } from './partProjection';
-import { Shade, type ShadeIndex } from './shapes/mesh';
-import { projectVector } from './space';
+import type { ModelGeometry } from '@/types/geometry';
+import { memoizeByReference } from '@/utils/collections';
 
-const SHADE_COUNT = Object.keys(Shade).length;
-
-export interface RegionPath {
-  shade: ShadeIndex;
-  pathData: string;
-}
-
-/** A face that is ready to draw. */
-export interface FacePath {
-  /** Batches are drawn in ascending order. Faces of one batch share `colorHex` and `isNew`. */
-  batchIndex: number;
-  colorHex: string;
-  isNew: boolean;
-  regions: readonly RegionPath[];
-}
+import { getBrightness } from './colorMixing';
+import { SHADES, type ShadeIndex } from './shade';
+import { Layer, type SubpathRecord } from './viewEncoding';
 
 /** One SVG element. */
-export interface DiagramPath extends RegionPath {
+export interface DiagramPath {
   /** Unique in a diagram, and stable between steps so that unchanged elements are kept. */
   key: number;
   colorHex: string;
+  shade: ShadeIndex;
   /** Whether it belongs to pieces that the displayed step adds. */
-  isNew: boolean;
+  isNew?: boolean;
+  /** The studs of a new piece keep a thin outline, so that its edges stand out. */
+  isBold?: boolean;
+  pathData: string;
 }
 
-export function formatProjectedFace({ template, position }: ProjectedFace): RegionPath[] {
-  return template.regions.map(({ shade, subpaths }) => ({
-    shade,
-    pathData: formatSubpaths(subpaths, position),
-  }));
+/** Converting a fraction to text is slow, and faces on the stud grid share most coordinates. */
+function createCoordinateFormatter(prefix: string): (tenths: number) => string {
+  const textByTenths = new Map<number, string>();
+  return (tenths) => {
+    let text = textByTenths.get(tenths);
+    if (!text) {
+      text = `${prefix}${tenths / 10}`;
+      textByTenths.set(tenths, text);
+    }
+    return text;
+  };
 }
 
-/** For a face that has no compiled projection: a clipped one, or one seen from inside its part. */
-export function formatFace(face: PositionedFace, clip?: HalfPlane): RegionPath[] {
-  const position = projectVector(face.position);
-  return face.template.regions.map(({ shade, contours, subpaths }) => {
-    const drawnSubpaths = clip
-      ? contours.flatMap((contour) => clipContour(contour, position, clip)).map(createSubpath)
-      : subpaths;
-    return { shade, pathData: formatSubpaths(drawnSubpaths, position) };
-  });
+const formatStartX = createCoordinateFormatter('M');
+const formatStartY = createCoordinateFormatter(' ');
+
+/**
+ * For each placement, the rank of its color from dark to light. Of two faces that share an edge the
+ * later one's outline shows, so the light outline of a dark piece gives way to its neighbor's.
+ */
+const getColorRanks = memoizeByReference(({ parts, placements }: ModelGeometry): number[] => {
+  const colorHexes = [...new Set(Object.values(parts).map(({ colorHex }) => colorHex))].sort(
+    (first, second) => getBrightness(first) - getBrightness(second),
+  );
+  return placements.map(({ partId }) => colorHexes.indexOf(parts[partId].colorHex));
+});
+
+/** New pieces follow all other opaque ones, so that no neighbor paints over their bold outline. */
+function getLayerRank(layerIndex: number, isNew: boolean): number {
+  return layerIndex < Layer.FirstGlass
+    ? layerIndex + (isNew ? Layer.FirstGlass : 0)
+    : 2 * layerIndex + (isNew ? 1 : 0);
 }
 
-/** Joins the regions of the same batch and shade, and returns the paths in paint order. */
-export function mergeFacePaths(faces: readonly FacePath[]): DiagramPath[] {
+/** Joins the records of one layer and paint, and returns the paths in paint order. */
+export function joinRecords(
+  geometry: ModelGeometry,
+  records: readonly SubpathRecord[],
+  newStepIndex?: number,
+): DiagramPath[] {
+  const { parts, placements, pathCommands } = geometry;
+  const colorRanks = getColorRanks(geometry);
   const paths = new Map<number, DiagramPath>();
-  for (const { batchIndex, colorHex, isNew, regions } of faces) {
-    for (const { shade, pathData } of regions) {
-      const key = batchIndex * SHADE_COUNT + shade;
-      const path = paths.get(key);
-      if (path) {
-        path.pathData += pathData;
-      } else {
-        paths.set(key, { key, colorHex, isNew, shade, pathData });
-      }
+  for (const { layerIndex, placementIndex, shade, xTenths, yTenths, commandsIndex } of records) {
+    const { partId, stepIndex } = placements[placementIndex];
+    const isNew = stepIndex === newStepIndex;
+    const rank = getLayerRank(layerIndex, isNew) * placements.length + colorRanks[placementIndex];
+    const key = rank * SHADES.length + shade;
+    const pathData = formatStartX(xTenths) + formatStartY(yTenths) + pathCommands[commandsIndex];
+    const path = paths.get(key);
+    if (path) {
+      path.pathData += pathData;
+    } else {
+      const isBold = isNew && layerIndex !== Layer.Detail;
+      paths.set(key, { key, colorHex: parts[partId].colorHex, shade, isNew, isBold, pathData });
     }
   }
   return [...paths.values()].sort((first, second) => first.key - second.key);

@@ -3,15 +3,22 @@ import type { Assembly, Placement, ViewIndex } from '@/types/geometry';
 import type { LibraryPart } from '@/types/partLibrary';
 import { memoizeByReference } from '@/utils/collections';
 
-import type { PartPose } from './partFaces';
-import { getPartSize } from './shapes/partShape';
 import {
+  getPartSize,
   normalizeTurnCount,
   PLATE_HEIGHT_LDU,
   rotateVector,
   STUD_PITCH_LDU,
   type Vector,
 } from './space';
+
+/** A part in view space: the model is turned so that the viewer is at its front right. */
+export interface PartPose {
+  part: LibraryPart;
+  /** The position of the origin of the part's shape. */
+  origin: Vector;
+  quarterTurnCount: number;
+}
 
 export interface Piece extends PartPose {
   colorHex: string;

@@ -1,3 +1,5 @@
+import type { LibraryPart } from '@/types/partLibrary';
+
 export const STUD_PITCH_LDU = 20;
 export const PLATE_HEIGHT_LDU = 8;
 
@@ -17,8 +19,21 @@ export const ORIGIN: Vector = { x: 0, y: 0, z: 0 };
 /** The line of sight in view space, where the viewer is always at the front right. */
 export const TOWARD_VIEWER: Vector = { x: 1, y: 0.8, z: 1 };
 
+/** The bounding box in LDU, without studs and holder pins. */
+export function getPartSize(part: LibraryPart): Vector {
+  return {
+    x: part.sizeX * STUD_PITCH_LDU,
+    y: part.heightPlates * PLATE_HEIGHT_LDU,
+    z: part.sizeZ * STUD_PITCH_LDU,
+  };
+}
+
 export function addVectors(first: Vector, second: Vector): Vector {
   return { x: first.x + second.x, y: first.y + second.y, z: first.z + second.z };
+}
+
+export function subtractVectors(first: Vector, second: Vector): Vector {
+  return addVectors(first, scaleVector(second, -1));
 }
 
 export function scaleVector({ x, y, z }: Vector, factor: number): Vector {

@@ -1,158 +1,124 @@
 import type { CompiledView } from '@/types/geometry';
 import { groupBy } from '@/utils/collections';
 
-import type { HalfPlane } from './halfPlane';
+import { SHADES, type ShadeIndex } from './shade';
 
-/** Includes both ends. */
-export interface StepRange {
+/** Faces of one layer never overlap, so those of one paint are joined. Glass has several layers. */
+export const Layer = { Body: 0, Detail: 1, FirstGlass: 2 } as const;
+
+/** An instruction to draw one subpath of a face, from `firstStepIndex` to `lastStepIndex`. */
+export interface SubpathRecord {
   firstStepIndex: number;
   lastStepIndex: number;
-}
-
-/** An instruction to draw one face in a range of steps. */
-export interface FaceRecord extends StepRange {
-  placementIndex: number;
-  /** The index in the part's shape. */
-  faceIndex: number;
-  /** Faces of one layer can be drawn in any order, so those of one paint are joined. */
   layerIndex: number;
-  /** The later steps in which this face has to be drawn after the new pieces. */
-  foregroundRanges: StepRange[];
-  /** Set where only part of the face is drawn, to break a cycle in the draw order. */
-  clip?: HalfPlane;
-}
-
-export function includesStep(
-  { firstStepIndex, lastStepIndex }: StepRange,
-  stepIndex: number,
-): boolean {
-  return firstStepIndex <= stepIndex && stepIndex <= lastStepIndex;
+  placementIndex: number;
+  shade: ShadeIndex;
+  /** The start of the subpath, in tenths of a projected LDU. */
+  xTenths: number;
+  yTenths: number;
+  /** The index of the rest of its path data in `ModelGeometry.pathCommands`. */
+  commandsIndex: number;
 }
 
 interface BitField {
-  name: string;
+  name: keyof SubpathRecord;
   shift: number;
   mask: number;
+  /** The value that zero bits stand for. */
+  min: number;
 }
 
-function createBitField(name: string, shift: number, bitCount: number): BitField {
-  return { name, shift, mask: 2 ** bitCount - 1 };
+function createBitField(
+  name: BitField['name'],
+  shift: number,
+  bitCount: number,
+  min = 0,
+): BitField {
+  return { name, shift, mask: 2 ** bitCount - 1, min };
 }
-
-/** A range word starts a block. The two optional words apply to the face word before them. */
-const WordType = { Range: 0, Face: 1, Foreground: 2, Clip: 3 } as const;
-
-/** The range word, and the number of words in the rest of the block. */
-const BLOCK_HEADER_WORD_COUNT = 2;
 
 // No word uses the sign bit: Hermes stores an int32 literal in 4 bytes, and any other number in 8.
-const WORD_TYPE = createBitField('wordType', 0, 2);
+const FIRST_STEP = createBitField('firstStepIndex', 0, 10);
+const LAST_STEP = createBitField('lastStepIndex', 10, 10);
+const LAYER = createBitField('layerIndex', 20, 10);
 
-const FIRST_STEP = createBitField('firstStepIndex', 2, 10);
-const LAST_STEP = createBitField('lastStepIndex', 12, 10);
+const PLACEMENT = createBitField('placementIndex', 0, 12);
+const SHADE = createBitField('shade', 12, 2);
+const COMMANDS = createBitField('commandsIndex', 14, 17);
 
-const PLACEMENT = createBitField('placementIndex', 2, 12);
-const FACE = createBitField('faceIndex', 14, 7);
-const LAYER = createBitField('layerIndex', 21, 10);
+const START_X = createBitField('xTenths', 0, 15, -(2 ** 14));
+const START_Y = createBitField('yTenths', 15, 15, -(2 ** 14));
 
-const CLIP_NORMAL = createBitField('clip.normalIndex', 2, 3);
-const CLIP_OFFSET = createBitField('clip.offset', 5, 20);
-const CLIP_OFFSET_BIAS = 2 ** 19;
+/** The fields that a block's records share, and the number of words in the rest of the block. */
+const HEADER_WORD_COUNT = 2;
+const RECORD_WORD_COUNT = 2;
 
-export const MAX_LAYER_COUNT = LAYER.mask + 1;
-
-function packField({ name, shift, mask }: BitField, value: number): number {
-  if (value < 0 || value > mask) {
-    throw new RangeError(`${name} is ${value}, but a compiled view stores 0 to ${mask}.`);
+function packWord(record: SubpathRecord, fields: readonly BitField[]): number {
+  let word = 0;
+  for (const { name, shift, mask, min } of fields) {
+    const value = record[name];
+    if (value < min || value > min + mask) {
+      throw new RangeError(
+        `${name} is ${value}, but a compiled view stores ${min} to ${min + mask}.`,
+      );
+    }
+    word |= (value - min) << shift;
   }
-  return value << shift;
+  return word;
 }
 
-function unpackField({ shift, mask }: BitField, word: number): number {
-  return (word >> shift) & mask;
+function unpackField(field: BitField, word: number): number {
+  return ((word >> field.shift) & field.mask) + field.min;
 }
 
-function packRange({ firstStepIndex, lastStepIndex }: StepRange): number {
-  return packField(FIRST_STEP, firstStepIndex) | packField(LAST_STEP, lastStepIndex);
-}
-
-function unpackRange(word: number): StepRange {
-  return {
-    firstStepIndex: unpackField(FIRST_STEP, word),
-    lastStepIndex: unpackField(LAST_STEP, word),
-  };
-}
-
-function encodeClip({ normalIndex, offset }: HalfPlane): number {
-  return (
-    WordType.Clip |
-    packField(CLIP_NORMAL, normalIndex) |
-    packField(CLIP_OFFSET, offset + CLIP_OFFSET_BIAS)
-  );
-}
-
-function decodeClip(word: number): HalfPlane {
-  return {
-    normalIndex: unpackField(CLIP_NORMAL, word),
-    offset: unpackField(CLIP_OFFSET, word) - CLIP_OFFSET_BIAS,
-  };
-}
-
-function encodeRecord(record: FaceRecord): number[] {
-  const faceWord =
-    WordType.Face |
-    packField(PLACEMENT, record.placementIndex) |
-    packField(FACE, record.faceIndex) |
-    packField(LAYER, record.layerIndex);
-  const foregroundWords = record.foregroundRanges.map(
-    (range) => WordType.Foreground | packRange(range),
-  );
-  const clipWords = record.clip ? [encodeClip(record.clip)] : [];
-  return [faceWord, ...foregroundWords, ...clipWords];
-}
-
-function decodeFace(word: number, { firstStepIndex, lastStepIndex }: StepRange): FaceRecord {
-  return {
-    placementIndex: unpackField(PLACEMENT, word),
-    faceIndex: unpackField(FACE, word),
-    layerIndex: unpackField(LAYER, word),
-    firstStepIndex,
-    lastStepIndex,
-    foregroundRanges: [],
-  };
-}
-
-/** Appends a record to `records` for a face word, or adds an optional word to the last record. */
-function decodeWord(word: number, range: StepRange, records: FaceRecord[]): void {
-  const type = unpackField(WORD_TYPE, word);
-  if (type === WordType.Face) {
-    records.push(decodeFace(word, range));
-  } else if (type === WordType.Foreground) {
-    records[records.length - 1].foregroundRanges.push(unpackRange(word));
-  } else {
-    records[records.length - 1].clip = decodeClip(word);
-  }
-}
-
-/** One block for each range of steps. Record order has no meaning: layers give the draw order. */
-export function encodeView(records: readonly FaceRecord[]): CompiledView {
-  return [...groupBy(records, packRange)].flatMap(([packedRange, blockRecords]) => {
-    const words = blockRecords.flatMap(encodeRecord);
-    return [WordType.Range | packedRange, words.length, ...words];
+/** One block for each range of steps and layer. The order of the records has no meaning. */
+export function encodeView(records: readonly SubpathRecord[]): CompiledView {
+  const blocks = groupBy(records, (record) => packWord(record, [FIRST_STEP, LAST_STEP, LAYER]));
+  return [...blocks].flatMap(([headerWord, blockRecords]) => {
+    const words = blockRecords.flatMap((record) => [
+      packWord(record, [PLACEMENT, SHADE, COMMANDS]),
+      packWord(record, [START_X, START_Y]),
+    ]);
+    return [headerWord, words.length, ...words];
   });
 }
 
-/** The records that include `stepIndex`. Of any other block, only the header is read. */
-export function decodeStep(view: CompiledView, stepIndex: number): FaceRecord[] {
-  const records: FaceRecord[] = [];
+function decodeRecord(headerWord: number, faceWord: number, startWord: number): SubpathRecord {
+  return {
+    firstStepIndex: unpackField(FIRST_STEP, headerWord),
+    lastStepIndex: unpackField(LAST_STEP, headerWord),
+    layerIndex: unpackField(LAYER, headerWord),
+    placementIndex: unpackField(PLACEMENT, faceWord),
+    shade: SHADES[unpackField(SHADE, faceWord)],
+    commandsIndex: unpackField(COMMANDS, faceWord),
+    xTenths: unpackField(START_X, startWord),
+    yTenths: unpackField(START_Y, startWord),
+  };
+}
+
+function includesStep(headerWord: number, stepIndex: number): boolean {
+  return (
+    unpackField(FIRST_STEP, headerWord) <= stepIndex &&
+    stepIndex <= unpackField(LAST_STEP, headerWord)
+  );
+}
+
+/** The records of `stepIndex` for the placements whose entry in `selection` is true. */
+export function decodeStep(
+  view: CompiledView,
+  stepIndex: number,
+  selection: readonly boolean[],
+): SubpathRecord[] {
+  const records: SubpathRecord[] = [];
   let headerIndex = 0;
   while (headerIndex < view.length) {
-    const range = unpackRange(view[headerIndex]);
-    const startIndex = headerIndex + BLOCK_HEADER_WORD_COUNT;
+    const startIndex = headerIndex + HEADER_WORD_COUNT;
     const endIndex = startIndex + view[headerIndex + 1];
-    if (includesStep(range, stepIndex)) {
-      for (let index = startIndex; index < endIndex; index += 1) {
-        decodeWord(view[index], range, records);
+    if (includesStep(view[headerIndex], stepIndex)) {
+      for (let index = startIndex; index < endIndex; index += RECORD_WORD_COUNT) {
+        if (selection[unpackField(PLACEMENT, view[index])]) {
+          records.push(decodeRecord(view[headerIndex], view[index], view[index + 1]));
+        }
       }
     }
     headerIndex = endIndex;

@@ -3,13 +3,13 @@ import { darkColors, lightColors } from '@/theme/colors';
 
 import { getBrightness } from '../colorMixing';
 import { getPaint, getStrokeWidths } from '../paint';
-import { Shade } from '../shapes/mesh';
+import { Shade } from '../shade';
 
 const BLACK = '#05131D';
 const RED = '#C91A09';
 
 function getFacePaint(colorHex, { shade = Shade.Medium, isNew = false, fadeColor } = {}) {
-  return getPaint({ colorHex, shade, isNew }, fadeColor);
+  return getPaint({ colorHex, shade, isNew, isBold: isNew }, fadeColor);
 }
 
 function getShadeBrightness(colorHex, shade) {
@@ -62,6 +62,12 @@ describe('getPaint', () => {
 
         expect(getFacePaint(RED, { fadeColor }).fill).not.toBe(fill);
         expect(getFacePaint(RED, { fadeColor, isNew: true }).fill).toBe(fill);
+      });
+
+      it('gives the stud of a new piece its unfaded regular paint', () => {
+        const stud = { colorHex: RED, shade: Shade.Medium, isNew: true };
+
+        expect(getPaint(stud, fadeColor)).toEqual(getFacePaint(RED));
       });
 
       it.each(LIBRARY_COLORS)(

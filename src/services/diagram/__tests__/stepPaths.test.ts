@@ -1,57 +1,75 @@
-import { compilePieces, createPiece, GLASS } from '@test/diagram/compilePieces';
+import { compilePieces, createPiece, GLASS, RED } from '@test/diagram/compilePieces';
 
 import { getStepBounds } from '../bounds';
-import { buildModelPaths, buildStepPaths, listStepFaces } from '../stepPaths';
+import { buildModelPaths, buildStepPaths } from '../stepPaths';
+
+const BLUE = '#0055BF';
+const BLACK = '#05131D';
+/** Two sides, the top, and the wall and top of the stud. */
+const BRICK_SUBPATH_COUNT = 5;
 
 const brick = createPiece('3005', [0, 0, 0]);
-const brickOnTop = createPiece('3005', [0, 3, 0]);
+const brickOnTop = createPiece('3005', [0, 3, 0], { colorHex: BLUE });
 
-function countFaces(geometry, stepIndex, placementIndex, visibleBounds?) {
-  return listStepFaces(geometry, 0, stepIndex, true, visibleBounds).filter(
-    (face) => face.placementIndex === placementIndex,
-  ).length;
+function countSubpaths(paths, colorHex) {
+  return paths
+    .filter((path) => path.colorHex === colorHex)
+    .flatMap(({ pathData }) => pathData.match(/M/g)).length;
 }
 
-describe('listStepFaces', () => {
+describe('buildStepPaths', () => {
   it('leaves out the pieces of later steps', () => {
-    expect(countFaces(compilePieces([brick, brickOnTop]), 1, 1)).toBe(0);
+    expect(countSubpaths(buildStepPaths(compilePieces([brick, brickOnTop]), 0, 1), BLUE)).toBe(0);
   });
 
   it('drops the top and the stud of a brick once they are covered', () => {
     const geometry = compilePieces([brick, brickOnTop]);
 
-    expect([countFaces(geometry, 1, 0), countFaces(geometry, 2, 0)]).toEqual([4, 2]);
+    const subpathCounts = [1, 2].map((stepIndex) =>
+      countSubpaths(buildStepPaths(geometry, 0, stepIndex), RED),
+    );
+
+    expect(subpathCounts).toEqual([BRICK_SUBPATH_COUNT, 2]);
   });
 
   it('leaves out a piece outside the visible bounds', () => {
-    const geometry = compilePieces([brick, createPiece('3005', [10, 0, 0])]);
+    const geometry = compilePieces([brick, { ...brickOnTop, x: 10 }]);
 
-    expect(countFaces(geometry, 2, 1, getStepBounds(geometry, 0, 1))).toBe(0);
+    const paths = buildStepPaths(geometry, 0, 2, getStepBounds(geometry, 0, 1));
+
+    expect(countSubpaths(paths, BLUE)).toBe(0);
   });
 
   it('keeps every face of a piece that is partly inside the visible bounds', () => {
     const geometry = compilePieces([brick]);
     const corner = { ...getStepBounds(geometry, 0, 1), width: 1, height: 1 };
 
-    expect(countFaces(geometry, 1, 0, corner)).toBe(4);
+    expect(countSubpaths(buildStepPaths(geometry, 0, 1, corner), RED)).toBe(BRICK_SUBPATH_COUNT);
   });
 
   it('keeps the faces under a transparent piece', () => {
-    expect(countFaces(compilePieces([brick, { ...brickOnTop, colorHex: GLASS }]), 2, 0)).toBe(4);
-  });
-});
+    const geometry = compilePieces([brick, { ...brickOnTop, colorHex: GLASS }]);
 
-describe('buildStepPaths', () => {
-  it('draws a new piece after the neighbors that only touch it', () => {
+    expect(countSubpaths(buildStepPaths(geometry, 0, 2), RED)).toBe(BRICK_SUBPATH_COUNT);
+  });
+
+  it('draws a new piece after its neighbors', () => {
     const paths = buildStepPaths(compilePieces([brick, createPiece('3070', [1, 0, 0])]), 0, 2);
 
     expect(paths.map(({ isNew }) => isNew).slice(-4)).toEqual([false, true, true, true]);
   });
 
-  it('draws an earlier piece after a new one that it covers', () => {
-    const paths = buildStepPaths(compilePieces([brick, createPiece('3070', [-1, 0, 0])]), 0, 2);
+  it('draws nothing of a new piece that an earlier one hides', () => {
+    const wall = createPiece('3008', [0, 0, 1]);
+    const geometry = compilePieces([wall, createPiece('3070', [2, 0, 0], { colorHex: BLUE })]);
 
-    expect(paths.at(-1).isNew).toBe(false);
+    expect(countSubpaths(buildStepPaths(geometry, 0, 2), BLUE)).toBe(0);
+  });
+
+  it('outlines the three faces of a new brick in bold, but not its stud', () => {
+    const boldPaths = buildStepPaths(compilePieces([brick]), 0, 1).filter(({ isBold }) => isBold);
+
+    expect(countSubpaths(boldPaths, RED)).toBe(3);
   });
 });
 
@@ -62,8 +80,24 @@ describe('buildModelPaths', () => {
     expect(new Set(paths.map(({ isNew }) => isNew))).toEqual(new Set([false]));
   });
 
-  it('needs no more paths for a row of ten bricks than for one', () => {
-    const row = Array.from({ length: 10 }, (_, x) => createPiece('3005', [x, 0, 0]));
+  it('draws the top of a corner plate as one outline', () => {
+    const cornerPlate = createPiece('2420', [0, 0, 0], { quarterTurnCount: 3 });
+    const wallCount = 4;
+    const studOutlineCount = 3 * 2;
+
+    const paths = buildModelPaths(compilePieces([cornerPlate]), 0);
+
+    expect(countSubpaths(paths, RED)).toBe(wallCount + 1 + studOutlineCount);
+  });
+
+  it('draws a dark piece before a lighter one', () => {
+    const paths = buildModelPaths(compilePieces([brick, { ...brickOnTop, colorHex: BLACK }]), 0);
+
+    expect(paths[0].colorHex).toBe(BLACK);
+  });
+
+  it('needs no more paths for ten bricks that overlap in depth than for one', () => {
+    const row = Array.from({ length: 10 }, (_, index) => createPiece('3005', [index, 0, index]));
 
     expect(buildModelPaths(compilePieces(row), 0)).toHaveLength(
       buildModelPaths(compilePieces([brick]), 0).length,

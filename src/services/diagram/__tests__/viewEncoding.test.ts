@@ -1,60 +1,65 @@
 import { decodeStep, encodeView } from '../viewEncoding';
 
+const smallestRecord = {
+  firstStepIndex: 0,
+  lastStepIndex: 0,
+  layerIndex: 0,
+  placementIndex: 0,
+  shade: 0,
+  xTenths: -16384,
+  yTenths: -16384,
+  commandsIndex: 0,
+};
 const largestRecord = {
-  placementIndex: 4095,
-  faceIndex: 127,
-  layerIndex: 1023,
   firstStepIndex: 1023,
   lastStepIndex: 1023,
-  foregroundRanges: [],
+  layerIndex: 1023,
+  placementIndex: 4095,
+  shade: 3,
+  xTenths: 16383,
+  yTenths: 16383,
+  commandsIndex: 131071,
 };
+const allPlacements = new Array(4096).fill(true);
 
 describe('view encoding', () => {
-  it('restores records with and without optional words', () => {
-    const clippedRecord = {
-      ...largestRecord,
-      firstStepIndex: 2,
-      foregroundRanges: [
-        { firstStepIndex: 3, lastStepIndex: 5 },
-        { firstStepIndex: 9, lastStepIndex: 9 },
-      ],
-      clip: { normalIndex: 5, offset: -120 },
-    };
-    const records = [clippedRecord, largestRecord];
+  it.each([
+    ['smallest', smallestRecord],
+    ['largest', largestRecord],
+  ])('restores the %s value of every field', (_, record) => {
+    const view = encodeView([smallestRecord, largestRecord]);
 
-    expect(decodeStep(encodeView(records), 1023)).toEqual(records);
+    expect(decodeStep(view, record.firstStepIndex, allPlacements)).toEqual([record]);
   });
 
   it('decodes a record from its first step to its last', () => {
     const view = encodeView([{ ...largestRecord, firstStepIndex: 2, lastStepIndex: 3 }]);
 
-    const recordCounts = [1, 2, 3, 4].map((stepIndex) => decodeStep(view, stepIndex).length);
+    const recordCounts = [1, 2, 3, 4].map(
+      (stepIndex) => decodeStep(view, stepIndex, allPlacements).length,
+    );
 
     expect(recordCounts).toEqual([0, 1, 1, 0]);
   });
 
-  it("doesn't apply the optional words of a skipped record to the record before it", () => {
-    const record = { ...largestRecord, firstStepIndex: 1 };
-    const skippedRecord = {
-      ...record,
-      lastStepIndex: 2,
-      foregroundRanges: [{ firstStepIndex: 2, lastStepIndex: 2 }],
-      clip: { normalIndex: 5, offset: -120 },
-    };
+  it('decodes only the selected placements', () => {
+    const selectedRecord = { ...smallestRecord, placementIndex: 1 };
 
-    expect(decodeStep(encodeView([record, skippedRecord]), 3)).toEqual([record]);
+    const view = encodeView([smallestRecord, selectedRecord]);
+
+    expect(decodeStep(view, 0, [false, true])).toEqual([selectedRecord]);
   });
 
-  it('stores two integers for a range of steps and one for each of its faces', () => {
-    const records = [0, 1, 2].map((faceIndex) => ({ ...largestRecord, faceIndex }));
+  it('stores two integers for a block and two for each of its records', () => {
+    const records = [0, 1, 2].map((commandsIndex) => ({ ...largestRecord, commandsIndex }));
 
-    expect(encodeView(records)).toHaveLength(5);
+    expect(encodeView(records)).toHaveLength(8);
   });
 
-  it('uses only 32-bit integers', () => {
+  it('uses only non-negative 32-bit integers', () => {
     const words = encodeView([largestRecord]);
 
-    expect(words).toEqual([...Int32Array.from(words)]);
+    expect(words).toEqual([...Int32Array.from(words, Math.abs)]);
   });
 
   it('rejects a value that overflows its field', () => {

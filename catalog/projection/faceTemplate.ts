@@ -1,17 +1,5 @@
-import { groupBy, memoizeByReference } from '@/utils/collections';
-
-import { createSubpath, type Contour, type Ellipse, type Subpath } from './contour';
-import { traceOutline } from './outline';
-import { enclosePoints, type Bounds } from './rectangle';
-import {
-  calculateNormal,
-  Shade,
-  type Circle,
-  type Facet,
-  type ShadeIndex,
-  type Surface,
-  type Vertex,
-} from './shapes/mesh';
+import { enclosePoints, type Bounds } from '@/services/diagram/rectangle';
+import { Shade, type ShadeIndex } from '@/services/diagram/shade';
 import {
   getDotProduct,
   ORIGIN,
@@ -20,13 +8,24 @@ import {
   TOWARD_VIEWER,
   type Axis,
   type Vector,
-} from './space';
+} from '@/services/diagram/space';
+import { groupBy, memoizeByReference } from '@/utils/collections';
+
+import {
+  calculateNormal,
+  mapVertices,
+  type Circle,
+  type Facet,
+  type Surface,
+  type Vertex,
+} from '../shapes/mesh';
+import type { Contour, Ellipse } from './contour';
+import { traceOutline } from './outline';
 
 /** An area of one shade. */
 export interface Region {
   shade: ShadeIndex;
   contours: readonly Contour[];
-  subpaths: readonly Subpath[];
 }
 
 /** A face's projection in one orientation, relative to the face's own position. */
@@ -34,9 +33,8 @@ export interface FaceTemplate {
   /** Empty for a face that points away from the viewer. */
   regions: readonly Region[];
   bounds: Bounds;
-  /** The facets that point toward the viewer, before rotation by `quarterTurnCount`. */
+  /** The facets that point toward the viewer, in view space. */
   frontFacets: readonly Facet[];
-  quarterTurnCount: number;
 }
 
 const AXES: readonly Axis[] = ['x', 'y', 'z'];
@@ -74,9 +72,10 @@ function projectPolyline(polyline: readonly Vertex[], quarterTurnCount: number):
   const getEllipse = memoizeByReference((circle: Circle) =>
     projectCircle(circle, quarterTurnCount),
   );
-  return polyline.map((vertex) => {
+  return polyline.map((vertex, index) => {
     const { x, y } = projectVector(rotateVector(vertex, quarterTurnCount));
-    return { x, y, ellipse: vertex.circle && getEllipse(vertex.circle) };
+    const circle = vertex.circle === polyline[index + 1]?.circle ? vertex.circle : undefined;
+    return { x, y, ellipse: circle && getEllipse(circle) };
   });
 }
 
@@ -101,7 +100,7 @@ function createRegions(surface: Surface, quarterTurnCount: number): Region[] {
       surface.facets,
     );
     const contours = polylines.map((polyline) => projectPolyline(polyline, quarterTurnCount));
-    return { shade, contours, subpaths: contours.map(createSubpath) };
+    return { shade, contours };
   });
 }
 
@@ -113,8 +112,9 @@ function createFaceTemplate(surfaces: readonly Surface[], quarterTurnCount: numb
   return {
     regions,
     bounds: enclosePoints(regions.flatMap(({ contours }) => contours.flat())),
-    frontFacets: frontSurfaces.flatMap(({ facets }) => facets),
-    quarterTurnCount,
+    frontFacets: frontSurfaces
+      .flatMap(({ facets }) => facets)
+      .map((facet) => mapVertices(facet, (vertex) => rotateVector(vertex, quarterTurnCount))),
   };
 }
 

@@ -1,6 +1,6 @@
+import type { Axis, Vector } from '@/services/diagram/space';
 import type { LibraryPart } from '@/types/partLibrary';
 
-import type { Axis, Vector } from '../space';
 import { createSection, extrudeSection, type SectionPoint } from './extrude';
 import { centerInBox, createFace, type Loop, type Shape } from './mesh';
 import { mirrorProfile, revolveProfile, revolveSegment, type Profile } from './revolve';

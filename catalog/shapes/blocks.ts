@@ -1,6 +1,6 @@
+import { STUD_PITCH_LDU, type Vector } from '@/services/diagram/space';
 import type { LibraryPart } from '@/types/partLibrary';
 
-import { STUD_PITCH_LDU, type Vector } from '../space';
 import { createBox, createSection, extrudeSection, type SectionPoint } from './extrude';
 import { translateShape, type Shape } from './mesh';
 import { createTopStuds, OPEN_STUD, SIDE_STUD } from './studs';

@@ -1,10 +1,11 @@
-import { getDotProduct, TOWARD_VIEWER, type Axis, type Vector } from '../space';
+import { Shade } from '@/services/diagram/shade';
+import { getDotProduct, type Axis, type Vector } from '@/services/diagram/space';
+
 import {
   calculateNormal,
   createFace,
   listEdges,
   reverseLoop,
-  Shade,
   type Circle,
   type Facet,
   type Loop,
@@ -56,16 +57,12 @@ function moveLoop(loop: Loop, axis: Axis, position: number): Loop {
   }));
 }
 
-function getNearestDepth({ facets }: Surface): number {
-  return Math.min(...facets.flat(2).map((vertex) => -getDotProduct(vertex, TOWARD_VIEWER)));
-}
-
 function isSmoothJoint(first: Facet, second: Facet): boolean {
   const [firstNormal, secondNormal] = [first, second].map(calculateNormal);
   return getDotProduct(firstNormal, secondNormal) > MIN_SMOOTH_JOINT_COSINE;
 }
 
-/** One surface between each two corners, back to front. A curved wall is concave, and so dark. */
+/** One surface between each two corners. A curved wall is concave, and so dark. */
 function createWalls(loop: Loop, axis: Axis, length: number): Surface[] {
   const movedEdges = listEdges(moveLoop(loop, axis, length));
   const quads = listEdges(loop).map((edge, index) => [
@@ -79,9 +76,7 @@ function createWalls(loop: Loop, axis: Axis, length: number): Surface[] {
       walls.push([quad]);
     }
   });
-  return walls
-    .map((facets) => ({ facets, shade: facets.length > 1 ? Shade.Dark : undefined }))
-    .sort((first, second) => getNearestDepth(second) - getNearestDepth(first));
+  return walls.map((facets) => ({ facets, shade: facets.length > 1 ? Shade.Dark : undefined }));
 }
 
 /** The inner walls of a hole that runs from 0 to `length` along `axis`. */

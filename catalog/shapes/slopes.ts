@@ -1,6 +1,6 @@
+import { STUD_PITCH_LDU, type Vector } from '@/services/diagram/space';
 import type { LibraryPart } from '@/types/partLibrary';
 
-import { STUD_PITCH_LDU, type Vector } from '../space';
 import { createSection, extrudeSection, type SectionPoint } from './extrude';
 import { createFace, reverseLoop, type Loop, type Shape } from './mesh';
 import { createTopStuds } from './studs';

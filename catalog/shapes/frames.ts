@@ -1,6 +1,6 @@
+import { STUD_PITCH_LDU, type Vector } from '@/services/diagram/space';
 import type { LibraryPart } from '@/types/partLibrary';
 
-import { STUD_PITCH_LDU, type Vector } from '../space';
 import { createBox, createRectangle, createSection, extrudeHole, extrudeSection } from './extrude';
 import { createCircleVertex, createFace, type Circle, type Loop, type Shape } from './mesh';
 import { createTopStuds } from './studs';

@@ -1,6 +1,4 @@
 import { getModelViewBox } from '@/services/diagram/bounds';
-import { listPieceFaces } from '@/services/diagram/partFaces';
-import { formatFace } from '@/services/diagram/paths';
 import { getPieces } from '@/services/diagram/pieces';
 import { LIBRARY_PARTS } from '@/services/partLibrary';
 import {
@@ -12,13 +10,19 @@ import {
 import { createAssembly, createPiece } from '@test/diagram/compilePieces';
 import { renderReference } from '@test/diagram/referenceRenderer';
 
-// A part picture is drawn with no compiled view, in the order of the part's shape.
-describe('the order of the faces in a shape', () => {
-  it.each(LIBRARY_PARTS)('is back to front for $name', ({ code }) => {
+import { isFrontFace, listPieceFaces } from '../../projection/partFaces';
+import { clipPartFace } from '../compilePartProjections';
+
+describe('clipPartFace', () => {
+  it.each(LIBRARY_PARTS)('leaves what the z-buffer shows of each face of $name', ({ code }) => {
     const assembly = createAssembly([createPiece(code, [0, 0, 0])]);
     const frame = createFrame(getModelViewBox(assembly, 0));
-    const paths = listPieceFaces(getPieces(assembly, 0)[0]).flatMap((face, faceIndex) =>
-      formatFace(face).map(({ pathData }) => ({ pathData, faceIndex })),
+    const faces = listPieceFaces(getPieces(assembly, 0)[0]);
+    const paths = faces.flatMap((face, faceIndex) =>
+      clipPartFace(face, faces.filter(isFrontFace)).map(({ pathData }) => ({
+        pathData,
+        faceIndex,
+      })),
     );
 
     const expected = renderReference(assembly, 0, frame, (_, faceIndex) => faceIndex);

@@ -1,4 +1,6 @@
-import type { Point } from './space';
+import type { Point } from '@/services/diagram/space';
+
+import { CIRCLE_SEGMENT_COUNT } from '../shapes/mesh';
 
 /** The projection of a circle. */
 export interface Ellipse {
@@ -7,8 +9,8 @@ export interface Ellipse {
   rotationDegrees: number;
 }
 
-/** An edge between two points of the same `ellipse` is an arc. */
 export interface ContourPoint extends Point {
+  /** Set if the edge from this point to the next is a segment of an arc. */
   ellipse?: Ellipse;
 }
 
@@ -18,54 +20,60 @@ export interface ContourPoint extends Point {
  */
 export type Contour = readonly ContourPoint[];
 
-/** A contour as path data that is valid at any position: "M", `start`, then `commands`. */
+/** A contour as path data: its start in tenths of an LDU, and commands relative to that. */
 export interface Subpath {
-  start: Point;
+  xTenths: number;
+  yTenths: number;
   commands: string;
 }
 
 /** An arc near 180° is ill-conditioned, unless it ends exactly on its major axis. */
-const MAX_TILTED_ARC_SEGMENT_COUNT = 8;
+const MAX_ARC_SEGMENT_COUNT = 8;
 
-function roundCoordinate(value: number): number {
-  return Math.round(value * 10) / 10;
+export function countTenths(value: number): number {
+  return Math.round(value * 10);
 }
 
-function isClosed(contour: Contour): boolean {
+function roundCoordinate(value: number): number {
+  return countTenths(value) / 10;
+}
+
+export function isClosed(contour: Contour): boolean {
   const last = contour[contour.length - 1];
   return contour[0].x === last.x && contour[0].y === last.y;
 }
 
-/** Restarts a closed contour at the point with the lowest value. An open one is left as it is. */
-export function startAtMinimum(contour: Contour, getValue: (point: Point) => number): Contour {
+/** Restarts a closed contour at its leftmost point, where an arc ends in any case. */
+function startAtLeft(contour: Contour): Contour {
   if (!isClosed(contour)) {
     return contour;
   }
-  const values = contour.map(getValue);
-  const startIndex = values.indexOf(Math.min(...values));
+  const [leftmost] = [...contour].sort((first, second) => first.x - second.x || first.y - second.y);
+  const startIndex = contour.indexOf(leftmost);
   return [...contour.slice(startIndex, -1), ...contour.slice(0, startIndex + 1)];
 }
 
 /** An arc ends where it leaves its ellipse or reverses its horizontal direction. */
 function countArcSegments(contour: Contour, startIndex: number, ellipse: Ellipse): number {
-  const maxCount = ellipse.rotationDegrees === 0 ? Infinity : MAX_TILTED_ARC_SEGMENT_COUNT;
-  const isRightward = contour[startIndex + 1].x > contour[startIndex].x;
-  let index = startIndex;
+  const isRightward = (index: number): boolean => contour[index + 1].x > contour[index].x;
+  let endIndex = startIndex;
   while (
-    index - startIndex < maxCount &&
-    contour[index + 1]?.ellipse === ellipse &&
-    contour[index + 1].x > contour[index].x === isRightward
+    endIndex < contour.length - 1 &&
+    contour[endIndex].ellipse === ellipse &&
+    isRightward(endIndex) === isRightward(startIndex)
   ) {
-    index += 1;
+    endIndex += 1;
   }
-  return index - startIndex;
+  const count = endIndex - startIndex;
+  const endsOnMajorAxis = ellipse.rotationDegrees === 0 && count === CIRCLE_SEGMENT_COUNT / 2;
+  return endsOnMajorAxis ? count : Math.min(count, MAX_ARC_SEGMENT_COUNT);
 }
 
 /** Subtracts rounded positions, so that rounding errors don't accumulate along a contour. */
 function getDisplacement(start: Point, end: Point): Point {
   return {
-    x: roundCoordinate(roundCoordinate(end.x) - roundCoordinate(start.x)),
-    y: roundCoordinate(roundCoordinate(end.y) - roundCoordinate(start.y)),
+    x: (countTenths(end.x) - countTenths(start.x)) / 10,
+    y: (countTenths(end.y) - countTenths(start.y)) / 10,
   };
 }
 
@@ -82,7 +90,7 @@ function formatArc(start: Point, via: Point, end: Point, ellipse: Ellipse): stri
 }
 
 export function createSubpath(contour: Contour): Subpath {
-  const points = startAtMinimum(contour, ({ x }) => x);
+  const points = startAtLeft(contour);
   let commands = '';
   let index = 0;
   while (index < points.length - 1) {
@@ -102,30 +110,13 @@ export function createSubpath(contour: Contour): Subpath {
       index += 1;
     }
   }
-  return { start: points[0], commands: commands.replace(/ -/g, '-') };
-}
-
-/** Converting a fraction to text is slow, and faces on the stud grid share most coordinates. */
-function createCoordinateFormatter(prefix: string): (value: number) => string {
-  const textByTenthCount = new Map<number, string>();
-  return (value) => {
-    const tenthCount = Math.round(value * 10);
-    let text = textByTenthCount.get(tenthCount);
-    if (!text) {
-      text = `${prefix}${tenthCount / 10}`;
-      textByTenthCount.set(tenthCount, text);
-    }
-    return text;
+  return {
+    xTenths: countTenths(points[0].x),
+    yTenths: countTenths(points[0].y),
+    commands: commands.replace(/ -/g, '-'),
   };
 }
 
-const formatStartX = createCoordinateFormatter('M');
-const formatStartY = createCoordinateFormatter(' ');
-
-export function formatSubpaths(subpaths: readonly Subpath[], position: Point): string {
-  let pathData = '';
-  for (const { start, commands } of subpaths) {
-    pathData += formatStartX(position.x + start.x) + formatStartY(position.y + start.y) + commands;
-  }
-  return pathData;
+export function formatSubpath({ xTenths, yTenths, commands }: Subpath): string {
+  return `M${xTenths / 10} ${yTenths / 10}${commands}`;
 }

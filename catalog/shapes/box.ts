@@ -1,6 +1,6 @@
-import type { Vector } from '@/services/diagram/space';
+import { addVectors, type Vector } from '@/services/diagram/space';
 
-import type { Axis } from '../../authoring/types';
+import type { Axis } from '../authoring/types';
 
 export interface Box {
   minimum: Vector;
@@ -44,4 +44,8 @@ export function doBoxesOverlap(first: Box, second: Box): boolean {
       first.minimum[dimension] < second.maximum[dimension] - TOLERANCE_LDU &&
       second.minimum[dimension] < first.maximum[dimension] - TOLERANCE_LDU,
   );
+}
+
+export function translateBox({ minimum, maximum }: Box, offset: Vector): Box {
+  return { minimum: addVectors(minimum, offset), maximum: addVectors(maximum, offset) };
 }

@@ -1,7 +1,8 @@
+import { Shade } from '@/services/diagram/shade';
+import { PLATE_HEIGHT_LDU, STUD_PITCH_LDU, type Axis } from '@/services/diagram/space';
 import type { LibraryPart } from '@/types/partLibrary';
 
-import { PLATE_HEIGHT_LDU, STUD_PITCH_LDU, type Axis } from '../space';
-import { createFace, Shade, translateShape, type Shape, type Surface } from './mesh';
+import { createFace, translateShape, type Shape, type Surface } from './mesh';
 import { revolveSegment } from './revolve';
 
 /** The outline completes the true radius of 6, which would pierce a round 2 × 2 part above. */
@@ -27,8 +28,9 @@ export const OPEN_STUD = createOpenStud('y');
 export const SIDE_STUD = createOpenStud('z');
 
 export function createTopStuds(part: LibraryPart, stud: Shape = SOLID_STUD): Shape {
+  const faces = stud.map((face) => ({ ...face, isDetail: true }));
   return part.topStudCells.flatMap(([x, z]) =>
-    translateShape(stud, {
+    translateShape(faces, {
       x: (x + 0.5) * STUD_PITCH_LDU,
       y: part.heightPlates * PLATE_HEIGHT_LDU,
       z: (z + 0.5) * STUD_PITCH_LDU,

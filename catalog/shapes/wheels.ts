@@ -1,12 +1,12 @@
+import { Shade } from '@/services/diagram/shade';
+import type { Vector } from '@/services/diagram/space';
 import type { LibraryPart } from '@/types/partLibrary';
 
-import type { Vector } from '../space';
 import { createBox } from './extrude';
 import {
   centerInBox,
   createFace,
   listEdges,
-  Shade,
   translateShape,
   type Shape,
   type Surface,
@@ -27,7 +27,6 @@ const INNER_RADIUS_LDU_BY_TIRE_CODE: Readonly<Record<string, number>> = { 3641: 
 
 export function createWheelHolder(part: LibraryPart, size: Vector): Shape {
   const side = size.x / 2;
-  // The shoulder is a face of its own, because it is outside the wheel that covers the rest.
   const pin: Profile = [
     [PIN_RADIUS_LDU, side],
     [PIN_RADIUS_LDU, side + PIN_SHOULDER_LENGTH_LDU],

@@ -1,7 +1,7 @@
+import { getPartSize, type Vector } from '@/services/diagram/space';
 import type { LibraryPart, PartKind } from '@/types/partLibrary';
 import { memoizeByReference } from '@/utils/collections';
 
-import { PLATE_HEIGHT_LDU, STUD_PITCH_LDU, type Vector } from '../space';
 import { createBlock, createJumper, createSideStudBrick, createTile } from './blocks';
 import { createAxle, createPin } from './connectors';
 import { createArch, createWindow } from './frames';
@@ -32,15 +32,6 @@ const SHAPE_FACTORIES: Record<PartKind, (part: LibraryPart, size: Vector) => Sha
   axle: createAxle,
   side_stud_brick: createSideStudBrick,
 };
-
-/** The bounding box in LDU, without studs and holder pins. */
-export function getPartSize(part: LibraryPart): Vector {
-  return {
-    x: part.sizeX * STUD_PITCH_LDU,
-    y: part.heightPlates * PLATE_HEIGHT_LDU,
-    z: part.sizeZ * STUD_PITCH_LDU,
-  };
-}
 
 export const getPartShape = memoizeByReference((part: LibraryPart): Shape =>
   SHAPE_FACTORIES[part.kind](part, getPartSize(part)),

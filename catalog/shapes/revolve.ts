@@ -1,10 +1,11 @@
-import { ORIGIN, type Axis } from '../space';
+import { Shade } from '@/services/diagram/shade';
+import { ORIGIN, type Axis } from '@/services/diagram/space';
+
 import {
   createFace,
   createRing,
   listEdges,
   reverseLoop,
-  Shade,
   type Loop,
   type Shape,
   type Surface,
@@ -36,13 +37,11 @@ export function revolveSegment(axis: Axis, start: ProfilePoint, end: ProfilePoin
   };
 }
 
-/** One face per segment, around an axis through the origin, from its negative end. */
+/** One face per segment, around an axis through the origin. */
 export function revolveProfile(axis: Axis, profile: Profile): Shape {
-  const faces = profile
+  return profile
     .slice(1)
     .map((end, index) => createFace(revolveSegment(axis, profile[index], end)));
-  const isHole = profile[0][1] > profile[profile.length - 1][1];
-  return isHole ? faces.reverse() : faces;
 }
 
 /** The same profile on the other side of position 0. */

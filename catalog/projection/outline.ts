@@ -1,6 +1,6 @@
 import { groupBy } from '@/utils/collections';
 
-import { listEdges, type Facet, type Vertex } from './shapes/mesh';
+import { listEdges, type Facet, type Vertex } from '../shapes/mesh';
 
 /** Maps the start of each directed edge to its end. */
 type EdgeMap = Map<Vertex, Vertex>;

@@ -1,13 +1,15 @@
+import { Shade } from '@/services/diagram/shade';
+import { PLATE_HEIGHT_LDU, type Vector } from '@/services/diagram/space';
 import type { LibraryPart } from '@/types/partLibrary';
 
-import { ORIGIN, PLATE_HEIGHT_LDU, type Vector } from '../space';
 import { createAxleSection } from './connectors';
-import { createFace, createRing, reverseLoop, Shade, translateShape, type Shape } from './mesh';
-import { revolveProfile, revolveSegment, type Profile } from './revolve';
+import { createFace, reverseLoop, translateShape, type Shape } from './mesh';
+import { revolveProfile, type Profile } from './revolve';
 import { createTopStuds, OPEN_STUD } from './studs';
 
 const FOOT_RADIUS_LDU = 8;
 const FOOT_HEIGHT_LDU = 4.5;
+const INLAY_HEIGHT_LDU = 0.1;
 const CONE_TOP_RADIUS_LDU = { narrow: 7, wide: 9 };
 
 /** A round 1 × 1 part stands on a narrower foot, which fits between four studs. */
@@ -25,11 +27,17 @@ function centerOnFootprint(shape: Shape, size: Vector): Shape {
 
 /** The axle hole is too narrow to see through from above, so it is a dark inlay. */
 function createWideBody(radius: number, height: number): Shape {
-  const rim = createRing({ axis: 'y', radius, center: { ...ORIGIN, y: height } });
-  const hole = createAxleSection('y', [0, 0]).map((vertex) => ({ ...vertex, y: height }));
+  const hole = createAxleSection('y', [0, 0]).map((vertex) => ({
+    ...vertex,
+    y: height + INLAY_HEIGHT_LDU,
+  }));
   return [
-    createFace(revolveSegment('y', [radius, 0], [radius, height])),
-    createFace({ facets: [[rim, hole]] }, { facets: [[reverseLoop(hole)]], shade: Shade.Hole }),
+    ...revolveProfile('y', [
+      [radius, 0],
+      [radius, height],
+      [0, height],
+    ]),
+    { ...createFace({ facets: [[reverseLoop(hole)]], shade: Shade.Hole }), isDetail: true },
   ];
 }
 

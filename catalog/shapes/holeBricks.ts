@@ -1,6 +1,7 @@
+import { Shade } from '@/services/diagram/shade';
+import type { Vector } from '@/services/diagram/space';
 import type { LibraryPart } from '@/types/partLibrary';
 
-import type { Vector } from '../space';
 import {
   COLLAR_DEPTH_LDU,
   COLLAR_RADIUS_LDU,
@@ -8,7 +9,7 @@ import {
   SHAFT_RADIUS_LDU,
 } from './connectors';
 import { createBox, extrudeHole } from './extrude';
-import { createFace, createRing, Shade, translateShape, type Shape } from './mesh';
+import { createFace, createRing, translateShape, type Shape } from './mesh';
 import { revolveProfile } from './revolve';
 import { createTopStuds, OPEN_STUD } from './studs';
 
@@ -27,8 +28,7 @@ function createPinHoleBody(size: Vector, centers: readonly Vector[]): Shape {
   const holes = centers.map((center) =>
     createRing({ axis: 'z', center, radius: COLLAR_RADIUS_LDU }),
   );
-  // Equal faces of all bores are adjacent, so that a part picture joins them into one path.
-  const bores = bore.flatMap((face) => centers.flatMap((center) => translateShape([face], center)));
+  const bores = centers.flatMap((center) => translateShape(bore, center));
   return [...bores, ...createBox(size, holes)];
 }
 

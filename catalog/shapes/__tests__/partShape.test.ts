@@ -1,7 +1,7 @@
+import { addVectors, getPartSize } from '@/services/diagram/space';
 import { getLibraryPart, LIBRARY_PARTS } from '@/services/partLibrary';
 
-import { getPartShape, getPartSize } from '../shapes/partShape';
-import { addVectors } from '../space';
+import { getPartShape } from '../partShape';
 
 /** What sticks out of the bounding box: holder pins along x, and a side stud along z. */
 const PROTRUSIONS_LDU = { 4600: { x: 28 }, 2926: { x: 28 }, 87087: { z: 4 } };

@@ -1,11 +1,8 @@
-import { addVectors, ORIGIN, scaleVector, type Axis, type Vector } from '../space';
+import type { ShadeIndex } from '@/services/diagram/shade';
+import { addVectors, ORIGIN, scaleVector, type Axis, type Vector } from '@/services/diagram/space';
 
 export const CIRCLE_SEGMENT_COUNT = 24;
 const FULL_TURN_RADIANS = 2 * Math.PI;
-
-/** In paint order: within one face, a darker shade may be painted over a lighter one. */
-export const Shade = { Light: 0, Medium: 1, Dark: 2, Hole: 3 } as const;
-export type ShadeIndex = (typeof Shade)[keyof typeof Shade];
 
 export interface Circle {
   axis: Axis;
@@ -28,13 +25,15 @@ export interface Surface {
   shade?: ShadeIndex;
 }
 
-/** The unit of visibility and draw order. Its surfaces never overlap each other in any view. */
+/** The unit of visibility. Its surfaces never overlap each other in any view. */
 export interface Face {
   surfaces: readonly Surface[];
   offset: Vector;
+  /** A stud or an inlay, which is painted over the part's body and keeps a thin outline. */
+  isDetail?: boolean;
 }
 
-/** A part's faces at `quarterTurnCount` 0, listed back to front as seen from the front right. */
+/** A part's faces at `quarterTurnCount` 0. */
 export type Shape = readonly Face[];
 
 export function createFace(...surfaces: Surface[]): Face {
@@ -49,6 +48,10 @@ export function translateShape(shape: Shape, offset: Partial<Vector>): Shape {
 /** Moves a shape that was built around the origin to the center of a box of `size`. */
 export function centerInBox(shape: Shape, size: Vector): Shape {
   return translateShape(shape, scaleVector(size, 0.5));
+}
+
+export function mapVertices(facet: Facet, transform: (vertex: Vertex) => Vertex): Facet {
+  return facet.map((loop) => loop.map(transform));
 }
 
 export function reverseLoop(loop: Loop): Loop {
