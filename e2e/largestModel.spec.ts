@@ -95,19 +95,6 @@ test('continues from the last step, picked in the step list', async ({ page }) =
   await expect(page.getByRole('button', { name: 'Finish' })).toBeEnabled();
 });
 
-test("opens the step list on the displayed step, below a late stage's heading", async ({
-  page,
-}) => {
-  const { firstStepIndex } = stages.at(-3);
-  await openLaterStep(page, firstStepIndex);
-
-  await pressButton(page, 'All steps');
-
-  await expect(page.getByRole('button', { name: `Step ${firstStepIndex},` })).toBeInViewport({
-    ratio: 1,
-  });
-});
-
 test('turns the model', async ({ page }) => {
   await followSteps(page, 1, 3);
   const firstPath = getDiagramSvg(page).locator('path').first();

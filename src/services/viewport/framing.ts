@@ -19,7 +19,7 @@ export interface StepView {
   viewIndex: ViewIndex;
 }
 
-export interface FrameRequest extends StepView {
+interface FrameRequest extends StepView {
   /** In points. */
   area: Size;
 }

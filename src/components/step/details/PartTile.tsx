@@ -11,9 +11,9 @@ import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { Part } from '@/types/records';
 import { preventDimensionBreaks } from '@/utils/text';
 
+import { estimateTextWidth } from './estimateTextWidth';
 import { TILE_PADDING_POINTS, type TileLayout } from './tileLayout';
 
-const DIGIT_WIDTH_TO_FONT_SIZE_RATIO = 0.62;
 /** The quantity and the picture take at most this share of the panel. */
 const PANEL_CONTENT_WIDTH_RATIO = 0.86;
 const MIN_PICTURE_WIDTH_RATIO = 0.35;
@@ -33,11 +33,8 @@ export function PartTile({
   const { fontScale } = useScreenLayout();
   const colorName = getColorName(colorHex);
   const quantityText = `${quantity}×`;
-  const quantityWidth =
-    quantityText.length *
-    quantityFontSize *
-    DIGIT_WIDTH_TO_FONT_SIZE_RATIO *
-    Math.min(fontScale, MAX_TITLE_FONT_SCALE);
+  const quantityScale = Math.min(fontScale, MAX_TITLE_FONT_SCALE);
+  const quantityWidth = estimateTextWidth(quantityText, quantityFontSize * quantityScale);
   const freeWidth = panel.width * PANEL_CONTENT_WIDTH_RATIO - quantityWidth;
   return (
     <View

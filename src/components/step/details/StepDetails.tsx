@@ -9,13 +9,13 @@ import { spacing } from '@/theme/theme';
 import { getDetailsLayout } from './detailsLayout';
 import { PartTiles } from './PartTiles';
 import { StepScrollView } from './StepScrollView';
-import { MAX_TILE_COLUMN_COUNT } from './tileLayout';
+import { hasLongLabels, MAX_TILE_COLUMN_COUNT } from './tileLayout';
 
 interface StepDetailsProps {
   step: StepContent;
 }
 
-/** The parts and text below a picture. The text comes first if the parts take several rows. */
+/** The parts and text below a picture. The text comes first if the parts could push it away. */
 export const StepDetails = memo(function StepDetails({
   step: { index, text, parts },
 }: StepDetailsProps): ReactElement {
@@ -24,7 +24,7 @@ export const StepDetails = memo(function StepDetails({
     text,
     screenLayout,
   );
-  const isTextFirst = screenLayout.hasLargeText || parts.length > MAX_TILE_COLUMN_COUNT;
+  const isTextFirst = hasLongLabels(parts, screenLayout) || parts.length > MAX_TILE_COLUMN_COUNT;
   const instruction = (
     <AppText variant="step" style={[styles.instruction, fontStyle]}>
       {text}

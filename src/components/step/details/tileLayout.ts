@@ -14,6 +14,8 @@ export const MAX_TILE_COLUMN_COUNT = 4;
 /** Every library part's name is within this length. A longer one needs a wide tile. */
 const MAX_COLUMN_NAME_LENGTH = 24;
 const MIN_WIDE_TILE_WIDTH_POINTS = 280;
+const MIN_MEDIUM_TILE_WIDTH_POINTS = 145;
+const MIN_SMALL_TILE_WIDTH_POINTS = 114;
 const MIN_PANEL_HEIGHT_POINTS = 28;
 /** Leaves most of a wide tile to long labels. */
 const COMPACT_PANEL_HEIGHT_POINTS = 62;
@@ -33,7 +35,7 @@ export interface TileLayout extends TileTypography {
   panel: Size;
 }
 
-function hasLongLabels(parts: readonly Part[], { hasLargeText }: ScreenLayout): boolean {
+export function hasLongLabels(parts: readonly Part[], { hasLargeText }: ScreenLayout): boolean {
   return hasLargeText || parts.some((part) => part.name.length > MAX_COLUMN_NAME_LENGTH);
 }
 
@@ -52,13 +54,13 @@ function getTileTypography(tileWidth: number): TileTypography {
       labelStyle: { fontSize: 15, lineHeight: 20, paddingHorizontal: 12 },
     };
   }
-  if (tileWidth >= 145) {
+  if (tileWidth >= MIN_MEDIUM_TILE_WIDTH_POINTS) {
     return {
       quantityFontSize: 22,
       labelStyle: { fontSize: 13, lineHeight: 16, paddingHorizontal: 8 },
     };
   }
-  if (tileWidth >= 114) {
+  if (tileWidth >= MIN_SMALL_TILE_WIDTH_POINTS) {
     return {
       quantityFontSize: 20,
       labelStyle: { fontSize: 12, lineHeight: 15, paddingHorizontal: 4 },
