@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  cover: { width: '58%', maxHeight: '100%', aspectRatio: 1 },
+  cover: { width: '68%', maxHeight: '100%', aspectRatio: 1 },
 });
