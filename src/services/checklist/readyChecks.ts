@@ -4,7 +4,7 @@ import type { Part, PartCheck } from '@/types/records';
 import type { WorkshopChanges, WorkshopData } from '@/types/workshop';
 import { memoizeByReference } from '@/utils/collections';
 
-export type ChecklistData = Pick<WorkshopData, 'parts' | 'sessions' | 'partChecks'>;
+type ChecklistData = Pick<WorkshopData, 'parts' | 'sessions' | 'partChecks'>;
 
 /** Keyed by `partId`. */
 export type ReadyChecks = ReadonlyMap<string, PartCheck>;
