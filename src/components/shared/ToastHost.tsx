@@ -1,12 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
-import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import {
@@ -21,6 +20,8 @@ import { MAX_FONT_SCALE, typography } from '@/theme/typography';
 const HEADER_CLEARANCE_POINTS = 48;
 /** Clears the tab bar and a screen's main button. */
 const BOTTOM_BAR_CLEARANCE_POINTS = 72;
+/** Where the message would be narrower, the button wraps below it. */
+const MIN_MESSAGE_WIDTH_POINTS = 100;
 
 /**
  * A message appears below the header, clear of a step's text and a sheet's fields. Above an open
@@ -29,7 +30,7 @@ const BOTTOM_BAR_CLEARANCE_POINTS = 72;
 export function ToastHost(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { hasLargeText } = useScreenLayout();
+  const { fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const clearance = {
@@ -54,8 +55,7 @@ export function ToastHost(): ReactElement {
         style: styles.toast,
         toastContentStyle: styles.content,
         textContainerStyle: styles.textRow,
-        // With large text the button wraps below the message.
-        titleStyle: { ...styles.title, flexBasis: hasLargeText ? '100%' : 0 },
+        titleStyle: { ...styles.title, flexBasis: MIN_MESSAGE_WIDTH_POINTS * fontScale },
         buttonsStyle: styles.buttons,
       }}
     />
@@ -83,6 +83,7 @@ const createStyles = ({ colors }: Theme) =>
     title: {
       ...typography.bodyStrong,
       flexGrow: 1,
+      flexShrink: 1,
       paddingVertical: spacing.sm,
       fontWeight: 'normal',
       color: colors.onHero,
