@@ -15,7 +15,7 @@ import { compilePartAssets } from './partAssets';
 import { ASSETS_DIRECTORY } from './paths';
 
 /** Both maps are keyed by the path within assets/catalog/. */
-export interface CatalogAssets {
+interface CatalogAssets {
   textFiles: ReadonlyMap<string, string>;
   imageSvgs: ReadonlyMap<string, string>;
 }

@@ -1,6 +1,6 @@
 import { Resvg } from '@resvg/resvg-js';
 
-export interface SheetCell {
+interface SheetCell {
   /** A square SVG document of the sheet's `pictureSize`. */
   svg: string;
   heading: string;

@@ -2,7 +2,7 @@ import type { StepSource } from '../authoring/types';
 import { type Body, createBody } from './physics/body';
 import { findJointKind, type JointKind } from './physics/joints';
 
-export interface Joint {
+interface Joint {
   kind: JointKind;
   other: PlacedBody;
 }

@@ -2,7 +2,7 @@ import type { Piece } from '../authoring/types';
 import { getPartSpec } from '../data/partSpecs';
 import type { PlacedBody } from './simulateBuild';
 
-export type RuleName =
+type RuleName =
   | 'color'
   | 'overlap'
   | 'wheels'

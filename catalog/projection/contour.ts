@@ -117,6 +117,11 @@ export function createSubpath(contour: Contour): Subpath {
   };
 }
 
-export function formatSubpath({ xTenths, yTenths, commands }: Subpath): string {
-  return `M${xTenths / 10} ${yTenths / 10}${commands}`;
+/** Its path data in three fragments, each of which many subpaths share. */
+export function listFragments({ xTenths, yTenths, commands }: Subpath): string[] {
+  return [`M${xTenths / 10}`, ` ${yTenths / 10}`, commands];
+}
+
+export function formatSubpath(subpath: Subpath): string {
+  return listFragments(subpath).join('');
 }

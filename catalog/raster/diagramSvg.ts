@@ -24,7 +24,7 @@ interface StepSvgOptions extends ModelSvgOptions {
 }
 
 /** A complete `<svg>` element with a transparent background. */
-export function formatSvg(
+function formatSvg(
   paths: readonly DiagramPath[],
   viewBox: Bounds,
   size: Size,

@@ -11,7 +11,7 @@ import {
   type Surface,
 } from './mesh';
 
-export type ProfilePoint = readonly [radius: number, position: number];
+type ProfilePoint = readonly [radius: number, position: number];
 
 /**
  * A segment that advances along the axis faces outward, and one that returns lines a hole. One

@@ -1,7 +1,8 @@
 import { getLastStepIndex } from '@/services/diagram/pieces';
-import { encodeView, type SubpathRecord } from '@/services/diagram/viewEncoding';
+import { encodeView, type RangedRecord } from '@/services/diagram/viewEncoding';
 import { VIEW_INDEXES, type Assembly, type CompiledViews, type ViewIndex } from '@/types/geometry';
 
+import { listFragments } from '../projection/contour';
 import { assignLayers } from './layers';
 import { createOccluderSearch } from './occluderSearch';
 import { listSceneFaces } from './sceneFaces';
@@ -11,8 +12,8 @@ import { listClippings, listVisibleSubpaths } from './visibleSubpaths';
 export function listRegionRecords(
   assembly: Assembly,
   viewIndex: ViewIndex,
-  getCommandsIndex: (commands: string) => number,
-): SubpathRecord[][] {
+  getFragmentIndex: (fragment: string) => number,
+): RangedRecord[][] {
   const stepCount = getLastStepIndex(assembly);
   const faces = listSceneFaces(assembly, viewIndex);
   const findOccluders = createOccluderSearch(faces);
@@ -20,29 +21,36 @@ export function listRegionRecords(
   return faces.flatMap((face, faceIndex) => {
     const clippings = listClippings(face, findOccluders(face));
     return face.template.regions.map((region) =>
-      listVisibleSubpaths(region, face, clippings).map((subpath) => ({
-        ...subpath,
-        lastStepIndex: subpath.lastStepIndex ?? stepCount,
-        layerIndex: layerIndexes[faceIndex],
-        placementIndex: face.placementIndex,
-        commandsIndex: getCommandsIndex(subpath.commands),
-      })),
+      listVisibleSubpaths(region, face, clippings).map((subpath) => {
+        const [startXIndex, startYIndex, commandsIndex] =
+          listFragments(subpath).map(getFragmentIndex);
+        return {
+          firstStepIndex: subpath.firstStepIndex,
+          lastStepIndex: subpath.lastStepIndex ?? stepCount,
+          layerIndex: layerIndexes[faceIndex],
+          placementIndex: face.placementIndex,
+          shade: region.shade,
+          startXIndex,
+          startYIndex,
+          commandsIndex,
+        };
+      }),
     );
   });
 }
 
 /** The placements' `stepIndex` starts at 1 and never decreases. */
 export function compileViews(assembly: Assembly): CompiledViews {
-  const indexesByCommands = new Map<string, number>();
+  const indexesByFragment = new Map<string, number>();
 
-  function internCommands(commands: string): number {
-    const index = indexesByCommands.get(commands) ?? indexesByCommands.size;
-    indexesByCommands.set(commands, index);
+  function internFragment(fragment: string): number {
+    const index = indexesByFragment.get(fragment) ?? indexesByFragment.size;
+    indexesByFragment.set(fragment, index);
     return index;
   }
 
   const views = VIEW_INDEXES.map((viewIndex) =>
-    encodeView(listRegionRecords(assembly, viewIndex, internCommands).flat()),
+    encodeView(listRegionRecords(assembly, viewIndex, internFragment).flat()),
   );
-  return { views, pathCommands: [...indexesByCommands.keys()] };
+  return { views, pathFragments: [...indexesByFragment.keys()] };
 }

@@ -21,7 +21,7 @@ export interface Run {
 }
 
 /** The viewer looks down, so of two points on one line of sight the higher one is nearer. */
-export interface FacetRun extends Run {
+interface FacetRun extends Run {
   startHeight: number;
   heightPerColumn: number;
 }

@@ -1,4 +1,3 @@
-import type { ShadeIndex } from '@/services/diagram/shade';
 import { groupBy } from '@/utils/collections';
 
 import { formatSubpath, type Subpath } from '../projection/contour';
@@ -7,15 +6,14 @@ import { listSubpaths } from '../projection/partFaces';
 import { subtractOccluders } from './occlusion';
 import type { SceneFace } from './sceneFaces';
 
-export interface VisibleSubpath extends Subpath {
-  shade: ShadeIndex;
+interface VisibleSubpath extends Subpath {
   firstStepIndex: number;
   /** Unset if it shows in the finished model. */
   lastStepIndex?: number;
 }
 
 /** The faces that are cut out of a face from `stepIndex` on. */
-export interface Clipping {
+interface Clipping {
   stepIndex: number;
   occluders: readonly SceneFace[];
 }
@@ -58,7 +56,6 @@ export function listVisibleSubpaths(
       const pathData = formatSubpath(subpath);
       visibleSubpaths.set(pathData, {
         ...subpath,
-        shade: region.shade,
         firstStepIndex: visibleSubpaths.get(pathData)?.firstStepIndex ?? stepIndex,
         lastStepIndex: nextClipping && nextClipping.stepIndex - 1,
       });

@@ -17,7 +17,7 @@ export interface Placement {
   quarterTurnCount: QuarterTurnCount;
 }
 
-export interface PartAppearance {
+interface PartAppearance {
   code: string;
   colorHex: string;
 }
@@ -40,8 +40,8 @@ export type CompiledView = readonly number[];
 export interface CompiledViews {
   /** Indexed by `ViewIndex`. */
   views: readonly CompiledView[];
-  /** The distinct outlines in `views`, as SVG path commands relative to their start. */
-  pathCommands: readonly string[];
+  /** The distinct pieces of SVG path data that `views` refer to. */
+  pathFragments: readonly string[];
 }
 
 export interface ModelGeometry extends Assembly, CompiledViews {

@@ -1,5 +1,6 @@
 import { LIBRARY_COLORS } from '@/services/partLibrary';
 
+import { listIndexes } from '../../catalog/authoring/footprint';
 import { createPiece, GLASS } from './compilePieces';
 
 const GREEN = '#237841';
@@ -12,10 +13,6 @@ const HOUSES = [
   { x: 2, z: 23, courseCount: 9 },
   { x: 18, z: 18, courseCount: 5 },
 ];
-
-function listIndexes(length) {
-  return Array.from({ length }, (_, index) => index);
-}
 
 /** A ring of 1 × 2 bricks, 8 studs square. Odd courses are transposed, which staggers the seams. */
 function createCourse(courseIndex, colorHex) {

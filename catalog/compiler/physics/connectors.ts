@@ -13,7 +13,7 @@ import {
   TOLERANCE_LDU,
 } from '../../shapes/box';
 
-export type ConnectorKind = 'hole' | 'axle_hole' | 'pin' | 'axle' | 'holder_pin' | 'wheel' | 'tire';
+type ConnectorKind = 'hole' | 'axle_hole' | 'pin' | 'axle' | 'holder_pin' | 'wheel' | 'tire';
 
 /** A horizontal cylinder that joins pieces from the side. Lengths are in LDU. */
 export interface Connector {

@@ -13,7 +13,7 @@ export interface Paint {
 }
 
 /** In LDU. */
-export interface StrokeWidths {
+interface StrokeWidths {
   regular: number;
   bold: number;
 }

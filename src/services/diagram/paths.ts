@@ -5,6 +5,8 @@ import { getBrightness } from './colorMixing';
 import { SHADES, type ShadeIndex } from './shade';
 import { Layer, type SubpathRecord } from './viewEncoding';
 
+const SHADE_COUNT = SHADES.length;
+
 /** One SVG element. */
 export interface DiagramPath {
   /** Unique in a diagram, and stable between steps so that unchanged elements are kept. */
@@ -17,22 +19,6 @@ export interface DiagramPath {
   isBold?: boolean;
   pathData: string;
 }
-
-/** Converting a fraction to text is slow, and faces on the stud grid share most coordinates. */
-function createCoordinateFormatter(prefix: string): (tenths: number) => string {
-  const textByTenths = new Map<number, string>();
-  return (tenths) => {
-    let text = textByTenths.get(tenths);
-    if (!text) {
-      text = `${prefix}${tenths / 10}`;
-      textByTenths.set(tenths, text);
-    }
-    return text;
-  };
-}
-
-const formatStartX = createCoordinateFormatter('M');
-const formatStartY = createCoordinateFormatter(' ');
 
 /**
  * For each placement, the rank of its color from dark to light. Of two faces that share an edge the
@@ -58,22 +44,25 @@ export function joinRecords(
   records: readonly SubpathRecord[],
   newStepIndex?: number,
 ): DiagramPath[] {
-  const { parts, placements, pathCommands } = geometry;
+  const { parts, placements, pathFragments } = geometry;
   const colorRanks = getColorRanks(geometry);
   const paths = new Map<number, DiagramPath>();
-  for (const { layerIndex, placementIndex, shade, xTenths, yTenths, commandsIndex } of records) {
-    const { partId, stepIndex } = placements[placementIndex];
-    const isNew = stepIndex === newStepIndex;
+  for (const record of records) {
+    const { layerIndex, placementIndex, shade } = record;
+    const isNew = placements[placementIndex].stepIndex === newStepIndex;
     const rank = getLayerRank(layerIndex, isNew) * placements.length + colorRanks[placementIndex];
-    const key = rank * SHADES.length + shade;
-    const pathData = formatStartX(xTenths) + formatStartY(yTenths) + pathCommands[commandsIndex];
-    const path = paths.get(key);
-    if (path) {
-      path.pathData += pathData;
-    } else {
+    const key = rank * SHADE_COUNT + shade;
+    let path = paths.get(key);
+    if (!path) {
+      const { colorHex } = parts[placements[placementIndex].partId];
       const isBold = isNew && layerIndex !== Layer.Detail;
-      paths.set(key, { key, colorHex: parts[partId].colorHex, shade, isNew, isBold, pathData });
+      path = { key, colorHex, shade, isNew, isBold, pathData: '' };
+      paths.set(key, path);
     }
+    path.pathData +=
+      pathFragments[record.startXIndex] +
+      pathFragments[record.startYIndex] +
+      pathFragments[record.commandsIndex];
   }
   return [...paths.values()].sort((first, second) => first.key - second.key);
 }

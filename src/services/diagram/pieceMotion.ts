@@ -8,7 +8,7 @@ import { getDotProduct, projectVector, scaleVector, TOWARD_VIEWER, type Point } 
 import { decodeStep } from './viewEncoding';
 
 /** New pieces that move together. */
-export interface MovingGroup {
+interface MovingGroup {
   /** Where the pieces start, relative to their final position, in projected LDU. */
   startOffset: Point;
   paths: readonly DiagramPath[];

@@ -6,35 +6,30 @@ import { SHADES, type ShadeIndex } from './shade';
 /** Faces of one layer never overlap, so those of one paint are joined. Glass has several layers. */
 export const Layer = { Body: 0, Detail: 1, FirstGlass: 2 } as const;
 
-/** An instruction to draw one subpath of a face, from `firstStepIndex` to `lastStepIndex`. */
+/** An instruction to draw one subpath of a face. */
 export interface SubpathRecord {
-  firstStepIndex: number;
-  lastStepIndex: number;
   layerIndex: number;
   placementIndex: number;
   shade: ShadeIndex;
-  /** The start of the subpath, in tenths of a projected LDU. */
-  xTenths: number;
-  yTenths: number;
-  /** The index of the rest of its path data in `ModelGeometry.pathCommands`. */
+  /** These three entries of `ModelGeometry.pathFragments` make up its path data. */
+  startXIndex: number;
+  startYIndex: number;
   commandsIndex: number;
 }
 
-interface BitField {
-  name: keyof SubpathRecord;
-  shift: number;
-  mask: number;
-  /** The value that zero bits stand for. */
-  min: number;
+export interface RangedRecord extends SubpathRecord {
+  firstStepIndex: number;
+  lastStepIndex: number;
 }
 
-function createBitField(
-  name: BitField['name'],
-  shift: number,
-  bitCount: number,
-  min = 0,
-): BitField {
-  return { name, shift, mask: 2 ** bitCount - 1, min };
+interface BitField {
+  name: keyof RangedRecord;
+  shift: number;
+  mask: number;
+}
+
+function createBitField(name: BitField['name'], shift: number, bitCount: number): BitField {
+  return { name, shift, mask: 2 ** bitCount - 1 };
 }
 
 // No word uses the sign bit: Hermes stores an int32 literal in 4 bytes, and any other number in 8.
@@ -44,35 +39,32 @@ const LAYER = createBitField('layerIndex', 20, 10);
 
 const PLACEMENT = createBitField('placementIndex', 0, 12);
 const SHADE = createBitField('shade', 12, 2);
-const COMMANDS = createBitField('commandsIndex', 14, 17);
+const COMMANDS = createBitField('commandsIndex', 14, 15);
 
-const START_X = createBitField('xTenths', 0, 15, -(2 ** 14));
-const START_Y = createBitField('yTenths', 15, 15, -(2 ** 14));
+const START_X = createBitField('startXIndex', 0, 15);
+const START_Y = createBitField('startYIndex', 15, 15);
 
 /** The fields that a block's records share, and the number of words in the rest of the block. */
 const HEADER_WORD_COUNT = 2;
 const RECORD_WORD_COUNT = 2;
 
-function packWord(record: SubpathRecord, fields: readonly BitField[]): number {
+function packWord(record: RangedRecord, fields: readonly BitField[]): number {
   let word = 0;
-  for (const { name, shift, mask, min } of fields) {
-    const value = record[name];
-    if (value < min || value > min + mask) {
-      throw new RangeError(
-        `${name} is ${value}, but a compiled view stores ${min} to ${min + mask}.`,
-      );
+  for (const { name, shift, mask } of fields) {
+    if (record[name] > mask) {
+      throw new RangeError(`${name} is ${record[name]}, but a compiled view stores 0 to ${mask}.`);
     }
-    word |= (value - min) << shift;
+    word |= record[name] << shift;
   }
   return word;
 }
 
 function unpackField(field: BitField, word: number): number {
-  return ((word >> field.shift) & field.mask) + field.min;
+  return (word >> field.shift) & field.mask;
 }
 
 /** One block for each range of steps and layer. The order of the records has no meaning. */
-export function encodeView(records: readonly SubpathRecord[]): CompiledView {
+export function encodeView(records: readonly RangedRecord[]): CompiledView {
   const blocks = groupBy(records, (record) => packWord(record, [FIRST_STEP, LAST_STEP, LAYER]));
   return [...blocks].flatMap(([headerWord, blockRecords]) => {
     const words = blockRecords.flatMap((record) => [
@@ -85,14 +77,12 @@ export function encodeView(records: readonly SubpathRecord[]): CompiledView {
 
 function decodeRecord(headerWord: number, faceWord: number, startWord: number): SubpathRecord {
   return {
-    firstStepIndex: unpackField(FIRST_STEP, headerWord),
-    lastStepIndex: unpackField(LAST_STEP, headerWord),
     layerIndex: unpackField(LAYER, headerWord),
     placementIndex: unpackField(PLACEMENT, faceWord),
     shade: SHADES[unpackField(SHADE, faceWord)],
     commandsIndex: unpackField(COMMANDS, faceWord),
-    xTenths: unpackField(START_X, startWord),
-    yTenths: unpackField(START_Y, startWord),
+    startXIndex: unpackField(START_X, startWord),
+    startYIndex: unpackField(START_Y, startWord),
   };
 }
 

@@ -32,9 +32,6 @@ function finishAnimation() {
 }
 
 describe('StepDiagram', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   it('draws the whole previous step under the moving pieces', () => {
     render(<StepDiagram {...defaultProps} />);
 
