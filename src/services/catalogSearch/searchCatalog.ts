@@ -2,7 +2,7 @@ import type { Blueprint } from '@/types/records';
 import type { WorkshopData } from '@/types/workshop';
 import { groupBy, memoizeByReference } from '@/utils/collections';
 import { CATEGORY_LABELS, DIFFICULTY_LABELS } from '@/utils/labels';
-import { createNormalizedTextMatcher, normalizeSearchText } from '@/utils/text';
+import { createNormalizedTextMatcher, normalizeSearchText } from '@/utils/search';
 
 import type { CatalogFilter } from './filters';
 import { orderCatalog } from './order';

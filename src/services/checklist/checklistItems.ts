@@ -1,7 +1,7 @@
 import { getColorName } from '@/services/partLibrary';
 import type { Part } from '@/types/records';
 import { groupBy, memoizeByReference } from '@/utils/collections';
-import { createSearchMatcher, normalizeSearchText } from '@/utils/text';
+import { createSearchMatcher, normalizeSearchText } from '@/utils/search';
 
 const SORT_KEY_DIGIT_COUNT = 6;
 

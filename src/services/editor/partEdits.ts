@@ -3,7 +3,7 @@ import { getColorName } from '@/services/partLibrary';
 import type { BlueprintDraft, PartInput } from '@/types/draft';
 import { MAX_PART_QUANTITY, type Part } from '@/types/records';
 import { replaceRecord } from '@/utils/collections';
-import { normalizeSearchText } from '@/utils/text';
+import { normalizeSearchText } from '@/utils/search';
 
 import { pruneStepParts } from './drafts';
 import type { PartValues } from './formSchemas';

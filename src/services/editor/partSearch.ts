@@ -2,7 +2,7 @@ import { findLibraryPart, LIBRARY_PARTS } from '@/services/partLibrary';
 import type { PartInput } from '@/types/draft';
 import type { LibraryPart } from '@/types/partLibrary';
 import type { Part } from '@/types/records';
-import { createSearchMatcher, normalizeSearchText } from '@/utils/text';
+import { createSearchMatcher, normalizeSearchText } from '@/utils/search';
 
 import { formatPartName } from './partEdits';
 import { extractQueryColor } from './queryColor';
