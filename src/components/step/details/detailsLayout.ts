@@ -5,6 +5,7 @@ import { getPageMargin } from '../pageMargin';
 import { estimateTextWidth } from './estimateTextWidth';
 
 const MAX_HEIGHT_TO_WINDOW_RATIO = 0.32;
+const MAX_TILE_HEIGHT_POINTS = 116;
 /** Wrapping leaves the rest of a line empty. */
 const LINE_FILL_RATIO = 0.9;
 
@@ -29,7 +30,7 @@ function getDetailsMetrics({ isShort, isTablet }: ScreenLayout): DetailsMetrics 
   if (isTablet) {
     return { minHeight: 200, gap: spacing.md, fontSize: 21, lineHeight: 28 };
   }
-  return { minHeight: 182, gap: spacing.sm, fontSize: 17, lineHeight: 23 };
+  return { minHeight: 188, gap: spacing.sm, fontSize: 17, lineHeight: 23 };
 }
 
 /** The tiles get the height that a bundled step's two or three lines of `text` leave. */
@@ -39,6 +40,7 @@ export function getDetailsLayout(text: string, screenLayout: ScreenLayout): Deta
   const textWidth = estimateTextWidth(text, metrics.fontSize);
   const lineWidth = (width - 2 * getPageMargin(screenLayout)) * LINE_FILL_RATIO;
   const lineCount = textWidth > 2 * lineWidth ? 3 : 2;
+  const freeHeight = metrics.minHeight - 2 * metrics.gap - lineCount * metrics.lineHeight;
   const maxHeight = height * MAX_HEIGHT_TO_WINDOW_RATIO;
   return {
     ...metrics,
@@ -46,7 +48,6 @@ export function getDetailsLayout(text: string, screenLayout: ScreenLayout): Deta
       ? maxHeight
       : Math.min(metrics.minHeight * Math.max(fontScale, 1), maxHeight),
     maxHeight,
-    // There is a gap above the tiles, above the text and below it.
-    tileHeight: metrics.minHeight - 3 * metrics.gap - lineCount * metrics.lineHeight,
+    tileHeight: Math.min(freeHeight, MAX_TILE_HEIGHT_POINTS),
   };
 }

@@ -18,8 +18,8 @@ const MIN_MEDIUM_TILE_WIDTH_POINTS = 145;
 const MIN_SMALL_TILE_WIDTH_POINTS = 114;
 const MIN_PANEL_HEIGHT_POINTS = 28;
 /** Leaves most of a wide tile to long labels. */
-const COMPACT_PANEL_HEIGHT_POINTS = 62;
-const WIDE_PANEL_ASPECT_RATIO = 1.8;
+const COMPACT_PANEL_HEIGHT_POINTS = 70;
+const WIDE_PANEL_ASPECT_RATIO = 1.6;
 
 /** In points. */
 interface TileTypography {
