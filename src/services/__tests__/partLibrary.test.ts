@@ -1,10 +1,4 @@
-import {
-  findLibraryColor,
-  findLibraryPart,
-  getColorName,
-  getLibraryPart,
-  LIBRARY_PARTS,
-} from '../partLibrary';
+import { findLibraryColor, findLibraryPart, getLibraryPart, LIBRARY_PARTS } from '../partLibrary';
 
 describe('parts', () => {
   it('shows a short name', () => {
@@ -27,20 +21,5 @@ describe('parts', () => {
 describe('colors', () => {
   it('finds a color whatever the case of its hex value', () => {
     expect(findLibraryColor('#c91a09').name).toBe('Red');
-  });
-
-  it('names a transparent color only on an exact match', () => {
-    expect(['#FCFCFC', '#FCFCFB'].map(getColorName)).toEqual(['Trans-Clear', 'White']);
-  });
-
-  it.each([
-    ['#FF8800', 'Orange'],
-    ['#FF0000', 'Red'],
-    ['#0000FF', 'Blue'],
-    ['#008000', 'Green'],
-    ['#800080', 'Purple'],
-    ['#000000', 'Black'],
-  ])('names %s after the nearest color, %s', (hex, expected) => {
-    expect(getColorName(hex)).toBe(expected);
   });
 });

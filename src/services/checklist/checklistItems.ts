@@ -1,4 +1,4 @@
-import { getColorName } from '@/services/partLibrary';
+import { getColorName } from '@/services/colorNames';
 import type { Part } from '@/types/records';
 import { groupBy, memoizeByReference } from '@/utils/collections';
 import { createSearchMatcher, normalizeSearchText } from '@/utils/search';

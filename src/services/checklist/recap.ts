@@ -1,4 +1,4 @@
-import { getColorName } from '@/services/partLibrary';
+import { getColorName } from '@/services/colorNames';
 import type { Part } from '@/types/records';
 import { formatNumber } from '@/utils/format';
 import { preventDimensionBreaks } from '@/utils/text';

@@ -1,5 +1,5 @@
 import { findPart } from '@/services/lookups';
-import { getColorName } from '@/services/partLibrary';
+import { getColorName } from '@/services/colorNames';
 import type { BlueprintDraft, PartInput } from '@/types/draft';
 import { MAX_PART_QUANTITY, type Part } from '@/types/records';
 import { replaceRecord } from '@/utils/collections';

@@ -1,4 +1,5 @@
-import { getColorName, getLibraryPart } from '@/services/partLibrary';
+import { getColorName } from '@/services/colorNames';
+import { getLibraryPart } from '@/services/partLibrary';
 import type { Assembly, Placement, QuarterTurnCount } from '@/types/geometry';
 import type { LibraryPart, PartKind } from '@/types/partLibrary';
 import { memoizeByReference } from '@/utils/collections';

@@ -5,7 +5,7 @@ import { PartPicture } from '@/components/diagram/PartPicture';
 import { AppText } from '@/components/shared/AppText';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
-import { getColorName } from '@/services/partLibrary';
+import { getColorName } from '@/services/colorNames';
 import { radii, type Theme } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { Part } from '@/types/records';

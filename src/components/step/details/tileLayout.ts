@@ -1,6 +1,6 @@
 import type { ScreenLayout } from '@/hooks/useScreenLayout';
 import type { Size } from '@/services/diagram/rectangle';
-import { getColorName } from '@/services/partLibrary';
+import { getColorName } from '@/services/colorNames';
 import type { Part } from '@/types/records';
 
 import { getPageMargin } from '../pageMargin';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PartThumbnail } from '@/components/blueprint/PartThumbnail';
 import { AppText } from '@/components/shared/AppText';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { getColorName } from '@/services/partLibrary';
+import { getColorName } from '@/services/colorNames';
 import { spacing } from '@/theme/theme';
 import type { Part } from '@/types/records';
 import { preventDimensionBreaks } from '@/utils/text';

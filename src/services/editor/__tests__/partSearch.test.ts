@@ -1,6 +1,7 @@
 import { createPart } from '@test/factories';
 
-import { getColorName, LIBRARY_COLORS, LIBRARY_PARTS } from '@/services/partLibrary';
+import { getColorName } from '@/services/colorNames';
+import { LIBRARY_COLORS, LIBRARY_PARTS } from '@/services/partLibrary';
 
 import { searchParts, suggestParts } from '../partSearch';
 

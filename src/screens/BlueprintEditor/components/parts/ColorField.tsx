@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FieldLabel } from '@/components/shared/FieldLabel';
 import { useTheme } from '@/hooks/useTheme';
-import { getColorName, LIBRARY_COLORS } from '@/services/partLibrary';
+import { getColorName } from '@/services/colorNames';
+import { LIBRARY_COLORS } from '@/services/partLibrary';
 
 import { useColorHex } from '../../hooks/useColorHex';
 import type { PartFormMethods } from '../../hooks/usePartForm';
