@@ -4,11 +4,12 @@ import { memoizeByReference } from '@/utils/collections';
 function compareEffort(first: Blueprint, second: Blueprint): number {
   return (
     DIFFICULTIES.indexOf(first.difficulty) - DIFFICULTIES.indexOf(second.difficulty) ||
-    first.estMinutes - second.estMinutes
+    first.estMinutes - second.estMinutes ||
+    Date.parse(first.createdAt) - Date.parse(second.createdAt)
   );
 }
 
-/** Sorted by difficulty, then by time. */
+/** Sorted by difficulty, then by time, then oldest first. */
 export function listCategoryBlueprints(
   blueprints: readonly Blueprint[],
   category: Category,

@@ -20,6 +20,13 @@ describe('listCategoryBlueprints', () => {
 
     expect(ids).toEqual(['short', 'long', 'advanced']);
   });
+
+  it('puts the older of two equal blueprints first, whatever their stored order', () => {
+    const newer = createBlueprint({ createdAt: '2026-02-01T00:00:00Z' });
+    const older = createBlueprint({ createdAt: '2026-01-01T00:00:00Z' });
+
+    expect(listCategoryBlueprints([newer, older], 'vehicles')).toEqual([older, newer]);
+  });
 });
 
 describe('orderCatalog', () => {
