@@ -30,7 +30,8 @@ function normalizeSpelling(text: string): string {
 
 function createPartMatcher(query: string): (text: string) => boolean {
   const matchesQuery = createSearchMatcher(normalizeSpelling(query).replace(PLURAL_PATTERN, '$1'));
-  return (text) => matchesQuery(normalizeSpelling(text));
+  // A half-typed word, such as "tyr", matches only the original spelling.
+  return (text) => matchesQuery(`${text}, ${normalizeSpelling(text)}`);
 }
 
 /** Finds parts by name, size or code. A part with exactly that name or code comes first. */

@@ -6,6 +6,8 @@ interface QueryColor {
   colorHex?: string;
 }
 
+const CLEAR_ALIASES = ['Clear', 'Transparent'];
+
 /** The common names of library colors, by library name. */
 const COLOR_ALIASES: Record<string, string[] | undefined> = {
   'Light Bluish Gray': ['Gray', 'Light Gray'],
@@ -20,7 +22,7 @@ const COLOR_ALIASES: Record<string, string[] | undefined> = {
   'Medium Azure': ['Azure'],
   'Dark Purple': ['Purple'],
   'Bright Pink': ['Pink'],
-  'Trans-Clear': ['Clear', 'Transparent'],
+  'Trans-Clear': CLEAR_ALIASES,
   'Trans-Red': ['Clear Red', 'Transparent Red'],
   'Trans-Yellow': ['Clear Yellow', 'Transparent Yellow'],
   'Trans-Light Blue': ['Trans-Blue', 'Clear Blue', 'Transparent Blue', 'Transparent Light Blue'],
@@ -32,11 +34,15 @@ function createNamePattern(name: string): RegExp {
   return new RegExp(`(^|,?\\s)${source}([\\s,]+|$)`, 'i');
 }
 
-/** Longest name first, so that "dark red" matches before "red". */
+/** "Dark red" matches before "red", and "green" before the "transparent" that describes it. */
+function getPriority(name: string): number {
+  return CLEAR_ALIASES.includes(name) ? 0 : name.length;
+}
+
 const COLOR_PATTERNS = LIBRARY_COLORS.flatMap((color) =>
   [color.name, ...(COLOR_ALIASES[color.name] ?? [])].map((name) => ({ name, hex: color.hex })),
 )
-  .sort((first, second) => second.name.length - first.name.length)
+  .sort((first, second) => getPriority(second.name) - getPriority(first.name))
   .map(({ name, hex }) => ({ pattern: createNamePattern(name), hex }));
 
 /** Separates a color's name from the other words of `query`, as in "dark red 2x4". */

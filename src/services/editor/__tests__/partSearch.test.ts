@@ -1,7 +1,6 @@
-import { createPart } from '@test/factories';
-
 import { getColorName } from '@/services/colorNames';
 import { LIBRARY_COLORS, LIBRARY_PARTS } from '@/services/partLibrary';
+import { createPart } from '@test/factories';
 
 import { searchParts, suggestParts } from '../partSearch';
 
@@ -69,6 +68,7 @@ describe('suggestParts', () => {
     ['navy', 'Dark Blue'],
     ['clear red', 'Trans-Red'],
     ['transparent', 'Trans-Clear'],
+    ['transparent green', 'Green'],
     ['transparent light blue', 'Trans-Light Blue'],
     ['trans light blue', 'Trans-Light Blue'],
   ])('takes "%s" for the color %s', (colorText, expectedName) => {
@@ -88,8 +88,11 @@ describe('searchParts', () => {
     expect(searchParts([createPart(), beam], query)).toEqual([beam]);
   });
 
-  it.each(['grey', 'gray', 'tyre', 'tire'])('finds a gray tyre by the spelling "%s"', (query) => {
-    const tire = createPart({ name: 'Tyre', colorHex: '#A0A5A9' });
-    expect(searchParts([beam, tire], query)).toEqual([tire]);
-  });
+  it.each(['grey', 'gray', 'tyre', 'tire', 'tyr'])(
+    'finds a gray tyre by the spelling "%s"',
+    (query) => {
+      const tire = createPart({ name: 'Tyre', colorHex: '#A0A5A9' });
+      expect(searchParts([beam, tire], query)).toEqual([tire]);
+    },
+  );
 });
