@@ -6,5 +6,6 @@ export const HOLE_DEPTH_LDU = 10;
 
 /** From a wheel holder's top face down to the center of its pins. */
 export const HOLDER_PIN_DEPTH_LDU = 5;
+export const HOLDER_PIN_LENGTH_LDU = 14;
 
 export const BRICK_HEIGHT_PLATES = 3;

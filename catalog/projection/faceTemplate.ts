@@ -1,12 +1,12 @@
 import { enclosePoints, type Bounds } from '@/services/diagram/rectangle';
 import { Shade, type ShadeIndex } from '@/services/diagram/shade';
 import {
+  AXES,
   getDotProduct,
   ORIGIN,
   projectVector,
   rotateVector,
   TOWARD_VIEWER,
-  type Axis,
   type Vector,
 } from '@/services/diagram/space';
 import { groupBy, memoizeByReference } from '@/utils/collections';
@@ -37,7 +37,6 @@ export interface FaceTemplate {
   frontFacets: readonly Facet[];
 }
 
-const AXES: readonly Axis[] = ['x', 'y', 'z'];
 /** Light falls on anything flatter than about 40°, which leaves out a 45° slope. */
 const MIN_LIGHT_NORMAL_RATIO = 1.2;
 /** Confines the dark band of a cylinder to the right third of its width. */

@@ -18,8 +18,6 @@ interface ModelSvgOptions extends Size {
 
 interface StepSvgOptions extends ModelSvgOptions {
   stepIndex: number;
-  /** By default, the model so far. */
-  viewBox?: Bounds;
   fadesEarlierPieces?: boolean;
 }
 
@@ -57,11 +55,11 @@ export function createModelSvg(
 
 export function createStepSvg(
   geometry: ModelGeometry,
-  { viewIndex, stepIndex, viewBox, fadesEarlierPieces = true, ...size }: StepSvgOptions,
+  { viewIndex, stepIndex, fadesEarlierPieces = true, ...size }: StepSvgOptions,
 ): string {
   return formatSvg(
     buildStepPaths(geometry, viewIndex, stepIndex),
-    viewBox ?? getModelViewBox(geometry, viewIndex, stepIndex),
+    getModelViewBox(geometry, viewIndex, stepIndex),
     size,
     fadesEarlierPieces ? PAGE_COLOR : undefined,
   );

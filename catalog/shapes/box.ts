@@ -1,4 +1,4 @@
-import { addVectors, type Vector } from '@/services/diagram/space';
+import { addVectors, AXES, type Vector } from '@/services/diagram/space';
 
 import type { Axis } from '../authoring/types';
 
@@ -9,8 +9,6 @@ export interface Box {
 
 /** Absorbs floating-point error, so that faces in contact do not count as overlapping. */
 export const TOLERANCE_LDU = 0.01;
-
-const DIMENSIONS = ['x', 'y', 'z'] as const;
 
 function createVector(getValue: (dimension: keyof Vector) => number): Vector {
   return { x: getValue('x'), y: getValue('y'), z: getValue('z') };
@@ -39,7 +37,7 @@ export function getBoundingBox(boxes: readonly Box[]): Box {
 }
 
 export function doBoxesOverlap(first: Box, second: Box): boolean {
-  return DIMENSIONS.every(
+  return AXES.every(
     (dimension) =>
       first.minimum[dimension] < second.maximum[dimension] - TOLERANCE_LDU &&
       second.minimum[dimension] < first.maximum[dimension] - TOLERANCE_LDU,

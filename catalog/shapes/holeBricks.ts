@@ -2,6 +2,8 @@ import { Shade } from '@/services/diagram/shade';
 import type { Vector } from '@/services/diagram/space';
 import type { LibraryPart } from '@/types/partLibrary';
 
+import { HOLE_DEPTH_LDU } from '../data/dimensions';
+import { AXLE_BRICK_CODE } from '../data/partSpecs';
 import {
   COLLAR_DEPTH_LDU,
   COLLAR_RADIUS_LDU,
@@ -12,9 +14,6 @@ import { createBox, extrudeHole } from './extrude';
 import { createFace, createRing, translateShape, type Shape } from './mesh';
 import { revolveProfile } from './revolve';
 import { createTopStuds, OPEN_STUD } from './studs';
-
-const AXLE_HOLE_CODE = '32064';
-const HOLE_DISTANCE_FROM_TOP_LDU = 10;
 
 function createPinHoleBody(size: Vector, centers: readonly Vector[]): Shape {
   const bore = revolveProfile('z', [
@@ -43,11 +42,11 @@ function createAxleHoleBody(size: Vector, center: Vector): Shape {
 export function createHoleBrick(part: LibraryPart, size: Vector): Shape {
   const centers = part.holeOffsetsLdu.map((x) => ({
     x,
-    y: size.y - HOLE_DISTANCE_FROM_TOP_LDU,
+    y: size.y - HOLE_DEPTH_LDU,
     z: 0,
   }));
   const body =
-    part.code === AXLE_HOLE_CODE
+    part.code === AXLE_BRICK_CODE
       ? createAxleHoleBody(size, centers[0])
       : createPinHoleBody(size, centers);
   return [...body, ...createTopStuds(part, OPEN_STUD)];

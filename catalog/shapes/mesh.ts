@@ -29,7 +29,7 @@ export interface Surface {
 export interface Face {
   surfaces: readonly Surface[];
   offset: Vector;
-  /** A stud or an inlay, which is painted over the part's body and keeps a thin outline. */
+  /** A top stud or an inlay, which is painted over the part's body and keeps a thin outline. */
   isDetail?: boolean;
 }
 
@@ -88,8 +88,9 @@ export function calculateNormal(facet: Facet): Vector {
 
 /** `radians` runs counterclockwise as seen from the positive end of the circle's axis. */
 export function createCircleVertex(circle: Circle, radians: number): Vertex {
-  const cosine = circle.radius * Math.cos(radians);
-  const sine = circle.radius * Math.sin(radians);
+  // The last bit of a sine differs between engines, and the compiled output must not.
+  const cosine = circle.radius * Number(Math.cos(radians).toFixed(9));
+  const sine = circle.radius * Number(Math.sin(radians).toFixed(9));
   const offsetByAxis = {
     x: { x: 0, y: cosine, z: sine },
     y: { x: sine, y: 0, z: cosine },

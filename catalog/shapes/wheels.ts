@@ -2,6 +2,7 @@ import { Shade } from '@/services/diagram/shade';
 import type { Vector } from '@/services/diagram/space';
 import type { LibraryPart } from '@/types/partLibrary';
 
+import { HOLDER_PIN_DEPTH_LDU, HOLDER_PIN_LENGTH_LDU } from '../data/dimensions';
 import { createBox } from './extrude';
 import {
   centerInBox,
@@ -15,9 +16,6 @@ import { mirrorProfile, revolveProfile, revolveSegment, type Profile } from './r
 import { createTopStuds } from './studs';
 
 const PIN_RADIUS_LDU = 3;
-const PIN_LENGTH_LDU = 14;
-const PIN_SHOULDER_LENGTH_LDU = 2;
-const PIN_DISTANCE_FROM_TOP_LDU = 5;
 const RIM_THICKNESS_LDU = 2.5;
 const DISH_DEPTH_LDU = 2;
 const FLANGE_WIDTH_LDU = 3.5;
@@ -29,11 +27,10 @@ export function createWheelHolder(part: LibraryPart, size: Vector): Shape {
   const side = size.x / 2;
   const pin: Profile = [
     [PIN_RADIUS_LDU, side],
-    [PIN_RADIUS_LDU, side + PIN_SHOULDER_LENGTH_LDU],
-    [PIN_RADIUS_LDU, side + PIN_LENGTH_LDU],
-    [0, side + PIN_LENGTH_LDU],
+    [PIN_RADIUS_LDU, side + HOLDER_PIN_LENGTH_LDU],
+    [0, side + HOLDER_PIN_LENGTH_LDU],
   ];
-  const center = { x: side, y: size.y - PIN_DISTANCE_FROM_TOP_LDU, z: size.z / 2 };
+  const center = { x: side, y: size.y - HOLDER_PIN_DEPTH_LDU, z: size.z / 2 };
   return [
     ...translateShape(revolveProfile('x', mirrorProfile(pin)), center),
     ...createBox(size),

@@ -3,6 +3,7 @@ import { encodeView, type RangedRecord } from '@/services/diagram/viewEncoding';
 import { VIEW_INDEXES, type Assembly, type CompiledViews, type ViewIndex } from '@/types/geometry';
 
 import { listFragments } from '../projection/contour';
+import { findForegroundSteps, splitAtForegroundSteps } from './foregroundGlass';
 import { assignLayers } from './layers';
 import { createOccluderSearch } from './occluderSearch';
 import { listSceneFaces } from './sceneFaces';
@@ -18,13 +19,14 @@ export function listRegionRecords(
   const faces = listSceneFaces(assembly, viewIndex);
   const findOccluders = createOccluderSearch(faces);
   const layerIndexes = assignLayers(faces, findOccluders);
+  const foregroundSteps = findForegroundSteps(faces, findOccluders);
   return faces.flatMap((face, faceIndex) => {
     const clippings = listClippings(face, findOccluders(face));
     return face.template.regions.map((region) =>
-      listVisibleSubpaths(region, face, clippings).map((subpath) => {
+      listVisibleSubpaths(region, face, clippings).flatMap((subpath) => {
         const [startXIndex, startYIndex, commandsIndex] =
           listFragments(subpath).map(getFragmentIndex);
-        return {
+        const record = {
           firstStepIndex: subpath.firstStepIndex,
           lastStepIndex: subpath.lastStepIndex ?? stepCount,
           layerIndex: layerIndexes[faceIndex],
@@ -34,6 +36,7 @@ export function listRegionRecords(
           startYIndex,
           commandsIndex,
         };
+        return splitAtForegroundSteps(record, foregroundSteps.get(face) ?? []);
       }),
     );
   });

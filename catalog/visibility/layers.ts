@@ -1,7 +1,7 @@
 import { Layer } from '@/services/diagram/viewEncoding';
 
 import type { OccluderSearch } from './occluderSearch';
-import { coversAnyPart } from './occlusion';
+import { coversAnyArea } from './occlusion';
 import type { SceneFace } from './sceneFaces';
 
 /** For each glass face, the length of the longest chain of glass faces in front of it. */
@@ -17,7 +17,7 @@ function measureGlassDepths(
       // Set before the recursion, so that a cycle of faces ends here.
       depths.set(back, 0);
       const frontFaces = findOccluders(back).filter(
-        (front) => front.isTransparent && coversAnyPart(front, back),
+        (front) => front.isTransparent && coversAnyArea(front, back),
       );
       depth = Math.max(0, ...frontFaces.map((front) => measureDepth(front) + 1));
       depths.set(back, depth);

@@ -69,7 +69,7 @@ const getCoverageCache = memoizeByReference((_front: FaceTemplate) =>
   memoizeByReference((_back: FaceTemplate) => new Map<string, boolean>()),
 );
 
-export function coversAnyPart(front: PositionedFace, back: PositionedFace): boolean {
+export function coversAnyArea(front: PositionedFace, back: PositionedFace): boolean {
   const cache = getCoverageCache(front.template)(back.template);
   const { x, y, z } = subtractVectors(front.position, back.position);
   const key = `${x} ${y} ${z}`;
@@ -83,11 +83,11 @@ function listOccludingContours(front: PositionedFace, back: PositionedFace): Con
   if (!doBoxesOverlap(getFaceBox(front), getFaceBox(back))) {
     return getSilhouette(front, back.position);
   }
-  if (!coversAnyPart(front, back)) {
+  if (!coversAnyArea(front, back)) {
     return [];
   }
   // Two faces cover each other where one passes through the other, as an axle through a brick.
-  return coversAnyPart(back, front)
+  return coversAnyArea(back, front)
     ? listCoveredAreas(front, back).map((polygon) => polygon.map(convertToLdu))
     : getSilhouette(front, back.position);
 }

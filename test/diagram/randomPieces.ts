@@ -47,6 +47,7 @@ const GROUPS = [
   ...Object.values(INTERLOCKED_GROUPS),
 ];
 const PIECES_PER_STEP = 4;
+const PILE_WIDTH_STUDS = 14;
 
 function getFootprint({ code, quarterTurnCount }) {
   const { sizeX, sizeZ } = getLibraryPart(code);
@@ -94,19 +95,18 @@ function stackGroups(groups) {
   });
 }
 
-/** Every library part and every interlocked group, `copyCount` times, in a random pile. */
-export function createRandomPieces(seed, { copyCount = 1, widthStuds = 14 } = {}) {
-  const groups = Array.from({ length: copyCount }, () => GROUPS).flat();
+/** Every library part and every interlocked group, in a random pile. */
+export function createRandomPieces(seed) {
   const pose = fc.record({
     rank: fc.nat(),
-    x: fc.nat(widthStuds),
-    z: fc.nat(widthStuds),
+    x: fc.nat(PILE_WIDTH_STUDS),
+    z: fc.nat(PILE_WIDTH_STUDS),
     turnCount: fc.nat(3),
     colorIndex: fc.nat(),
   });
   const posedGroups = fc
-    .sample(fc.noBias(pose), { seed, numRuns: groups.length })
-    .map((values, index) => ({ ...values, group: groups[index] }))
+    .sample(fc.noBias(pose), { seed, numRuns: GROUPS.length })
+    .map((values, index) => ({ ...values, group: GROUPS[index] }))
     .sort((first, second) => first.rank - second.rank)
     .map(({ group, x, z, turnCount, colorIndex }) =>
       group

@@ -3,7 +3,7 @@ import { PLATE_HEIGHT_LDU, STUD_PITCH_LDU, type Vector } from '@/services/diagra
 import { getExtent } from '../../authoring/footprint';
 import { getHoleCenter } from '../../authoring/sideParts';
 import type { Axis, Piece } from '../../authoring/types';
-import { HOLDER_PIN_DEPTH_LDU } from '../../data/dimensions';
+import { HOLDER_PIN_DEPTH_LDU, HOLDER_PIN_LENGTH_LDU } from '../../data/dimensions';
 import { AXLE_BRICK_CODE, getPartSpec } from '../../data/partSpecs';
 import {
   areClose,
@@ -25,7 +25,6 @@ export interface Connector {
 }
 
 const HOLE_RADIUS_LDU = 6;
-const HOLDER_PIN_LENGTH_LDU = 14;
 /** Includes the boss at the pin's base, which reaches below the holder. */
 const HOLDER_PIN_RADIUS_LDU = 5;
 

@@ -15,7 +15,7 @@ describe('a model of 1,200 pieces', () => {
     geometry = compilePieces(createTownPieces());
   });
 
-  it.each(VIEW_INDEXES)('has no culling hole in view %i', (viewIndex) => {
+  it.each(VIEW_INDEXES)('has no missing face in view %i', (viewIndex) => {
     const stepIndex = getLastStepIndex(geometry) - 50 * viewIndex;
 
     expect(measureStepAccuracy(geometry, viewIndex, stepIndex)).toBeGreaterThanOrEqual(

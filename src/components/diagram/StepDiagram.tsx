@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useTheme } from '@/hooks/useTheme';
-import type { Bounds } from '@/services/diagram/bounds';
-import { getVisibleBounds } from '@/services/diagram/rectangle';
+import { getVisibleBounds, type Bounds } from '@/services/diagram/rectangle';
 import { buildModelPaths, buildStepPaths } from '@/services/diagram/stepPaths';
 import type { ModelGeometry, ViewIndex } from '@/types/geometry';
 

@@ -13,8 +13,6 @@ import {
 } from './rectangle';
 import { projectVector } from './space';
 
-export type { Bounds };
-
 /** Leaves room for the outline, half of which lies outside the bounds. */
 const OUTLINE_MARGIN_RATIO = 1.04;
 
@@ -56,7 +54,7 @@ export function getStepBounds(assembly: Assembly, viewIndex: ViewIndex, stepInde
 }
 
 /** For each piece, whether it or its outline reaches into `bounds`. */
-export function testPieceIntersections(pieces: readonly Piece[], bounds: Bounds): boolean[] {
+export function listPieceIntersections(pieces: readonly Piece[], bounds: Bounds): boolean[] {
   const paddedBounds = scaleBounds(bounds, OUTLINE_MARGIN_RATIO);
   return getPieceBounds(pieces).map((pieceBounds) => hasIntersection(pieceBounds, paddedBounds));
 }

@@ -3,7 +3,7 @@ import { memoizeByReference } from '@/utils/collections';
 
 import { getBrightness } from './colorMixing';
 import { SHADES, type ShadeIndex } from './shade';
-import { Layer, type SubpathRecord } from './viewEncoding';
+import { FOREGROUND_LAYER_OFFSET, Layer, type SubpathRecord } from './viewEncoding';
 
 const SHADE_COUNT = SHADES.length;
 
@@ -15,7 +15,7 @@ export interface DiagramPath {
   shade: ShadeIndex;
   /** Whether it belongs to pieces that the displayed step adds. */
   isNew?: boolean;
-  /** The studs of a new piece keep a thin outline, so that its edges stand out. */
+  /** The top studs of a new opaque piece keep a thin outline, so that its edges stand out. */
   isBold?: boolean;
   pathData: string;
 }
@@ -31,11 +31,9 @@ const getColorRanks = memoizeByReference(({ parts, placements }: ModelGeometry):
   return placements.map(({ partId }) => colorHexes.indexOf(parts[partId].colorHex));
 });
 
-/** New pieces follow all other opaque ones, so that no neighbor paints over their bold outline. */
+/** New and earlier glass can share a layer, but not a path. */
 function getLayerRank(layerIndex: number, isNew: boolean): number {
-  return layerIndex < Layer.FirstGlass
-    ? layerIndex + (isNew ? Layer.FirstGlass : 0)
-    : 2 * layerIndex + (isNew ? 1 : 0);
+  return isNew ? 2 * (layerIndex + FOREGROUND_LAYER_OFFSET) + 1 : 2 * layerIndex;
 }
 
 /** Joins the records of one layer and paint, and returns the paths in paint order. */

@@ -3,7 +3,8 @@ import type { LibraryPart } from '@/types/partLibrary';
 export const STUD_PITCH_LDU = 20;
 export const PLATE_HEIGHT_LDU = 8;
 
-export type Axis = 'x' | 'y' | 'z';
+export const AXES = ['x', 'y', 'z'] as const;
+export type Axis = (typeof AXES)[number];
 
 /** In LDU. Right is +x, up is +y and front is +z. */
 export type Vector = Readonly<Record<Axis, number>>;

@@ -1,8 +1,9 @@
 import type { ModelGeometry, ViewIndex } from '@/types/geometry';
 
-import { testPieceIntersections, type Bounds } from './bounds';
+import { listPieceIntersections } from './bounds';
 import { joinRecords, type DiagramPath } from './paths';
 import { getLastStepIndex, getPieces } from './pieces';
+import type { Bounds } from './rectangle';
 import { decodeStep, type SubpathRecord } from './viewEncoding';
 
 /** What shows after `stepIndex`. With `visibleBounds`, the pieces outside them are left out. */
@@ -13,7 +14,7 @@ function listStepRecords(
   visibleBounds?: Bounds,
 ): SubpathRecord[] {
   const intersections =
-    visibleBounds && testPieceIntersections(getPieces(geometry, viewIndex), visibleBounds);
+    visibleBounds && listPieceIntersections(getPieces(geometry, viewIndex), visibleBounds);
   const selection = geometry.placements.map(
     (placement, index) => placement.stepIndex <= stepIndex && (intersections?.[index] ?? true),
   );

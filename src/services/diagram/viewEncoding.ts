@@ -6,6 +6,12 @@ import { SHADES, type ShadeIndex } from './shade';
 /** Faces of one layer never overlap, so those of one paint are joined. Glass has several layers. */
 export const Layer = { Body: 0, Detail: 1, FirstGlass: 2 } as const;
 
+/**
+ * Added to the layer of a step's new pieces, so that no neighbor paints over their bold outline.
+ * The compiler adds it to that of the glass in front of them.
+ */
+export const FOREGROUND_LAYER_OFFSET = 512;
+
 /** An instruction to draw one subpath of a face. */
 export interface SubpathRecord {
   layerIndex: number;

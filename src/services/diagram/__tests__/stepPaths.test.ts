@@ -59,6 +59,18 @@ describe('buildStepPaths', () => {
     expect(paths.map(({ isNew }) => isNew).slice(-4)).toEqual([false, true, true, true]);
   });
 
+  it('draws a new piece after the earlier glass behind it', () => {
+    const geometry = compilePieces([{ ...brick, colorHex: GLASS }, brickOnTop]);
+
+    expect(buildStepPaths(geometry, 0, 2).at(-1).colorHex).toBe(BLUE);
+  });
+
+  it('draws a new piece before the earlier glass in front of it', () => {
+    const geometry = compilePieces([{ ...brick, x: 1, colorHex: GLASS }, brick]);
+
+    expect(buildStepPaths(geometry, 0, 2).at(-1).colorHex).toBe(GLASS);
+  });
+
   it('draws nothing of a new piece that an earlier one hides', () => {
     const wall = createPiece('3008', [0, 0, 1]);
     const geometry = compilePieces([wall, createPiece('3070', [2, 0, 0], { colorHex: BLUE })]);
