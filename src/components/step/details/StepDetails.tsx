@@ -20,13 +20,13 @@ export const StepDetails = memo(function StepDetails({
   step: { index, text, parts },
 }: StepDetailsProps): ReactElement {
   const screenLayout = useScreenLayout();
-  const { minHeight, maxHeight, tileHeight, gap, ...fontStyle } = getDetailsLayout(
+  const { minHeight, maxHeight, tileHeight, gap, fontSize, lineHeight } = getDetailsLayout(
     text,
     screenLayout,
   );
   const isTextFirst = hasLongLabels(parts, screenLayout) || parts.length > MAX_TILE_COLUMN_COUNT;
   const instruction = (
-    <AppText variant="step" style={[styles.instruction, fontStyle]}>
+    <AppText variant="step" style={[styles.instruction, { fontSize, lineHeight }]}>
       {text}
     </AppText>
   );

@@ -1,6 +1,6 @@
 import type { ScreenLayout } from '@/hooks/useScreenLayout';
-import type { Size } from '@/services/diagram/rectangle';
 import { getColorName } from '@/services/colorNames';
+import type { Size } from '@/services/diagram/rectangle';
 import type { Part } from '@/types/records';
 
 import { getPageMargin } from '../pageMargin';
@@ -90,10 +90,11 @@ function getUpperPanelSize(
   parts: readonly Part[],
   content: Size,
   { labelStyle }: TileTypography,
+  fontScale: number,
 ): Size {
   const lineWidth = content.width - 2 * labelStyle.paddingHorizontal;
-  const lineCount = estimateLabelLineCount(parts, labelStyle.fontSize, lineWidth);
-  const labelsHeight = lineCount * labelStyle.lineHeight + 2 * TILE_PADDING_POINTS;
+  const lineCount = estimateLabelLineCount(parts, labelStyle.fontSize * fontScale, lineWidth);
+  const labelsHeight = lineCount * labelStyle.lineHeight * fontScale + 2 * TILE_PADDING_POINTS;
   return { ...content, height: Math.max(content.height - labelsHeight, MIN_PANEL_HEIGHT_POINTS) };
 }
 
@@ -116,6 +117,6 @@ export function getTileLayout(
   const isWide = width >= MIN_WIDE_TILE_WIDTH_POINTS;
   const panel = isWide
     ? { ...content, width: content.height * WIDE_PANEL_ASPECT_RATIO }
-    : getUpperPanelSize(parts, content, typography);
+    : getUpperPanelSize(parts, content, typography, screenLayout.fontScale);
   return { ...typography, width, isWide, panel };
 }
