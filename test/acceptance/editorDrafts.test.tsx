@@ -86,6 +86,18 @@ describe('after the app is killed', () => {
     expect(drafts.map(({ title }) => title)).toEqual(['Tower', 'Bridge']);
   });
 
+  it('stays on a typed title that cannot be stored when the offer is accepted', async () => {
+    const dependencies = await renderNewBlueprint();
+    await typeText('Title', 'Tower');
+    await relaunchApp(dependencies);
+    await pressButton('New blueprint');
+    jest.spyOn(dependencies.repository, 'saveAll').mockRejectedValue(new Error('Disk full'));
+    await typeText('Title', 'Bridge');
+    await pressButton('Continue unfinished blueprint: Tower');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bridge');
+  });
+
   describe('Edit', () => {
     beforeEach(async () => {
       const dependencies = await renderEditor('Details');

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { TouchableCard } from '@/components/shared/Card';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useWorkshop } from '@/hooks/useWorkshop';
@@ -12,10 +11,13 @@ import { findBlueprint } from '@/services/lookups';
 import { CATEGORY_TONES, radii, spacing } from '@/theme/theme';
 import type { Draft } from '@/types/draft';
 
-/** Opens the editor on a stored draft. */
-export function DraftCard({ draft }: { draft: Draft }): ReactElement {
+interface DraftCardProps {
+  draft: Draft;
+  onOpen: (blueprintId: string) => void;
+}
+
+export function DraftCard({ draft, onOpen }: DraftCardProps): ReactElement {
   const { blueprintId } = draft;
-  const navigation = useRootNavigation();
   const { hasLargeText } = useScreenLayout();
   const tone = useTheme().tones[CATEGORY_TONES[draft.category]];
   const isEdit = useWorkshop((data) => findBlueprint(data, blueprintId) !== undefined);
@@ -25,7 +27,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
   return (
     <TouchableCard
       label={`Continue ${status.toLowerCase()}: ${title}`}
-      onPress={() => navigation.navigate('BlueprintEditor', { blueprintId })}
+      onPress={() => onOpen(blueprintId)}
       style={[styles.card, !hasLargeText && styles.row]}
     >
       {hasLargeText ? null : (

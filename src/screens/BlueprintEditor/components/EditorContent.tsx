@@ -44,6 +44,7 @@ export const EditorContent = memo(function EditorContent({
         <DetailsSegment
           editor={editor}
           control={detailsForm.control}
+          onKeepDraft={flushDraft}
           onDiscardDraft={resetEditor}
         />
       ) : null}

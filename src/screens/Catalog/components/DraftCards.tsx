@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { DraftCard } from '@/components/draft/DraftCard';
 import { TextButton } from '@/components/shared/TextButton';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { sortDraftsNewestFirst } from '@/services/editor/draftStorage';
 import { spacing } from '@/theme/theme';
@@ -14,6 +15,7 @@ const MIN_COLLAPSIBLE_DRAFT_COUNT = 3;
 
 /** The stored drafts, most recently changed first. A long list collapses to its first card. */
 export function DraftCards(): ReactElement {
+  const navigation = useRootNavigation();
   const drafts = useWorkshop((data) => data.drafts);
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = drafts.length >= MIN_COLLAPSIBLE_DRAFT_COUNT;
@@ -23,7 +25,11 @@ export function DraftCards(): ReactElement {
   return (
     <>
       {visibleDrafts.map((draft) => (
-        <DraftCard key={draft.blueprintId} draft={draft} />
+        <DraftCard
+          key={draft.blueprintId}
+          draft={draft}
+          onOpen={(blueprintId) => navigation.navigate('BlueprintEditor', { blueprintId })}
+        />
       ))}
       {isCollapsible ? (
         <TextButton

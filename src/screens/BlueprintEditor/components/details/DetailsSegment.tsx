@@ -10,22 +10,22 @@ import { Card } from '@/components/shared/Card';
 import { spacing } from '@/theme/theme';
 import { MAX_TITLE_LENGTH } from '@/types/records';
 
-import type { EditorProps } from '../../editorStore';
 import type { DetailsFieldProps } from '../../hooks/useDetailsForm';
 import { FormTextField } from '../fields/FormTextField';
 import { CategoryField } from './CategoryField';
 import { DifficultyField } from './DifficultyField';
-import { DraftOffer } from './DraftOffer';
+import { DraftOffer, type DraftOfferProps } from './DraftOffer';
 import { MinutesField } from './MinutesField';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
 
-interface DetailsSegmentProps extends EditorProps, DetailsFieldProps {
+interface DetailsSegmentProps extends DraftOfferProps, DetailsFieldProps {
   onDiscardDraft: () => void;
 }
 
 export function DetailsSegment({
   editor,
   control,
+  onKeepDraft,
   onDiscardDraft,
 }: DetailsSegmentProps): ReactElement {
   const isDraftRestored = useStore(editor, (state) => state.isDraftRestored);
@@ -49,7 +49,7 @@ export function DetailsSegment({
         {isDraftRestored ? (
           <RestoredDraftNotice editor={editor} onDiscard={onDiscardDraft} />
         ) : (
-          <DraftOffer editor={editor} />
+          <DraftOffer editor={editor} onKeepDraft={onKeepDraft} />
         )}
         <Card style={styles.card}>
           <FormTextField
