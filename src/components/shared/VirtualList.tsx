@@ -54,7 +54,7 @@ export interface VirtualListProps<Item> extends Omit<
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** Mounts little more than the visible rows until it is dragged. A drag dismisses the keyboard. */
+/** Mounts little more than the visible rows until it is dragged. */
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
   const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCE_POINTS.beforeScroll);
   const itemCount = props.data?.length ?? 0;
@@ -64,7 +64,9 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
   }, [itemCount]);
 
   function handleDragStart(): void {
-    Keyboard.dismiss();
+    if (!props.horizontal) {
+      Keyboard.dismiss();
+    }
     setDrawDistance(DRAW_DISTANCE_POINTS.afterScroll);
   }
 

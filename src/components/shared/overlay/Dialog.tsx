@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,11 +21,18 @@ interface DialogProps {
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
   const styles = useStyles(createStyles);
   const { top, bottom } = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   return (
     <Overlay onDismiss={onDismiss}>
       <View style={[styles.container, { marginTop: top, marginBottom: bottom }]}>
         <View role="alertdialog" aria-label={title} style={styles.panel}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollViewRef}
+            persistentScrollbar
+            onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             <OverlayTitle title={title} maxFontSizeMultiplier={MAX_FONT_SCALE} />
             <AppText color="textSecondary">{message}</AppText>
             <View style={styles.buttons}>{children}</View>
