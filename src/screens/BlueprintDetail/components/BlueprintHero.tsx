@@ -26,9 +26,9 @@ export function BlueprintHero({ blueprint, isCompact }: BlueprintHeroProps): Rea
   const { view, turnModel } = useModelView(id);
 
   return (
-    <View style={styles.growing}>
+    <View style={styles.flexible}>
       {source === 'bundled' ? (
-        <View style={[styles.growing, { minHeight }]}>
+        <View style={[styles.flexible, { minHeight }]}>
           <TurnableModel blueprintId={id} view={view} onTurn={turnModel} />
         </View>
       ) : (
@@ -44,7 +44,7 @@ export function BlueprintHero({ blueprint, isCompact }: BlueprintHeroProps): Rea
 }
 
 const styles = StyleSheet.create({
-  growing: { flexGrow: 1 },
+  flexible: { flexGrow: 1 },
   cover: { flexGrow: 1, marginTop: spacing.xs, marginBottom: spacing.md },
   tagRow: {
     flexDirection: 'row',

@@ -36,11 +36,11 @@ export const PartDetails = memo(function PartDetails({
     />
   );
   const names = (
-    <View style={!hasLargeText && styles.filling}>
+    <View style={!hasLargeText && styles.flexible}>
       <AppText variant="bodyStrong">{preventDimensionBreaks(part.name)}</AppText>
       <View style={styles.colorRow}>
         <View style={[styles.swatch, swatchStyle]} />
-        <AppText variant="caption" color="textSecondary" style={styles.filling}>
+        <AppText variant="caption" color="textSecondary" style={styles.flexible}>
           {part.code ? `${colorName}\u00A0· ${part.code}` : colorName}
         </AppText>
       </View>
@@ -57,7 +57,7 @@ export const PartDetails = memo(function PartDetails({
 
   // Beside the picture, large text would break inside words.
   return hasLargeText ? (
-    <View style={styles.filling}>
+    <View style={styles.flexible}>
       <View style={styles.pictureRow}>
         {picture}
         {quantities}
@@ -75,7 +75,7 @@ export const PartDetails = memo(function PartDetails({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    filling: { flex: 1, minWidth: 0 },
+    flexible: { flex: 1, minWidth: 0 },
     pictureRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -7,12 +7,12 @@ import { markAllParts, resetChecklist, uncheckParts } from '@/services/checklist
 import { getUncheckedParts } from '@/services/checklist/readyChecks';
 import { formatCount } from '@/utils/format';
 
-interface BulkActions {
+interface BulkActionHandlers {
   markAll: () => Promise<void>;
   confirmReset: () => Promise<void>;
 }
 
-export function useBulkActions(blueprintId: string): BulkActions {
+export function useBulkActions(blueprintId: string): BulkActionHandlers {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const dismissUndoRef = useRef<() => void>(undefined);

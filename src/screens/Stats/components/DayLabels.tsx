@@ -21,7 +21,7 @@ interface DayLabelsProps {
 export function DayLabels({ day, width, countY, baselineY }: DayLabelsProps): ReactElement {
   const { date, stepCount, isToday } = day;
   const dateText = format(date, 'EEEE, MMMM d');
-  const weekdayInitial = dateText[0];
+  const weekdayInitial = format(date, 'EEEEE');
   return (
     <View
       accessible
