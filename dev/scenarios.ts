@@ -29,6 +29,12 @@ const SCENARIOS: Record<string, Scenario | undefined> = {
     repository.failNextWrite();
     return { repository };
   },
+  'disk-full': () => ({
+    repository: {
+      ...createFakeRepository(createSampleData(new Date())),
+      saveAll: () => Promise.reject(new Error('Simulated full disk')),
+    },
+  }),
   'read-fails': () => {
     const repository = createInstalledRepository();
     repository.failNextRead();
