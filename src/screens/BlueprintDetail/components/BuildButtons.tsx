@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
-import { useBuildProgress } from '@/hooks/useBuildProgress';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useWorkshop } from '@/hooks/useWorkshop';
+import { getBuildProgress } from '@/services/progress';
 import { spacing } from '@/theme/theme';
 import type { BuildSession } from '@/types/records';
 
@@ -20,12 +21,14 @@ const MAIN_BUTTON_LABELS: Record<BuildSession['state'], string> = {
 /** Stacked, with the main button on top. A short screen has them side by side while both fit. */
 export function BuildButtons({ blueprintId }: { blueprintId: string }): ReactElement {
   const navigation = useRootNavigation();
-  const { state } = useBuildProgress(blueprintId);
+  const mainLabel = useWorkshop(
+    (data) => MAIN_BUTTON_LABELS[getBuildProgress(data, blueprintId).state],
+  );
   const { isNarrow, isShort } = useScreenLayout();
   return (
     <View style={[styles.container, isShort && styles.row]}>
       <Button
-        label={MAIN_BUTTON_LABELS[state]}
+        label={mainLabel}
         icon={isNarrow ? undefined : Play}
         onPress={() => navigation.navigate('BuildSteps', { blueprintId })}
         style={isShort ? styles.rowButton : undefined}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { BlueprintCover } from '@/components/blueprint/BlueprintCover';
@@ -19,7 +19,11 @@ function getTileBasis({ isTablet, hasLargeText }: ScreenLayout): DimensionValue 
   return hasLargeText ? '100%' : '40%';
 }
 
-export function CategoryTile({ summary }: { summary: CategorySummary }): ReactElement {
+export const CategoryTile = memo(function CategoryTile({
+  summary,
+}: {
+  summary: CategorySummary;
+}): ReactElement {
   const { category, modelCount, coverBlueprint } = summary;
   const navigation = useRootNavigation();
   const layout = useScreenLayout();
@@ -52,7 +56,7 @@ export function CategoryTile({ summary }: { summary: CategorySummary }): ReactEl
       </View>
     </TouchableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: spacing.sm, padding: 6 },

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/shared/IconButton';
@@ -17,7 +17,7 @@ interface ChecklistHeaderProps {
   onChangeQuery: (query: string | undefined) => void;
 }
 
-export function ChecklistHeader({
+export const ChecklistHeader = memo(function ChecklistHeader({
   blueprintId,
   query,
   onChangeQuery,
@@ -46,7 +46,7 @@ export function ChecklistHeader({
       ) : null}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
