@@ -37,6 +37,14 @@ it('adds a library part in a named color', async () => {
   });
 });
 
+it('decreases a quantity over the limit to the limit', async () => {
+  await renderPartSheet();
+  await typeText('Quantity', '5000');
+  await pressButton('Decrease quantity');
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('999');
+});
+
 it('selects the first match and the color that the search names', async () => {
   await renderPartSheet();
   await searchLibrary('blue 2x4');

@@ -4,10 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { FieldLabel } from '@/components/shared/FieldLabel';
 import { quantityFieldSchema } from '@/services/editor/formSchemas';
+import { MAX_PART_QUANTITY } from '@/types/records';
 
 import type { PartFormMethods } from '../../hooks/usePartForm';
 import { QuantityInput } from '../fields/QuantityInput';
 import { Stepper } from '../fields/Stepper';
+
+/** Invalid text counts as one beyond the nearer limit, so that one tap makes it valid. */
+function parseStepperQuantity(text: string): number {
+  const fallback = Number(text) > MAX_PART_QUANTITY ? MAX_PART_QUANTITY + 1 : 0;
+  return quantityFieldSchema.safeParse(text).data ?? fallback;
+}
 
 export function QuantityField({ control }: Pick<PartFormMethods, 'control'>): ReactElement {
   const {
@@ -19,7 +26,7 @@ export function QuantityField({ control }: Pick<PartFormMethods, 'control'>): Re
       <FieldLabel label="Quantity" />
       <Stepper
         subject="quantity"
-        quantity={quantityFieldSchema.safeParse(value).data ?? 0}
+        quantity={parseStepperQuantity(value)}
         minQuantity={1}
         onChange={(quantity) => onChange(String(quantity))}
       >
