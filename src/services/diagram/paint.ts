@@ -74,9 +74,6 @@ function getBoldOutlineColor(baseColor: string, fadeColor?: string): string {
   if (!fadeColor) {
     return brightness < MEDIUM_BRIGHTNESS ? HIGHLIGHT_ON_DARK_COLOR : HIGHLIGHT_ON_LIGHT_COLOR;
   }
-  if (getBrightness(fadeColor) < MEDIUM_BRIGHTNESS) {
-    return brightness < MEDIUM_BRIGHTNESS ? WHITE : SHADOW_COLOR;
-  }
   return brightness < DARK_BRIGHTNESS ? mixColors(baseColor, WHITE, 0.6) : SHADOW_COLOR;
 }
 
