@@ -6,14 +6,26 @@ import { MAX_CONTENT_WIDTH_POINTS, spacing } from '@/theme/theme';
 
 interface BottomBarProps {
   direction?: 'column' | 'row';
+  /** For a screen whose content takes a tablet's whole width. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
 /** A screen's main actions, under the thumb and clear of the home indicator. */
-export function BottomBar({ direction = 'column', children }: BottomBarProps): ReactElement {
+export function BottomBar({
+  direction = 'column',
+  isFullWidth = false,
+  children,
+}: BottomBarProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { flexDirection: direction, paddingBottom: bottom + spacing.md }]}>
+    <View
+      style={[
+        styles.bar,
+        !isFullWidth && styles.column,
+        { flexDirection: direction, paddingBottom: bottom + spacing.md },
+      ]}
+    >
       {children}
     </View>
   );
@@ -24,8 +36,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.sm,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH_POINTS,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  column: { maxWidth: MAX_CONTENT_WIDTH_POINTS },
 });

@@ -72,7 +72,7 @@ export function StepViewer({
           onSwipeForward={stepIndex < instructions.steps.length ? onSwipeForward : undefined}
           onActivity={onActivity}
         />
-        <BottomBar direction="row">
+        <BottomBar direction="row" isFullWidth>
           <StepButton
             label="Back"
             variant="secondary"

@@ -2,11 +2,14 @@ import { getViewBoxScale, type Bounds, type Size } from '@/services/diagram/rect
 
 /** Keeps the first few pieces of a model from filling the screen. */
 const MIN_FRAME_LENGTH_LDU = 110;
-const FRAME_MARGIN_POINTS = 10;
+const MIN_FRAME_MARGIN_POINTS = 10;
+/** Of the viewport's shorter side. */
+const FRAME_MARGIN_RATIO = 0.028;
 
 /** The size that a frame may take at the center of `viewport`. */
 export function getFrameArea({ width, height }: Size): Size {
-  return { width: width - 2 * FRAME_MARGIN_POINTS, height: height - 2 * FRAME_MARGIN_POINTS };
+  const margin = Math.max(MIN_FRAME_MARGIN_POINTS, FRAME_MARGIN_RATIO * Math.min(width, height));
+  return { width: width - 2 * margin, height: height - 2 * margin };
 }
 
 /** The `viewBox` that fits and centers `frame` in `viewport`. */

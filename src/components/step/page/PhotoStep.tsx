@@ -4,8 +4,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { StepPhoto } from '@/components/blueprint/StepPhoto';
+import { BrickIllustration } from '@/components/illustration/BrickIllustration';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { IconButton } from '@/components/shared/IconButton';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import type { Size } from '@/services/diagram/rectangle';
 import type { StepContent } from '@/services/stepViewer/stepContent';
 import { getZoomLimits, isZoomed, toggleZoom, type Zoom } from '@/services/viewport/zoom';
@@ -45,6 +48,7 @@ function ZoomablePhoto({
   camera: { zoom },
   onCameraChange,
 }: ZoomablePhotoProps): ReactElement {
+  const { isTablet } = useScreenLayout();
   const [missingImageUri, setMissingImageUri] = useState<string>();
   const limits = useMemo(() => getZoomLimits(viewport), [viewport]);
   const center = { x: viewport.width / 2, y: viewport.height / 2 };
@@ -60,6 +64,7 @@ function ZoomablePhoto({
           imageUri={imageUri}
           contentFit="contain"
           isZoomable
+          placeholder={isTablet ? <LargePlaceholder /> : undefined}
           onMissing={() => setMissingImageUri(imageUri)}
           style={StyleSheet.absoluteFill}
         />
@@ -73,6 +78,16 @@ function ZoomablePhoto({
         />
       )}
     </>
+  );
+}
+
+function LargePlaceholder(): ReactElement {
+  return (
+    <EmptyState
+      illustration={<BrickIllustration name="search" size={200} />}
+      title="Photo not found"
+      message="Follow the words below, or edit the blueprint to add the photo again."
+    />
   );
 }
 
