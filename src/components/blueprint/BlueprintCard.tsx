@@ -90,10 +90,10 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { flexGrow: 1 },
     card: { flexGrow: 1, padding: COVER_INSET_POINTS },
-    cover: { alignItems: 'flex-start', aspectRatio: 1.18, padding: COVER_INSET_POINTS },
+    cover: { alignItems: 'flex-start', aspectRatio: 1.1, padding: COVER_INSET_POINTS },
     wideCover: { aspectRatio: 1.8 },
     // The padding lowers the model from under the badge and the favorite button.
-    picture: { position: 'absolute', inset: 0, paddingTop: spacing.md },
+    picture: { position: 'absolute', inset: 0, paddingTop: spacing.xl },
     details: { flexGrow: 1, padding: spacing.xs, paddingTop: spacing.sm },
     pieces: { marginBottom: spacing.xs },
     // In a narrow card the time wraps upward, so that the badges of a row stay aligned.

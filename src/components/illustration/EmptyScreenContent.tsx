@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { useOpenCatalog } from '@/hooks/useOpenCatalog';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { spacing } from '@/theme/theme';
 
 import { BrickIllustration, type IllustrationName } from './BrickIllustration';
 
@@ -24,7 +25,7 @@ export function EmptyScreenContent({
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
-        illustration={<BrickIllustration name={illustrationName} size={isShort ? 150 : 200} />}
+        illustration={<BrickIllustration name={illustrationName} size={isShort ? 120 : 200} />}
         title={title}
         message={message}
         action={{ label: 'Browse the catalog', onPress: openCatalog }}
@@ -34,5 +35,6 @@ export function EmptyScreenContent({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  // The padding keeps the button above the toast that offers to undo the last removal.
+  content: { flexGrow: 1, paddingBottom: spacing.xxxl },
 });

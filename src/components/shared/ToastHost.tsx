@@ -67,7 +67,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH_POINTS },
     toast: {
-      marginHorizontal: spacing.xl,
+      marginHorizontal: spacing.sm,
       paddingVertical: spacing.xs,
       borderWidth: 1,
       borderRadius: radii.card,

@@ -13,7 +13,7 @@ const EXPLANATIONS = {
   load_failed: {
     title: "Couldn't open your workshop",
     message:
-      'Your builds are still on this phone, and nothing was changed. If this keeps happening, close Studbench and open it again.',
+      'Your builds are still on this device, and nothing was changed. If this keeps happening, close Studbench and open it again.',
   },
   newer_format: {
     title: 'Update Studbench to continue',

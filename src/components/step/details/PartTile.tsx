@@ -6,7 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import { getColorName } from '@/services/colorNames';
-import { radii, type Theme } from '@/theme/theme';
+import { radii, spacing, type Theme } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { Part } from '@/types/records';
 import { preventDimensionBreaks } from '@/utils/text';
@@ -84,6 +84,7 @@ const createStyles = ({ colors, shadow }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-evenly',
+      paddingLeft: spacing.xs,
       borderRadius: radii.inset - TILE_PADDING_POINTS,
       backgroundColor: colors.partSurface,
     },

@@ -2,8 +2,9 @@ import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/shared/Badge';
+import { useStyles } from '@/hooks/useStyles';
 import type { Corner } from '@/services/viewport/badgeCorner';
-import { spacing } from '@/theme/theme';
+import { spacing, type Theme } from '@/theme/theme';
 
 /** A larger badge would cover too much of the diagram. */
 const MAX_BADGE_FONT_SCALE = 1.2;
@@ -15,6 +16,7 @@ export const CornerBadge = memo(function CornerBadge({
   vertical,
   ...content
 }: Corner & BadgeContent): ReactElement {
+  const styles = useStyles(createStyles);
   return (
     <Badge
       {...content}
@@ -24,6 +26,12 @@ export const CornerBadge = memo(function CornerBadge({
   );
 });
 
-const styles = StyleSheet.create({
-  badge: { position: 'absolute', pointerEvents: 'none' },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    badge: {
+      position: 'absolute',
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.outline,
+      pointerEvents: 'none',
+    },
+  });

@@ -5,7 +5,8 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { MIN_TARGET_POINTS, spacing } from '@/theme/theme';
 
-const OPTION_GAP_POINTS = 3;
+/** Leaves half an option at each edge of a narrow screen, which shows that the row scrolls. */
+const OPTION_GAP_POINTS = 9;
 
 interface ColorGroupProps {
   selectedIndex: number;

@@ -64,7 +64,7 @@ function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
         ListHeaderComponent={
           matchingParts.length > 0 ? (
             <AppText variant="caption" color="textSecondary" style={styles.header}>
-              Tap a part to use all that are left, or to remove it once chosen.
+              Tap a part to use all that are left. Tap it again to take it out of this step.
             </AppText>
           ) : null
         }
