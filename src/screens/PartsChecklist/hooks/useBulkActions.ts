@@ -39,14 +39,16 @@ export function useBulkActions(blueprintId: string): BulkActionHandlers {
   }
 
   async function confirmReset(): Promise<void> {
+    // On a small screen the toast would cover the dialog's buttons.
+    dismissUndoRef.current?.();
     const isConfirmed = await confirm({
       title: 'Reset the checklist?',
       message: 'This unchecks every part of this build. Your steps stay as they are.',
       confirmLabel: 'Reset',
       isDestructive: true,
     });
-    if (isConfirmed && (await dispatch(resetChecklist, { blueprintId }))) {
-      dismissUndoRef.current?.();
+    if (isConfirmed) {
+      await dispatch(resetChecklist, { blueprintId });
     }
   }
 
