@@ -1,4 +1,4 @@
-import { groupBy } from '@/utils/collections';
+import { groupBy, memoizeByReference } from '@/utils/collections';
 
 import { getBoundingBox } from '../shapes/box';
 import { canCover, getFaceBox } from './faceBoxes';
@@ -14,12 +14,12 @@ export function createOccluderSearch(sceneFaces: readonly SceneFace[]): Occluder
     return { faces, faceBoxes, box: getBoundingBox(faceBoxes) };
   });
   const nearerPieces = pieces.map((back) => pieces.filter(({ box }) => canCover(box, back.box)));
-  return (back) => {
+  return memoizeByReference((back: SceneFace) => {
     const backBox = getFaceBox(back);
     return nearerPieces[back.placementIndex]
       .filter(({ box }) => canCover(box, backBox))
       .flatMap(({ faces, faceBoxes }) =>
         faces.filter((front, index) => front !== back && canCover(faceBoxes[index], backBox)),
       );
-  };
+  });
 }
