@@ -1,4 +1,5 @@
 export type { Color } from '../data/colorSpecs';
+export { BRICK_HEIGHT_PLATES } from '../data/dimensions';
 export * from './fills';
 export * from './parts';
 export * from './roofs';

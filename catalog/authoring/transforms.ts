@@ -77,3 +77,13 @@ export function addMirrorZ(group: Group, planeZ = 0): Piece[] {
 export function selectLevels(group: Group, fromY: number, toY = fromY + 1): Piece[] {
   return flattenGroup(group).filter(({ y }) => y >= fromY && y < toY);
 }
+
+/** Separates the pieces at the group's minimum z from the rest, keeping their order. */
+export function splitBackRow(group: Group): { backRow: Piece[]; rest: Piece[] } {
+  const pieces = flattenGroup(group);
+  const backZ = Math.min(...pieces.map(({ z }) => z));
+  return {
+    backRow: pieces.filter(({ z }) => z === backZ),
+    rest: pieces.filter(({ z }) => z > backZ),
+  };
+}

@@ -9,7 +9,7 @@ export interface Ellipse {
   rotationDegrees: number;
 }
 
-export interface ContourPoint extends Point {
+interface ContourPoint extends Point {
   /** Set if the edge from this point to the next is a segment of an arc. */
   ellipse?: Ellipse;
 }

@@ -1,10 +1,12 @@
 import {
+  createBrick,
   createCornerBrick,
   createCornerSlope,
   createSlope,
   mirrorX,
   mirrorZ,
   rotateGroup,
+  splitBackRow,
 } from '..';
 
 it('turns the front to the right', () => {
@@ -29,4 +31,14 @@ it('mirrors the low corner of a corner slope', () => {
   expect(mirrorZ(createCornerSlope('red', [1, 0, 0], 'backLeft'), 3)).toEqual([
     createCornerSlope('red', [1, 0, 4], 'frontLeft'),
   ]);
+});
+
+it('separates the pieces at the minimum z from the rest', () => {
+  const backLeft = createBrick('1x1', 'red', [0, 0, -2]);
+  const backRight = createBrick('1x4', 'red', [1, 0, -2]);
+  const front = createBrick('1x1', 'red', [0, 0, -1]);
+  expect(splitBackRow([backLeft, front, backRight])).toEqual({
+    backRow: [backLeft, backRight],
+    rest: [front],
+  });
 });

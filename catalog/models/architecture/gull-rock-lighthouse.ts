@@ -24,6 +24,7 @@ import {
   repeatAround,
   repeatGroup,
   selectLevels,
+  splitBackRow,
   splitSteps,
   type StepSource,
   translateGroup,
@@ -103,18 +104,12 @@ function createStripeSteps(
   ];
 }
 
-const towerFoot = fillHipRoof('6x6', 'white', [-6, ISLAND_Y, -4], { courseCount: 1 });
+const towerFoot = splitBackRow(fillHipRoof('6x6', 'white', [-6, ISLAND_Y, -4], { courseCount: 1 }));
 
 const tower = createStage(
   'Tower',
-  createStep(
-    "Start the tower's sloping foot along the back of the bare rock.",
-    towerFoot.filter(({ z }) => z === -4),
-  ),
-  createStep(
-    'Carry the foot around both sides and the front.',
-    towerFoot.filter(({ z }) => z > -4),
-  ),
+  createStep("Start the tower's sloping foot along the back of the bare rock.", towerFoot.backRow),
+  createStep('Carry the foot around both sides and the front.', towerFoot.rest),
   createStripeSteps(0, 'red', 'red', [
     'Bridge the foot with a red cross, and round off its four corners.',
     'Finish the first stripe, turning the long brick the other way.',

@@ -23,6 +23,7 @@ import {
   type ModelSource,
   type Piece,
   repeatGroup,
+  splitBackRow,
 } from '../../authoring';
 
 const BELLY_Y = 8;
@@ -165,7 +166,7 @@ const claws = createStage(
   ),
 );
 
-const dome = fillHipRoof('12x8', 'red', [-6, SHELL_Y, -6], { courseCount: 1 });
+const dome = splitBackRow(fillHipRoof('12x8', 'red', [-6, SHELL_Y, -6], { courseCount: 1 }));
 
 const shell = createStage(
   'Shell',
@@ -183,14 +184,8 @@ const shell = createStage(
       createPlate('6x4', 'red', [0, SHELL_Y - 1, 0]),
     ]),
   ),
-  createStep(
-    'Start the dome with a row of slopes along the back edge.',
-    dome.filter(({ z }) => z === -6),
-  ),
-  createStep(
-    'Carry the slopes around, leaving two rows of the rim free at the front.',
-    dome.filter(({ z }) => z > -6),
-  ),
+  createStep('Start the dome with a row of slopes along the back edge.', dome.backRow),
+  createStep('Carry the slopes around, leaving two rows of the rim free at the front.', dome.rest),
   createStep(
     'Cover the dome, and round off its back edge.',
     createPlate('6x6', 'red', [-3, HATCH_Y - 1, -5]),

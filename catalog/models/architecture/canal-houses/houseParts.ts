@@ -1,6 +1,7 @@
 import {
   addMirrorX,
   addMirrorZ,
+  BRICK_HEIGHT_PLATES,
   type Color,
   createBrick,
   createStep,
@@ -27,7 +28,7 @@ type GroundFloorTexts = Record<
 type UpperFloorTexts = Record<'windows' | 'firstCourse' | 'secondCourse' | 'topCourse', string>;
 type RoofTexts = Record<'firstRow' | 'secondRow' | 'thirdRow' | 'ridge', string>;
 
-export interface House {
+interface House {
   centerX: number;
   wallColor: Color;
   doorColor: Color;
@@ -66,7 +67,7 @@ function createWallSteps(house: House): StepSource[] {
     upperFloorTexts.map((_, index) => createUpperWindows(house, getFloorY(index))),
   ];
   const walls = fillRing('brick', '8x6', wallColor, [-4, 0, -3], {
-    courseCount: getFloorY(upperFloorTexts.length) / 3,
+    courseCount: getFloorY(upperFloorTexts.length) / BRICK_HEIGHT_PLATES,
     around: [door, windows],
   });
   return [

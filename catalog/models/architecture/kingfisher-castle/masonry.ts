@@ -1,4 +1,5 @@
 import {
+  BRICK_HEIGHT_PLATES,
   type Color,
   createCone,
   createRoundBrick,
@@ -8,7 +9,6 @@ import {
 } from '../../../authoring';
 
 export const GROUND_Y = 2;
-export const COURSE_HEIGHT_PLATES = 3;
 
 export function paintStone({ courseIndex }: { courseIndex: number }): Color {
   return courseIndex === 0 ? 'darkGray' : 'lightGray';
@@ -16,11 +16,7 @@ export function paintStone({ courseIndex }: { courseIndex: number }): Color {
 
 export function createTurret(brickCount: number, [x, y, z]: Position): Piece[] {
   return [
-    ...repeatGroup(createRoundBrick('2x2', 'white', [x, y, z]), brickCount, [
-      0,
-      COURSE_HEIGHT_PLATES,
-      0,
-    ]),
-    createCone('2x2', 'blue', [x, y + brickCount * COURSE_HEIGHT_PLATES, z]),
+    ...repeatGroup(createRoundBrick('2x2', 'white', [x, y, z]), brickCount, [0, 3, 0]),
+    createCone('2x2', 'blue', [x, y + brickCount * BRICK_HEIGHT_PLATES, z]),
   ];
 }

@@ -11,6 +11,7 @@ import {
   mirrorZ,
   repeatAround,
   repeatGroup,
+  splitBackRow,
 } from '../../../authoring';
 import { createFlag } from './ornaments';
 
@@ -24,7 +25,7 @@ export const shaftCorbels = repeatAround([
 
 const roomCorner = repeatGroup(createCornerBrick('white', [-3, 4, -3], 'backLeft'), 2, [0, 3, 0]);
 const roomWindows = repeatAround(createWindowFrame('2x1', 'brown', [-1, 4, 2], 'front'));
-const roof = fillHipRoof('6x6', 'blue', [-3, 11, -3], { courseCount: 1 });
+const roof = splitBackRow(fillHipRoof('6x6', 'blue', [-3, 11, -3], { courseCount: 1 }));
 const backPeak = addMirrorX(createCornerSlope('blue', [-2, 14, -2], 'backLeft'));
 
 /** An overhanging white room under a blue spire, in build order. */
@@ -34,8 +35,8 @@ export const spire = {
   backCorners: addMirrorX(roomCorner),
   frontCorners: mirrorZ(addMirrorX(roomCorner)),
   ceiling: createPlate('6x6', 'brown', [-3, 10, -3]),
-  backEaves: roof.filter(({ z }) => z === -3),
-  frontEaves: roof.filter(({ z }) => z > -3),
+  backEaves: roof.backRow,
+  frontEaves: roof.rest,
   backPeak,
   frontPeak: [mirrorZ(backPeak), createCone('2x2', 'blue', [-1, 17, -1])],
   flag: createFlag([-0.5, 23, -0.5]),

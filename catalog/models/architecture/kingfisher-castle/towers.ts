@@ -1,6 +1,7 @@
 import {
   addMirrorX,
   addMirrorZ,
+  BRICK_HEIGHT_PLATES,
   createCone,
   createCornerBrick,
   createPlate,
@@ -21,8 +22,19 @@ import {
   translateGroup,
   translateSteps,
 } from '../../../authoring';
-import { COURSE_HEIGHT_PLATES, GROUND_Y, paintStone } from './masonry';
+import { GROUND_Y, paintStone } from './masonry';
 import { shaftCorbels, spire } from './towerParts';
+
+/** A 4 × 4 shaft and what stands on it. */
+interface Tower {
+  center: Position;
+  /** Relative to `center`. */
+  windows: Group;
+  /** The shaft has one course, and one step, for each text. */
+  courseTexts: readonly string[];
+  /** Relative to the center of the shaft's top. */
+  topSteps: readonly StepSource[];
+}
 
 const lowerWindows = addMirrorZ(createWindowFrame('2x1', 'brown', [-1, 6, 1], 'front'));
 
@@ -30,20 +42,14 @@ function createSideWindows(y: number): Piece[] {
   return addMirrorX(createWindowFrame('1x2', 'brown', [1, y, -1], 'right'));
 }
 
-/** A 4 × 4 shaft with one course, and one step, for each of `texts`. */
-function createShaftSteps(
-  texts: readonly string[],
-  windows: Group,
-  center: Position,
-): StepSource[] {
-  const walls = fillRing('brick', '4x4', paintStone, [-2, 0, -2], {
-    courseCount: texts.length,
-    around: windows,
-  });
-  const steps = texts.map((text, index) =>
-    createStep(text, selectLevels([walls, windows], index * COURSE_HEIGHT_PLATES)),
+function createTowerSteps({ center, windows, courseTexts, topSteps }: Tower): StepSource[] {
+  const courseCount = courseTexts.length;
+  const walls = fillRing('brick', '4x4', paintStone, [-2, 0, -2], { courseCount, around: windows });
+  const shaftSteps = courseTexts.map((text, index) =>
+    createStep(text, selectLevels([walls, windows], index * BRICK_HEIGHT_PLATES)),
   );
-  return translateSteps(steps, center);
+  const shaftTop: Position = [0, courseCount * BRICK_HEIGHT_PLATES, 0];
+  return translateSteps([...shaftSteps, ...translateSteps(topSteps, shaftTop)], center);
 }
 
 export const starTower = createStage(
@@ -53,8 +59,14 @@ export const starTower = createStage(
     fillArea('brick', '2x1', paintStone, [7, GROUND_Y, -16], { courseCount: 4 }),
     createSlope('2x1', 'darkGray', [7, GROUND_Y + 12, -16], 'back'),
   ),
-  createShaftSteps(
-    [
+  createTowerSteps({
+    center: [11, GROUND_Y, -15],
+    windows: [
+      createSideWindows(6),
+      createSideWindows(30),
+      translateGroup(lowerWindows, [0, 15, 0]),
+    ],
+    courseTexts: [
       "Mark out the star tower with a dark square in the island's back right corner.",
       'Change to light stone for the second layer, crossing the seams.',
       'Stand a window on the left and on the right, between two long bricks.',
@@ -69,11 +81,7 @@ export const starTower = createStage(
       'Bring the front and back up beside them.',
       "Top off the star tower's walls with one more ring.",
     ],
-    [createSideWindows(6), createSideWindows(30), translateGroup(lowerWindows, [0, 15, 0])],
-    [11, GROUND_Y, -15],
-  ),
-  translateSteps(
-    [
+    topSteps: [
       createStep(
         'Widen the top with four leaning supports and a small brick on each corner.',
         spire.corbels,
@@ -94,14 +102,15 @@ export const starTower = createStage(
       ),
       createStep("Raise the star tower's flag on a white pole.", spire.flag),
     ],
-    [11, GROUND_Y + 13 * COURSE_HEIGHT_PLATES, -15],
-  ),
+  }),
 );
 
 export const watchtower = createStage(
   'Watchtower',
-  createShaftSteps(
-    [
+  createTowerSteps({
+    center: [-11, GROUND_Y, 9],
+    windows: [lowerWindows, createSideWindows(15)],
+    courseTexts: [
       "Lay the watchtower's dark base against the front end of the left wall.",
       'Cover the base with a layer of light stone.',
       'Give the watchtower a window at the front and one at the back, with a wall on each side.',
@@ -112,11 +121,7 @@ export const watchtower = createStage(
       'Bridge the upper windows with a full ring.',
       "One more ring finishes the watchtower's stone walls.",
     ],
-    [lowerWindows, createSideWindows(15)],
-    [-11, GROUND_Y, 9],
-  ),
-  translateSteps(
-    [
+    topSteps: [
       createStep(
         'The lookout room is wider than the tower, so lean four supports out and fill the corners.',
         spire.corbels,
@@ -140,25 +145,22 @@ export const watchtower = createStage(
       ),
       createStep('Run the third flag up, blowing the same way as the other two.', spire.flag),
     ],
-    [-11, GROUND_Y + 9 * COURSE_HEIGHT_PLATES, 9],
-  ),
+  }),
 );
 
 export const beaconTower = createStage(
   'Signal tower',
-  createShaftSteps(
-    [
+  createTowerSteps({
+    center: [11, GROUND_Y, 9],
+    windows: lowerWindows,
+    courseTexts: [
       'The last tower will hold a signal fire. Lay its dark base in the front right corner.',
       'Go around that base in light stone.',
       'Fit a window at the front and one at the back, between two side walls.',
       'Add a second brick to each side wall.',
       'Lock both frames in with a last ring of stone.',
     ],
-    lowerWindows,
-    [11, GROUND_Y, 9],
-  ),
-  translateSteps(
-    [
+    topSteps: [
       createStep(
         'This tower stays short. Spread its top with four supports, and fill in the corners.',
         shaftCorbels,
@@ -175,6 +177,5 @@ export const beaconTower = createStage(
         repeatGroup(createCone('1x1', 'yellow', [0, 7, -1]), 2, [-1, 0, 1]),
       ),
     ],
-    [11, GROUND_Y + 5 * COURSE_HEIGHT_PLATES, 9],
-  ),
+  }),
 );

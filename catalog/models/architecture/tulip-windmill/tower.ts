@@ -13,6 +13,7 @@ import {
   repeatAround,
   rotateGroup,
   selectLevels,
+  splitBackRow,
   splitSteps,
 } from '../../../authoring';
 
@@ -73,7 +74,7 @@ export const flourStore = createStage(
   ),
 );
 
-const skirt = fillHipRoof('8x8', 'red', [-4, DECK_Y, -4], { courseCount: 1 });
+const skirt = splitBackRow(fillHipRoof('8x8', 'red', [-4, DECK_Y, -4], { courseCount: 1 }));
 const millWindows = [
   createWindowFrame('2x1', 'white', [-1, MILL_FLOOR_Y + 3, -3], 'back'),
   createWindowFrame('1x2', 'white', [-3, MILL_FLOOR_Y + 3, -1], 'left'),
@@ -81,21 +82,15 @@ const millWindows = [
 const millFloor = fillRing('brick', '6x6', 'red', [-3, MILL_FLOOR_Y, -3], {
   courseCount: 4,
   around: millWindows,
-  on: skirt,
+  on: [skirt.backRow, skirt.rest],
 });
-const shoulder = fillHipRoof('6x6', 'red', [-3, SHOULDER_Y, -3], { courseCount: 1 });
+const shoulder = splitBackRow(fillHipRoof('6x6', 'red', [-3, SHOULDER_Y, -3], { courseCount: 1 }));
 const neck = fillRing('brick', '4x4', 'red', [-2, NECK_Y, -2], { courseCount: 3 });
 
 export const tower = createStage(
   'Tower',
-  createStep(
-    "Start the tower's sloping base just inside the back rail.",
-    skirt.filter(({ z }) => z === -4),
-  ),
-  createStep(
-    'Carry the slopes around the sides and the front.',
-    skirt.filter(({ z }) => z > -4),
-  ),
+  createStep("Start the tower's sloping base just inside the back rail.", skirt.backRow),
+  createStep('Carry the slopes around the sides and the front.', skirt.rest),
   createStep('Join the slopes with a square of bricks.', selectLevels(millFloor, MILL_FLOOR_Y)),
   createStep('Center a window at the back and on the left, away from the sails.', millWindows),
   splitSteps(
@@ -110,14 +105,8 @@ export const tower = createStage(
     'Lock the frames in with a full ring of red.',
     selectLevels(millFloor, MILL_FLOOR_Y + 9),
   ),
-  createStep(
-    'Narrow the tower again, starting with slopes along the back.',
-    shoulder.filter(({ z }) => z === -3),
-  ),
-  createStep(
-    'Complete that ring of slopes.',
-    shoulder.filter(({ z }) => z > -3),
-  ),
+  createStep('Narrow the tower again, starting with slopes along the back.', shoulder.backRow),
+  createStep('Complete that ring of slopes.', shoulder.rest),
   splitSteps(
     [
       "Start the tower's slim neck on top of the slopes.",

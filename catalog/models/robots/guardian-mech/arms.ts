@@ -14,6 +14,7 @@ import {
   fillHipRoof,
   mirrorX,
   repeatGroup,
+  splitBackRow,
 } from '../../../authoring';
 import { ELBOW_Y, HIP_Y, NECK_Y, SHOULDER_Y, SKIRT_Y, WAIST_Y } from './levels';
 
@@ -129,9 +130,9 @@ const shoulderWalls = [
   createHoledBrick('1x4', 'blue', [11, SHOULDER_Y, -2], 'x'),
 ];
 const shoulderPlate = createPlate('8x6', 'blue', [4, NECK_Y - 1, -3]);
-const shoulderSlopes = fillHipRoof('6x6', 'blue', [6, NECK_Y, -3], { courseCount: 1 });
-const backSlopes = shoulderSlopes.filter(({ z }) => z === -3);
-const frontSlopes = shoulderSlopes.filter(({ z }) => z > -3);
+const shoulderSlopes = splitBackRow(
+  fillHipRoof('6x6', 'blue', [6, NECK_Y, -3], { courseCount: 1 }),
+);
 const shoulderTiles = addMirrorZ(createTile('4x2', 'blue', [7, NECK_Y + 3, 0]));
 
 export const shoulders = createStage(
@@ -147,9 +148,12 @@ export const shoulders = createStage(
   ),
   createStep('Build a matching shoulder on the free arm.', shoulderWalls),
   createStep('Lock it to the chest with a third big plate.', shoulderPlate),
-  createStep('Slope the back edge of each shoulder.', addMirrorX(backSlopes)),
-  createStep('Bring the slopes around to the front of the left shoulder.', mirrorX(frontSlopes)),
-  createStep('Round off the right shoulder the same way.', frontSlopes),
+  createStep('Slope the back edge of each shoulder.', addMirrorX(shoulderSlopes.backRow)),
+  createStep(
+    'Bring the slopes around to the front of the left shoulder.',
+    mirrorX(shoulderSlopes.rest),
+  ),
+  createStep('Round off the right shoulder the same way.', shoulderSlopes.rest),
   createStep('Close the top of each shoulder with smooth armor.', addMirrorX(shoulderTiles)),
 );
 

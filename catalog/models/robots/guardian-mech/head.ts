@@ -14,6 +14,7 @@ import {
   fillSlopeRow,
   type Piece,
   repeatGroup,
+  splitBackRow,
 } from '../../../authoring';
 import { FACE_Y, NECK_Y } from './levels';
 
@@ -22,7 +23,9 @@ const CHEEK_Y = FACE_Y + 3;
 const VISOR_Y = CHEEK_Y + 3;
 const HELMET_Y = VISOR_Y + 7;
 
-const helmetSlopes = fillHipRoof('10x6', 'orange', [-5, HELMET_Y, -3], { courseCount: 1 });
+const helmetSlopes = splitBackRow(
+  fillHipRoof('10x6', 'orange', [-5, HELMET_Y, -3], { courseCount: 1 }),
+);
 
 function createEyeRow(createPart: typeof createBrick, y: number): Piece[] {
   return [
@@ -99,14 +102,8 @@ export const head = createStage(
       createCone('1x1', 'orange', [5, HELMET_Y + 6, -1]),
     ]),
   ),
-  createStep(
-    'Slope the back of the orange helmet.',
-    helmetSlopes.filter(({ z }) => z === -3),
-  ),
-  createStep(
-    'Carry the helmet around the sides and over the visor.',
-    helmetSlopes.filter(({ z }) => z > -3),
-  ),
+  createStep('Slope the back of the orange helmet.', helmetSlopes.backRow),
+  createStep('Carry the helmet around the sides and over the visor.', helmetSlopes.rest),
   createStep(
     'Smooth the top of the helmet.',
     repeatGroup(createTile('2x4', 'orange', [-4, HELMET_Y + 3, -2]), 4, [2, 0, 0]),
