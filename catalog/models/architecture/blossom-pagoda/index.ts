@@ -1,5 +1,6 @@
 import type { ModelSource } from '../../../authoring';
-import { garden, terrace } from './garden';
+import { garden } from './garden';
+import { platform } from './platform';
 import { hall, secondTier, thirdTier, topTier } from './tiers';
 
 export const model: ModelSource = {
@@ -7,5 +8,5 @@ export const model: ModelSource = {
   description:
     'Four tiers of sweeping, gold-tipped roofs rise to a golden spire. ' +
     'In the garden, a red bridge crosses the fish pond beside a cherry tree in bloom.',
-  stages: [terrace, hall, secondTier, thirdTier, topTier, garden],
+  stages: [platform, hall, secondTier, thirdTier, topTier, garden],
 };

@@ -10,13 +10,10 @@ import {
   createSlope,
   createStage,
   createStep,
-  createTile,
-  fillHipRoof,
   mirrorX,
   repeatGroup,
-  splitBackRow,
 } from '../../../authoring';
-import { ELBOW_Y, HIP_Y, NECK_Y, SHOULDER_Y, SKIRT_Y, WAIST_Y } from './levels';
+import { ELBOW_Y, HIP_Y, SHOULDER_Y, SKIRT_Y, WAIST_Y } from './levels';
 
 const FIST_Y = 42;
 const BLADE_Y = 53;
@@ -122,39 +119,6 @@ export const rightArm = createStage(
   createStep('Add the elbow, with its holes and slopes facing outward.', elbow, elbowGuard),
   createStep('Stack the upper arm to match the other one.', upperArm),
   createStep('Cap this arm with a dark plate too.', shoulderJoint),
-);
-
-const shoulderWalls = [
-  createPlate('6x6', 'blue', [6, SHOULDER_Y - 1, -3]),
-  addMirrorZ(createBrick('6x1', 'blue', [6, SHOULDER_Y, 2])),
-  createHoledBrick('1x4', 'blue', [11, SHOULDER_Y, -2], 'x'),
-];
-const shoulderPlate = createPlate('8x6', 'blue', [4, NECK_Y - 1, -3]);
-const shoulderSlopes = splitBackRow(
-  fillHipRoof('6x6', 'blue', [6, NECK_Y, -3], { courseCount: 1 }),
-);
-const shoulderTiles = addMirrorZ(createTile('4x2', 'blue', [7, NECK_Y + 3, 0]));
-
-export const shoulders = createStage(
-  'Shoulder armor',
-  createStep(
-    'Lay a wide plate on the sword arm, touching the chest, and wall it in with the holes on the outside.',
-    mirrorX(shoulderWalls),
-  ),
-  createStep(
-    'Lock that shoulder to the chest with a big plate, and roof the cockpit with another.',
-    mirrorX(shoulderPlate),
-    createPlate('8x6', 'blue', [-4, NECK_Y - 1, -3]),
-  ),
-  createStep('Build a matching shoulder on the free arm.', shoulderWalls),
-  createStep('Lock it to the chest with a third big plate.', shoulderPlate),
-  createStep('Slope the back edge of each shoulder.', addMirrorX(shoulderSlopes.backRow)),
-  createStep(
-    'Bring the slopes around to the front of the left shoulder.',
-    mirrorX(shoulderSlopes.rest),
-  ),
-  createStep('Round off the right shoulder the same way.', shoulderSlopes.rest),
-  createStep('Close the top of each shoulder with smooth armor.', addMirrorX(shoulderTiles)),
 );
 
 export const sword = createStage(

@@ -1,9 +1,12 @@
 import type { ModelSource } from '../../../authoring';
-import { leftArm, rightArm, shoulders, sword } from './arms';
-import { gantry, groundCrew, launchPad } from './hangar';
+import { leftArm, rightArm, sword } from './arms';
+import { gantry } from './gantry';
+import { groundCrew } from './groundCrew';
 import { head } from './head';
 import { jetPack } from './jetPack';
+import { launchPad } from './launchPad';
 import { feet, legs } from './legs';
+import { shoulders } from './shoulders';
 import { chest, cockpit, hips } from './torso';
 
 export const model: ModelSource = {

@@ -1,8 +1,6 @@
 import {
-  type Color,
   createArch,
   createHoledBrick,
-  createPlate,
   createRoundBrick,
   createRoundPlate,
   createStep,
@@ -16,7 +14,7 @@ import {
   type StepSource,
   translateGroup,
 } from '../../../authoring';
-import { BAY_LENGTH_STUDS, getBayZ, LEFT_EDGE_X, STERN_Z } from './layout';
+import { BAY_LENGTH_STUDS, getBayZ, LEFT_EDGE_X } from './layout';
 
 // Offsets from a deck's floor.
 export const CAPITAL_OFFSET_PLATES = 6;
@@ -74,24 +72,5 @@ export function createArcadeSteps({
     ),
     ...splitSteps(capitalTexts, repeatInBays(bay.capitals)),
     ...splitSteps(archTexts, repeatInBays(bay.arch)),
-  ];
-}
-
-/** The plates of an upper deck. Their seams fall inside the arches' spans, which bonds the bays. */
-export function createDeckPlates(color: Color, floorY: number): Piece[] {
-  const y = floorY - 1;
-  return [
-    ...repeatGroup(
-      [
-        createPlate('6x8', color, [LEFT_EDGE_X, y, STERN_Z]),
-        createPlate('4x8', color, [1, y, STERN_Z]),
-      ],
-      2,
-      [0, 0, 14],
-    ),
-    createPlate('4x6', color, [LEFT_EDGE_X, y, -7]),
-    createPlate('6x6', color, [-1, y, -7]),
-    createPlate('4x8', color, [LEFT_EDGE_X, y, 7]),
-    createPlate('6x8', color, [-1, y, 7]),
   ];
 }

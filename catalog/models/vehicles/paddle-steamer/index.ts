@@ -1,10 +1,12 @@
 import type { ModelSource } from '../../../authoring';
 import { foredeck } from './foredeck';
+import { funnels } from './funnels';
 import { hull } from './hull';
 import { mainDeck } from './mainDeck';
 import { paddleWheel } from './paddleWheel';
+import { pilothouse } from './pilothouse';
 import { saloonDeck } from './saloonDeck';
-import { funnels, pilothouse, railings, topDeck } from './topDeck';
+import { railings, topDeck } from './topDeck';
 
 export const model: ModelSource = {
   title: 'Magnolia Paddle Steamer',

@@ -1,6 +1,7 @@
 import {
   addMirrorX,
   addMirrorZ,
+  type Color,
   createBrick,
   createPlate,
   createStage,
@@ -8,6 +9,7 @@ import {
   createWindowFrame,
   mirrorX,
   mirrorZ,
+  type Piece,
   repeatGroup,
   splitSteps,
 } from '../../../authoring';
@@ -16,11 +18,10 @@ import {
   bay,
   CAPITAL_OFFSET_PLATES,
   createArcadeSteps,
-  createDeckPlates,
   createEndBay,
   stackTwoCourses,
 } from './arcades';
-import { BAY_LENGTH_STUDS, SALOON_DECK_Y, STERN_Z, TOP_DECK_Y } from './layout';
+import { BAY_LENGTH_STUDS, LEFT_EDGE_X, SALOON_DECK_Y, STERN_Z, TOP_DECK_Y } from './layout';
 
 const LINTEL_Y = SALOON_DECK_Y + CAPITAL_OFFSET_PLATES;
 const TOP_COURSE_Y = SALOON_DECK_Y + ARCH_OFFSET_PLATES;
@@ -54,6 +55,25 @@ const topCourse = [
   ]),
   addMirrorX(createBrick('1x6', 'white', [-3, TOP_COURSE_Y, -3])),
 ];
+
+/** The plates of an upper deck. Their seams fall inside the arches' spans, which bonds the bays. */
+function createDeckPlates(color: Color, floorY: number): Piece[] {
+  const y = floorY - 1;
+  return [
+    ...repeatGroup(
+      [
+        createPlate('6x8', color, [LEFT_EDGE_X, y, STERN_Z]),
+        createPlate('4x8', color, [1, y, STERN_Z]),
+      ],
+      2,
+      [0, 0, 14],
+    ),
+    createPlate('4x6', color, [LEFT_EDGE_X, y, -7]),
+    createPlate('6x6', color, [-1, y, -7]),
+    createPlate('4x8', color, [LEFT_EDGE_X, y, 7]),
+    createPlate('6x8', color, [-1, y, 7]),
+  ];
+}
 
 export const saloonDeck = createStage(
   'Middle deck',
