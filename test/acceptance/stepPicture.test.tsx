@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { StepDiagram } from '@/components/diagram/StepDiagram';
-import { Touchable } from '@/components/shared/Touchable';
 import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
 import { getModelBounds } from '@/services/diagram/bounds';
 import { describeStep } from '@/services/stepWords/describeStep';
@@ -11,31 +9,10 @@ import { getBundledContent } from '@test/bundledContent';
 import { createBlueprintContent, createStep } from '@test/factories';
 import { LARGEST_BLUEPRINT } from '@test/largestBlueprint';
 import { advanceTimers, pressButton, pressControl, relaunchApp } from '@test/renderApp';
-import {
-  getDisplayedStep,
-  layOutPicture,
-  performGesture,
-  resumeBuild,
-  swipePage,
-} from '@test/stepViewer';
+import { GEOMETRY, openDiagram, openPicture, STEP_INDEX } from '@test/stepPicture';
+import { getDisplayedStep, layOutPicture, performGesture, swipePage } from '@test/stepViewer';
 
 jest.mock('@/components/diagram/StepDiagram', () => ({ StepDiagram: jest.fn(() => null) }));
-jest.mock('@/components/shared/Touchable', () => ({
-  Touchable: jest.fn(jest.requireActual('@/components/shared/Touchable').Touchable),
-}));
-
-const GEOMETRY = loadGeometry(LARGEST_BLUEPRINT.id);
-const STEP_INDEX = GEOMETRY.stepViewIndexes.length - 2;
-
-async function openPicture(sessionOverrides, content) {
-  const dependencies = await resumeBuild(sessionOverrides, content);
-  await layOutPicture();
-  return dependencies;
-}
-
-function openDiagram(blueprintId = LARGEST_BLUEPRINT.id, currentStep = STEP_INDEX) {
-  return openPicture({ blueprintId, currentStep }, getBundledContent(blueprintId));
-}
 
 function openPhoto() {
   const steps = [createStep({ imageUri: 'photo.jpg' }), createStep({ id: 'last', index: 2 })];
@@ -52,53 +29,6 @@ function getDiagramProps({ isOverview = false } = {}) {
 async function pinchPicture(scale) {
   await performGesture('zoom-pinch', { scale, focalX: 144, focalY: 120 }, { scale: 1 });
 }
-
-describe('rendering', () => {
-  it('renders the diagram once on Next', async () => {
-    await openDiagram();
-    jest.mocked(StepDiagram).mockClear();
-
-    await pressButton('Next');
-
-    expect(StepDiagram).toHaveBeenCalledTimes(1);
-  });
-
-  it('renders no control on Next', async () => {
-    await openDiagram();
-    jest.mocked(Touchable).mockClear();
-
-    await pressButton('Next');
-
-    expect(Touchable).not.toHaveBeenCalled();
-  });
-
-  it('keeps the progress on screen between Finish and the next screen', async () => {
-    await resumeBuild({ currentStep: 4 });
-    jest.mocked(Touchable).mockClear();
-
-    await pressButton('Finish');
-
-    expect(Touchable.mock.calls.map(([{ label }]) => label)).not.toContain('Return to step 1');
-  });
-
-  it.each(['step-swipe', 'zoom-pinch'])('keeps the %s gesture on Next', async (testId) => {
-    await openDiagram();
-    const { handlers } = getByGestureTestId(testId);
-
-    await pressButton('Next');
-
-    expect(getByGestureTestId(testId).handlers).toBe(handlers);
-  });
-
-  it.each(['Notes', 'All steps'])('does not render the diagram on "%s"', async (name) => {
-    await openDiagram();
-    jest.mocked(StepDiagram).mockClear();
-
-    await pressButton(name);
-
-    expect(StepDiagram).not.toHaveBeenCalled();
-  });
-});
 
 it('shows the whole model in one tap', async () => {
   await openDiagram();
