@@ -52,7 +52,7 @@ export const darkColors: Colors = {
   backdropBottom: '#1B1520',
   card: '#212737',
   inset: '#30384D',
-  diagramSurface: '#39425A',
+  diagramSurface: '#2A3145',
   partSurface: '#C9D1E0',
   onPartSurface: '#14141F',
   note: '#39321C',
