@@ -97,12 +97,12 @@ function createShapeFill(isInShape: ShapeTest, defaultThickness: number): ShapeF
       const offsetZ = z + 0.5 - back - outer.sizeZ / 2;
       return isInShape(offsetX, offsetZ, outer) && !isInShape(offsetX, offsetZ, inner);
     });
-    const paintCourse = (courseIndex: number): CourseCell[] =>
+    const listCourseCells = (courseIndex: number): CourseCell[] =>
       cells.flatMap(([x, z]) => {
         const color = typeof paint === 'function' ? paint({ x, z, courseIndex }) : paint;
         return color ? [{ x, z, color }] : [];
       });
-    return fillCourses(family, y, paintCourse, options);
+    return fillCourses(family, y, listCourseCells, options);
   };
 }
 

@@ -33,7 +33,7 @@ function createColumn(x: number, z: number): Piece[] {
   );
 }
 
-/** A row of tiles on the left side, with a marble slope at each pediment. */
+/** A row of slopes on the left side, with a white one at each end. */
 function createRoofRow(x: number, y: number): Group {
   return [
     addMirrorZ(createSlope('3x1', 'white', [x, y, -5], 'left')),

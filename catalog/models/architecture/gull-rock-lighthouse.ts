@@ -85,7 +85,7 @@ function createStripeSteps(
   stripeIndex: number,
   color: Color,
   windowColor: Color,
-  [lowerText, upperText]: readonly string[],
+  [lowerText, upperText]: readonly [string, string],
 ): StepSource[] {
   const y = SHAFT_Y + stripeIndex * STRIPE_HEIGHT_PLATES;
   return [

@@ -15,11 +15,11 @@ const HULL_Y = 1;
 const DECK_Y = 4;
 const DECK_TOP_Y = 5;
 const BOOM_Y = 8;
-const SAIL_COURSE_PLATES = 4;
-const MASTHEAD_Y = BOOM_Y + 5 * SAIL_COURSE_PLATES;
+const SAIL_COURSE_HEIGHT_PLATES = 4;
+const MASTHEAD_Y = BOOM_Y + 5 * SAIL_COURSE_HEIGHT_PLATES;
 
 function getStripeY(courseIndex: number): number {
-  return BOOM_Y + courseIndex * SAIL_COURSE_PLATES;
+  return BOOM_Y + courseIndex * SAIL_COURSE_HEIGHT_PLATES;
 }
 
 /** Each course ends above the mast and is one stud shorter than the course below. */

@@ -73,7 +73,7 @@ export function createSmallRoom(y: number): SmallRoom {
   };
 }
 
-/** Tiles for eaves that extend two studs past a room `width` studs wide, whose floor is at `roomY`. */
+/** A roof that extends two studs past a room `width` studs wide, whose floor is at `roomY`. */
 export function createRoof(width: number, roomY: number): Roof {
   const edge = -width / 2;
   const y = roomY + WALL_HEIGHT_PLATES + 1;

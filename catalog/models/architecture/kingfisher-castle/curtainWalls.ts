@@ -14,7 +14,7 @@ import {
   splitSteps,
   translateGroup,
 } from '../../../authoring';
-import { GROUND_Y, paintStone } from './masonry';
+import { getStoneColor, GROUND_Y } from './masonry';
 import { createRoseBush } from './ornaments';
 
 const CORBEL_Y = GROUND_Y + 9;
@@ -37,7 +37,7 @@ function createWall(length: number, bannerXs: readonly number[]): Group {
     createBrick('2x1', 'yellow', [x, GROUND_Y + 3, 0]),
     repeatGroup(createBrick('2x1', 'orange', [x, GROUND_Y + 6, 0]), 2, [0, 3, 0]),
   ]);
-  const stones = fillArea('brick', `${length}x1`, paintStone, [0, GROUND_Y, 0], {
+  const stones = fillArea('brick', `${length}x1`, getStoneColor, [0, GROUND_Y, 0], {
     courseCount: 4,
     maxLength: 4,
     around: [corbels, banners],

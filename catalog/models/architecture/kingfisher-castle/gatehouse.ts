@@ -18,7 +18,7 @@ import {
   selectLevels,
 } from '../../../authoring';
 import { frontLeftWallSteps } from './curtainWalls';
-import { createTurret, GROUND_Y, paintStone } from './masonry';
+import { createTurret, getStoneColor, GROUND_Y } from './masonry';
 import { createGuard } from './ornaments';
 
 const ARCH_Y = 14;
@@ -27,7 +27,7 @@ const ROOF_Y = 25;
 
 const arches = [7, 10].map((z) => createArch('6x1', 'tan', [-3, ARCH_Y, z]));
 const piers = addMirrorX(
-  fillRing('brick', '3x4', paintStone, [-5, GROUND_Y, 7], { courseCount: 4 }),
+  fillRing('brick', '3x4', getStoneColor, [-5, GROUND_Y, 7], { courseCount: 4 }),
 );
 const windows = addMirrorX(createWindowFrame('2x1', 'brown', [-3, GUARDROOM_Y, 7], 'back'));
 

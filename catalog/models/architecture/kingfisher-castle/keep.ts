@@ -16,7 +16,7 @@ import {
   type StepSource,
   translateSteps,
 } from '../../../authoring';
-import { GROUND_Y, paintStone } from './masonry';
+import { getStoneColor, GROUND_Y } from './masonry';
 
 type StoryTexts = Record<
   'base' | 'backWindows' | 'frontWindows' | 'backWalls' | 'frontWalls' | 'arches' | 'betweenArches',
@@ -31,10 +31,10 @@ const BEDROOM_Y = 39;
 
 const doorArch = createArch('4x1', 'tan', [-1, 9, 3]);
 const backButtresses = addMirrorX([
-  fillArea('brick', '1x1', paintStone, [-3, 0, -5], { courseCount: 4 }),
+  fillArea('brick', '1x1', getStoneColor, [-3, 0, -5], { courseCount: 4 }),
   createSlope('1x1', 'darkGray', [-3, 12, -5], 'back'),
 ]);
-const cellar = fillRing('brick', '8x8', paintStone, [-4, 0, -4], {
+const groundFloor = fillRing('brick', '8x8', getStoneColor, [-4, 0, -4], {
   courseCount: 4,
   maxLength: 4,
   around: doorArch,
@@ -88,19 +88,22 @@ export const keep = createStage(
       ),
       createStep(
         "The keep is the castle's biggest tower. Lay its dark base against the posts, with a door gap in front.",
-        selectLevels(cellar, 0),
+        selectLevels(groundFloor, 0),
       ),
       createStep(
         'Go around again in light stone, crossing the seams of the base.',
-        selectLevels(cellar, 3),
+        selectLevels(groundFloor, 3),
       ),
-      createStep('Add a third layer, still keeping the doorway clear.', selectLevels(cellar, 6)),
+      createStep(
+        'Add a third layer, still keeping the doorway clear.',
+        selectLevels(groundFloor, 6),
+      ),
       ...splitSteps(
         [
           'Bring the back half up to where the posts begin to slope.',
           'Close the front with a tan arch over the door.',
         ],
-        selectLevels(cellar, 9),
+        selectLevels(groundFloor, 9),
         doorArch,
       ),
       createStep('Finish the ground floor with a thin dark band.', createBand(ARMORY_Y - 1)),

@@ -10,7 +10,7 @@ import {
 
 export const GROUND_Y = 2;
 
-export function paintStone({ courseIndex }: { courseIndex: number }): Color {
+export function getStoneColor({ courseIndex }: { courseIndex: number }): Color {
   return courseIndex === 0 ? 'darkGray' : 'lightGray';
 }
 

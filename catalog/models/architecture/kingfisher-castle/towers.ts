@@ -22,7 +22,7 @@ import {
   translateGroup,
   translateSteps,
 } from '../../../authoring';
-import { GROUND_Y, paintStone } from './masonry';
+import { getStoneColor, GROUND_Y } from './masonry';
 import { shaftCorbels, spire } from './towerParts';
 
 /** A 4 × 4 shaft and what stands on it. */
@@ -44,7 +44,10 @@ function createSideWindows(y: number): Piece[] {
 
 function createTowerSteps({ center, windows, courseTexts, topSteps }: Tower): StepSource[] {
   const courseCount = courseTexts.length;
-  const walls = fillRing('brick', '4x4', paintStone, [-2, 0, -2], { courseCount, around: windows });
+  const walls = fillRing('brick', '4x4', getStoneColor, [-2, 0, -2], {
+    courseCount,
+    around: windows,
+  });
   const shaftSteps = courseTexts.map((text, index) =>
     createStep(text, selectLevels([walls, windows], index * BRICK_HEIGHT_PLATES)),
   );
@@ -56,7 +59,7 @@ export const starTower = createStage(
   'Star tower',
   createStep(
     "Stack a short piece of wall against the hall's back right corner.",
-    fillArea('brick', '2x1', paintStone, [7, GROUND_Y, -16], { courseCount: 4 }),
+    fillArea('brick', '2x1', getStoneColor, [7, GROUND_Y, -16], { courseCount: 4 }),
     createSlope('2x1', 'darkGray', [7, GROUND_Y + 12, -16], 'back'),
   ),
   createTowerSteps({

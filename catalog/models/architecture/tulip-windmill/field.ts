@@ -10,10 +10,10 @@ import {
   repeatGroup,
 } from '../../../authoring';
 
-function createTulipRow(color: Color, count: number, x: number, z: number): Piece[] {
+function createTulipRow(color: Color, x: number, z: number): Piece[] {
   return repeatGroup(
     [createCone('1x1', 'green', [x, 1, z]), createRoundBrick('1x1', color, [x, 4, z])],
-    count,
+    3,
     [0, 0, 2],
   );
 }
@@ -40,16 +40,13 @@ export const field = createStage(
     createTile('2x2', 'azure', [8, 1, 2]),
     createTile('1x2', 'azure', [10, 1, 2]),
   ),
-  createStep('Behind the ditch, plant a row of yellow tulips.', createTulipRow('yellow', 3, 7, -4)),
-  createStep('Plant a red row next to it.', createTulipRow('red', 3, 9, -4)),
+  createStep('Behind the ditch, plant a row of yellow tulips.', createTulipRow('yellow', 7, -4)),
+  createStep('Plant a red row next to it.', createTulipRow('red', 9, -4)),
   createStep(
     'In front of the ditch, start with a pink row near the path.',
-    createTulipRow('pink', 3, 3, 5),
+    createTulipRow('pink', 3, 5),
   ),
-  createStep('Follow it with a row of orange.', createTulipRow('orange', 3, 5, 5)),
-  createStep(
-    'Continue the yellow row on this side of the water.',
-    createTulipRow('yellow', 3, 7, 5),
-  ),
-  createStep('Finish the field with three more red tulips.', createTulipRow('red', 3, 9, 5)),
+  createStep('Follow it with a row of orange.', createTulipRow('orange', 5, 5)),
+  createStep('Continue the yellow row on this side of the water.', createTulipRow('yellow', 7, 5)),
+  createStep('Finish the field with three more red tulips.', createTulipRow('red', 9, 5)),
 );

@@ -114,7 +114,6 @@ export const forearm = createStage(
     'Reach the forearm out from the motor, toward the conveyor.',
     createBrick('8x2', 'orange', [-9, FOREARM_Y, -1]),
   ),
-
   createStep(
     'Press a long plate under the forearm to extend it, and continue it in gray.',
     createPlate('10x2', 'orange', [-5, FOREARM_Y - 1, -1]),
@@ -143,7 +142,6 @@ export const forearm = createStage(
 
 export const gripper = createStage(
   'Gripper',
-
   createStep(
     'Hang an orange brick under each gray wrist brick, and join the two from below.',
     addMirrorZ(createBrick('2x1', 'orange', [3, FOREARM_Y - 3, 1])),
@@ -151,7 +149,6 @@ export const gripper = createStage(
   ),
   createStep(
     "Under that, center the gripper's palm crosswise.",
-
     createBrick('4x2', 'lightGray', [2, PALM_Y, -1]),
   ),
   createStep(

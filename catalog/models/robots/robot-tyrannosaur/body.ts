@@ -64,7 +64,6 @@ export const body = createStage(
     createBrick('1x4', 'darkGray', [1, RIB_Y, -3]),
     repeatGroup(createRoundBrick('1x1', 'lightGray', [1, RIB_Y, 1]), 4, [0, 0, 1]),
   ),
-
   createStep(
     'Armor both hips with lime slopes, low side out.',
     addMirrorX(addMirrorZ(createSlope('3x2', 'lime', [2, RIB_Y, 0], 'right'))),
@@ -120,7 +119,6 @@ export const body = createStage(
       repeatGroup(createRoundBrick('1x1', 'azure', [1, FLANK_Y, 1]), 4, [0, 0, 1]),
     ]),
   ),
-
   createStep(
     'Close the back, locking the tail in place.',
     createPlate('4x4', 'lime', [-2, BACK_Y - 1, -4]),

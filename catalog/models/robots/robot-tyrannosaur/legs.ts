@@ -39,7 +39,6 @@ export const legs = createStage(
       createBrick('2x4', 'lime', [3, 1, -1]),
     ]),
   ),
-
   createStep(
     'Start each leg with a pair of slopes that lean backward.',
     addMirrorX([

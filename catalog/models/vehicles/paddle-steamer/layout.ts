@@ -5,6 +5,8 @@ export const TOP_DECK_Y = 27;
 
 export const LEFT_EDGE_X = -5;
 export const STERN_Z = -15;
+/** The superstructure's front row of studs. */
+export const FRONT_ROW_Z = 14;
 
 /** The superstructure is five bays long, each the span of one arch. */
 export const BAY_LENGTH_STUDS = 6;

@@ -12,7 +12,7 @@ import {
   repeatGroup,
 } from '../../../authoring';
 import { bay, createArcadeSteps, createEndBay, stackTwoCourses } from './arcades';
-import { LEFT_EDGE_X, MAIN_DECK_Y, STERN_Z } from './layout';
+import { FRONT_ROW_Z, LEFT_EDGE_X, MAIN_DECK_Y, STERN_Z } from './layout';
 
 const STRIPE_Y = MAIN_DECK_Y + 3;
 const WINDOW_Y = STRIPE_Y + 1;
@@ -91,6 +91,6 @@ export const mainDeck = createStage(
   }),
   createStep(
     'Make the arched entrance at the front, between the two rows.',
-    createEndBay([bay.columns, bay.capitals, bay.arch], MAIN_DECK_Y, 14),
+    createEndBay([bay.columns, bay.capitals, bay.arch], MAIN_DECK_Y, FRONT_ROW_Z),
   ),
 );

@@ -21,7 +21,14 @@ import {
   createEndBay,
   stackTwoCourses,
 } from './arcades';
-import { BAY_LENGTH_STUDS, LEFT_EDGE_X, SALOON_DECK_Y, STERN_Z, TOP_DECK_Y } from './layout';
+import {
+  BAY_LENGTH_STUDS,
+  FRONT_ROW_Z,
+  LEFT_EDGE_X,
+  SALOON_DECK_Y,
+  STERN_Z,
+  TOP_DECK_Y,
+} from './layout';
 
 const LINTEL_Y = SALOON_DECK_Y + CAPITAL_OFFSET_PLATES;
 const TOP_COURSE_Y = SALOON_DECK_Y + ARCH_OFFSET_PLATES;
@@ -160,11 +167,11 @@ export const saloonDeck = createStage(
   }),
   createStep(
     'Put one more railing and its columns across the front, above the entrance.',
-    createEndBay([bay.railing, bay.columns], SALOON_DECK_Y, 14),
+    createEndBay([bay.railing, bay.columns], SALOON_DECK_Y, FRONT_ROW_Z),
   ),
   createStep(
     'Finish it with two caps and the last arch.',
-    createEndBay([bay.capitals, bay.arch], SALOON_DECK_Y, 14),
+    createEndBay([bay.capitals, bay.arch], SALOON_DECK_Y, FRONT_ROW_Z),
   ),
   splitSteps(
     [

@@ -16,7 +16,7 @@ import {
   repeatGroup,
   translateGroup,
 } from '../../../authoring';
-import { getBayZ, LEFT_EDGE_X, STERN_Z, TOP_DECK_Y } from './layout';
+import { FRONT_ROW_Z, getBayZ, LEFT_EDGE_X, STERN_Z, TOP_DECK_Y } from './layout';
 
 const HANDRAIL_Y = TOP_DECK_Y + 3;
 
@@ -100,5 +100,8 @@ export const railings = createStage(
   ),
   createStep('Build two more lifeboats in these gaps.', mirrorX(leftLifeboatHulls)),
   createStep('Give them their raised ends and covers.', mirrorX(leftLifeboatCovers)),
-  createStep('Close the front of the top deck with the last railing.', createEndRailing(14)),
+  createStep(
+    'Close the front of the top deck with the last railing.',
+    createEndRailing(FRONT_ROW_Z),
+  ),
 );
