@@ -24,9 +24,12 @@ const GLASS_TINT_COLOR = '#8FC6E8';
 /** Each is far in hue and brightness from every color that it outlines. */
 const HIGHLIGHT_ON_LIGHT_COLOR = '#E6007E';
 const HIGHLIGHT_ON_DARK_COLOR = '#FFE600';
+/** Replaces a dark `fadeColor`, which would make dark pieces match their background. */
+const GRAY_FADE_COLOR = '#848DA3';
 
 const GLASS_OPACITY = 0.64;
 const FADE_RATIO = 0.48;
+const GRAY_FADE_RATIO = 0.54;
 const GLASS_OUTLINE_STRENGTH = 0.62;
 /** Makes up for some of the fading, so that earlier studs can still be counted. */
 const FADED_OUTLINE_STRENGTH = 1.25;
@@ -35,10 +38,16 @@ const BLACK_BRIGHTNESS = 0.12;
 /** Below this brightness a dark outline would not show. */
 const DARK_BRIGHTNESS = 0.26;
 const MEDIUM_BRIGHTNESS = 0.45;
+/** From this brightness a white outline would not show. */
+const LIGHT_BRIGHTNESS = 0.68;
 const WHITE_BRIGHTNESS = 0.95;
 
 export function isTransparentColor(colorHex: string): boolean {
   return findLibraryColor(colorHex)?.isTransparent ?? false;
+}
+
+function isDarkColor(colorHex: string): boolean {
+  return getBrightness(colorHex) < DARK_BRIGHTNESS;
 }
 
 /** Black is lifted so that its shades differ, and clear glass is tinted so that it isn't white. */
@@ -64,7 +73,7 @@ function listShades(baseColor: string): string[] {
 
 /** `strength` scales the outline's contrast with the fill; 1 is the regular outline. */
 function getOutlineColor(baseColor: string, strength: number): string {
-  return getBrightness(baseColor) < DARK_BRIGHTNESS
+  return isDarkColor(baseColor)
     ? mixColors(baseColor, WHITE, 0.4 * strength)
     : mixColors(baseColor, SHADOW_COLOR, 0.7 * strength);
 }
@@ -74,7 +83,16 @@ function getBoldOutlineColor(baseColor: string, fadeColor?: string): string {
   if (!fadeColor) {
     return brightness < MEDIUM_BRIGHTNESS ? HIGHLIGHT_ON_DARK_COLOR : HIGHLIGHT_ON_LIGHT_COLOR;
   }
-  return brightness < DARK_BRIGHTNESS ? mixColors(baseColor, WHITE, 0.6) : SHADOW_COLOR;
+  if (isDarkColor(fadeColor)) {
+    return brightness < LIGHT_BRIGHTNESS ? WHITE : SHADOW_COLOR;
+  }
+  return isDarkColor(baseColor) ? mixColors(baseColor, WHITE, 0.6) : SHADOW_COLOR;
+}
+
+function getFadedColor(colorHex: string, fadeColor: string): string {
+  return isDarkColor(fadeColor)
+    ? mixColors(colorHex, GRAY_FADE_COLOR, GRAY_FADE_RATIO)
+    : mixColors(colorHex, fadeColor, FADE_RATIO);
 }
 
 function createPaint({ colorHex, shade, isNew, isBold }: PaintKey, fadeColor?: string): Paint {
@@ -86,12 +104,8 @@ function createPaint({ colorHex, shade, isNew, isBold }: PaintKey, fadeColor?: s
     return { fill, fillOpacity, stroke: getBoldOutlineColor(baseColor, fadeColor) };
   }
   if (fadeColor && !isNew) {
-    const stroke = mixColors(
-      getOutlineColor(baseColor, FADED_OUTLINE_STRENGTH),
-      fadeColor,
-      FADE_RATIO,
-    );
-    return { fill: mixColors(fill, fadeColor, FADE_RATIO), fillOpacity, stroke };
+    const stroke = getFadedColor(getOutlineColor(baseColor, FADED_OUTLINE_STRENGTH), fadeColor);
+    return { fill: getFadedColor(fill, fadeColor), fillOpacity, stroke };
   }
   return {
     fill,
@@ -103,8 +117,8 @@ function createPaint({ colorHex, shade, isNew, isBold }: PaintKey, fadeColor?: s
 const paintCache = new Map<string, Paint>();
 
 /**
- * With a `fadeColor`, earlier pieces are mixed toward it and new ones keep their color. Without
- * one, all pieces keep their color and new ones are outlined in a highlight color.
+ * With the background's color as `fadeColor`, earlier pieces fade and new ones keep their color.
+ * Without it, all pieces keep their color and new ones are outlined in a highlight color.
  */
 export function getPaint(path: PaintKey, fadeColor?: string): Paint {
   const key = `${path.colorHex} ${path.shade} ${path.isNew} ${path.isBold} ${fadeColor}`;

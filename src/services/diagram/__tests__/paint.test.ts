@@ -55,7 +55,7 @@ describe('getPaint', () => {
   });
 
   describe.each([lightColors.diagramSurface, darkColors.diagramSurface])(
-    'fading toward %s',
+    'fading on %s',
     (fadeColor) => {
       it('fades an earlier piece but not a new one', () => {
         const { fill } = getFacePaint(RED);
@@ -82,6 +82,20 @@ describe('getPaint', () => {
       );
     },
   );
+
+  describe('fading in the dark theme', () => {
+    const fadeColor = darkColors.diagramSurface;
+
+    it.each(LIBRARY_COLORS)('keeps an earlier $name piece lighter than the card', ({ hex }) => {
+      const { fill } = getFacePaint(hex, { fadeColor, shade: Shade.Dark });
+
+      expect(getBrightness(fill) - getBrightness(fadeColor)).toBeGreaterThan(0.14);
+    });
+
+    it('outlines a new black piece in white', () => {
+      expect(getFacePaint(BLACK, { fadeColor, isNew: true }).stroke).toBe('#FFFFFF');
+    });
+  });
 });
 
 describe('getStrokeWidths', () => {
