@@ -32,6 +32,11 @@ function getZoomStyle({ scale, x, y }: Zoom): Pick<ViewStyle, 'transform'> {
   return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
 }
 
+/** Whether `zoom` shows anything that the unzoomed picture doesn't. */
+function exceedsFrame({ scale, x, y }: Zoom, { viewport }: ZoomLimits): boolean {
+  return x > 0 || y > 0 || x < viewport.width * (1 - scale) || y < viewport.height * (1 - scale);
+}
+
 /**
  * The outer layer follows the fingers and is never reset. A redrawn region sits in an inner layer
  * with the inverse of its zoom, and both change in one React commit, so redrawing moves nothing.
@@ -48,10 +53,12 @@ export function ZoomView({
   const liveZoom = useSharedValue({ ...zoom });
   const liveStyle = useAnimatedStyle(() => getZoomStyle(liveZoom.get()));
   const [settledZoom, setSettledZoom] = useState(zoom);
-  const [isPinching, setIsPinching] = useState(false);
+  // The zoom that the latest gesture started from or, once released, ended on.
+  const [gestureZoom, setGestureZoom] = useState<Zoom>();
   const overviewZoom = useMemo(() => getOverviewZoom(limits), [limits]);
   // Of an animation's two ends, the wider region is the one that covers the viewport throughout.
   const drawnZoom = zoom.scale > settledZoom.scale ? settledZoom : zoom;
+  const showsOverview = zoom === gestureZoom || exceedsFrame(zoom, limits);
 
   useEffect(() => {
     const settleZoom = (): void => setSettledZoom(zoom);
@@ -59,7 +66,7 @@ export function ZoomView({
   }, [liveZoom, zoom]);
 
   function commitZoom(releasedZoom: Zoom): void {
-    setIsPinching(false);
+    setGestureZoom(isZoomed(releasedZoom) ? releasedZoom : undefined);
     setSettledZoom(releasedZoom);
     onZoomChange(releasedZoom);
   }
@@ -68,7 +75,7 @@ export function ZoomView({
     liveZoom,
     limits,
     pansWithOneFinger: isZoomed(zoom),
-    onPinchStart: () => setIsPinching(true),
+    onStart: () => setGestureZoom(zoom),
     onRelease: commitZoom,
     onDoubleTap: (point) => onZoomChange(toggleZoom(zoom, point, limits)),
   });
@@ -78,7 +85,7 @@ export function ZoomView({
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[styles.layer, liveStyle]}>
           {children}
-          {renderOverview && (isPinching || isZoomed(zoom)) ? (
+          {renderOverview && showsOverview ? (
             <View style={[styles.layer, getZoomStyle(invertZoom(overviewZoom))]}>
               {renderOverview(overviewZoom)}
             </View>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { shallow } from 'zustand/shallow';
 
 import { DEFAULT_CAMERA, type Camera } from '@/services/viewport/camera';
 
@@ -17,7 +18,10 @@ export function useCamera(stepIndex: number, onActivity?: () => void): CameraPro
   const camera = state?.camera ?? DEFAULT_CAMERA;
 
   const onCameraChange = useLatestCallback((changes: Partial<Camera>) => {
-    setState({ stepIndex, camera: { ...camera, ...changes } });
+    const nextCamera = { ...camera, ...changes };
+    if (!shallow(nextCamera, camera)) {
+      setState({ stepIndex, camera: nextCamera });
+    }
     onActivity?.();
   });
 

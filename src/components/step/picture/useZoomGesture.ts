@@ -15,7 +15,8 @@ interface ZoomGestureOptions {
   limits: ZoomLimits;
   /** Otherwise one finger swipes between steps, and panning takes two. */
   pansWithOneFinger: boolean;
-  onPinchStart: () => void;
+  /** Called when a pinch starts, and as soon as a finger that could pan touches down. */
+  onStart: () => void;
   onRelease: (zoom: Zoom) => void;
   onDoubleTap: (point: Point) => void;
 }
@@ -26,7 +27,7 @@ interface ZoomGestureOptions {
  */
 export function useZoomGesture(options: ZoomGestureOptions): ComposedGesture {
   const { liveZoom, limits, pansWithOneFinger } = options;
-  const onPinchStart = useLatestCallback(options.onPinchStart);
+  const onStart = useLatestCallback(options.onStart);
   const onRelease = useLatestCallback(options.onRelease);
   const onDoubleTap = useLatestCallback(options.onDoubleTap);
   const sharedLimits = useSharedValue(limits);
@@ -43,7 +44,7 @@ export function useZoomGesture(options: ZoomGestureOptions): ComposedGesture {
     const pinch = Gesture.Pinch()
       .withTestId('zoom-pinch')
       .onStart(() => {
-        scheduleOnRN(onPinchStart);
+        scheduleOnRN(onStart);
       })
       .onChange(({ scaleChange, focalX, focalY }) => {
         // Relative to the view on iOS and Android. The browser preview gets page coordinates.
@@ -56,6 +57,11 @@ export function useZoomGesture(options: ZoomGestureOptions): ComposedGesture {
       .withTestId('zoom-pan')
       .minPointers(pansWithOneFinger ? 1 : 2)
       .averageTouches(true)
+      .onBegin(() => {
+        if (pansWithOneFinger) {
+          scheduleOnRN(onStart);
+        }
+      })
       .onChange(({ changeX, changeY }) => {
         liveZoom.set(panZoom(liveZoom.get(), { x: changeX, y: changeY }, sharedLimits.get()));
       })
@@ -70,5 +76,5 @@ export function useZoomGesture(options: ZoomGestureOptions): ComposedGesture {
       });
 
     return Gesture.Simultaneous(pinch, pan, doubleTap);
-  }, [liveZoom, sharedLimits, pansWithOneFinger, onPinchStart, onRelease, onDoubleTap]);
+  }, [liveZoom, sharedLimits, pansWithOneFinger, onStart, onRelease, onDoubleTap]);
 }
