@@ -18,7 +18,11 @@ import { StepPreviewScreen } from '@/screens/StepPreview/StepPreviewScreen';
 import type { RootStackParamList } from '@/types/navigation';
 
 import { createNavigationTheme } from './navigationTheme';
-import { renderScreenLayout } from './screenLayout';
+import {
+  renderBlueprintDetailLayout,
+  renderHistoryDetailLayout,
+  renderScreenLayout,
+} from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -44,6 +48,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="BlueprintDetail"
               component={BlueprintDetailScreen}
+              layout={renderBlueprintDetailLayout}
               // Pause and Save replace their screen with Detail when it isn't on the stack.
               options={{ animationTypeForReplace: 'pop' }}
             />
@@ -55,7 +60,11 @@ export function RootNavigator(): ReactElement {
             component={BuildCompleteScreen}
             options={{ animation: 'fade' }}
           />
-          <Stack.Screen name="HistoryDetail" component={HistoryDetailScreen} />
+          <Stack.Screen
+            name="HistoryDetail"
+            component={HistoryDetailScreen}
+            layout={renderHistoryDetailLayout}
+          />
           <Stack.Screen name="BlueprintEditor" component={BlueprintEditorScreen} />
         </Stack.Navigator>
       </OverlayHost>

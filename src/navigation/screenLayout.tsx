@@ -1,26 +1,39 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { createStore } from 'zustand';
+import type { ReactElement, ReactNode } from 'react';
 
-import { ScreenStoreContext, useWorkshopStore } from '@/hooks/useWorkshop';
+import { findBlueprint, findHistoryEntry } from '@/services/lookups';
+import type { RootScreenProps, RootStackParamList } from '@/types/navigation';
 
-/** Hidden screens stay mounted. With a replica that follows focus, they do no work meanwhile. */
-function ScreenStoreProvider({ children }: { children: ReactNode }): ReactElement {
-  const store = useWorkshopStore();
-  const [screenStore] = useState(() => createStore(() => store.getState()));
-  const isFocused = useIsFocused();
+import { ScreenStoreProvider } from './ScreenStoreProvider';
 
-  useLayoutEffect(() => {
-    if (isFocused) {
-      screenStore.setState(store.getState());
-      return store.subscribe((state) => screenStore.setState(state));
-    }
-  }, [isFocused, screenStore, store]);
-
-  return <ScreenStoreContext value={screenStore}>{children}</ScreenStoreContext>;
+interface LayoutProps<Name extends keyof RootStackParamList> extends RootScreenProps<Name> {
+  children: ReactNode;
 }
 
 /** The `screenLayout` of both navigators. */
 export function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
   return <ScreenStoreProvider>{children}</ScreenStoreProvider>;
+}
+
+export function renderBlueprintDetailLayout({
+  route,
+  children,
+}: LayoutProps<'BlueprintDetail'>): ReactElement {
+  const { blueprintId } = route.params;
+  return (
+    <ScreenStoreProvider isRecordDeleted={(data) => !findBlueprint(data, blueprintId)}>
+      {children}
+    </ScreenStoreProvider>
+  );
+}
+
+export function renderHistoryDetailLayout({
+  route,
+  children,
+}: LayoutProps<'HistoryDetail'>): ReactElement {
+  const { historyEntryId } = route.params;
+  return (
+    <ScreenStoreProvider isRecordDeleted={(data) => !findHistoryEntry(data, historyEntryId)}>
+      {children}
+    </ScreenStoreProvider>
+  );
 }

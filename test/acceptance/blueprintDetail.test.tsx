@@ -112,6 +112,20 @@ describe('a user blueprint', () => {
     expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
   });
 
+  it('closes when it was reopened before its Delete completed', async () => {
+    const { repository } = await launchDetail(CONTENT);
+    const resolveWrite = deferNextWrite(repository);
+    await pressButton('Delete');
+    await pressButton('Delete blueprint');
+    await pressButton('Go back');
+    await pressButton(/^Test Crane,/);
+
+    resolveWrite();
+    await flushUpdates();
+
+    expect(screen.getByRole('heading', { name: 'Catalog' })).toBeOnTheScreen();
+  });
+
   it('is kept when Delete is canceled', async () => {
     const { repository } = await launchDetail(CONTENT);
 

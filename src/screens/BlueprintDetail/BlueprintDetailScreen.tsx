@@ -12,7 +12,6 @@ import type { RootScreenProps } from '@/types/navigation';
 
 import { BlueprintOverview } from './components/BlueprintOverview';
 import { BuildButtons } from './components/BuildButtons';
-import { MissingBlueprint } from './components/MissingBlueprint';
 import { PreviewButton } from './components/PreviewButton';
 
 export function BlueprintDetailScreen({ route }: RootScreenProps<'BlueprintDetail'>): ReactElement {
@@ -24,11 +23,11 @@ const BlueprintDetail = memo(function BlueprintDetail({
   blueprintId,
 }: {
   blueprintId: string;
-}): ReactElement {
+}): ReactElement | null {
   const blueprint = useWorkshop((data) => findBlueprint(data, blueprintId));
   const canBuild = useWorkshop((data) => isBuildable(data, blueprintId));
   if (!blueprint) {
-    return <MissingBlueprint />;
+    return null;
   }
 
   return (

@@ -1,13 +1,12 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyScreenContent } from '@/components/illustration/EmptyScreenContent';
 import { IconButton } from '@/components/shared/IconButton';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { useDeleteHistoryEntry } from '@/hooks/useDeleteHistoryEntry';
-import { useWorkshopStore } from '@/hooks/useWorkshop';
+import { useWorkshop } from '@/hooks/useWorkshop';
 import { findHistoryEntry } from '@/services/lookups';
 import { spacing } from '@/theme/theme';
 import type { RootScreenProps } from '@/types/navigation';
@@ -16,35 +15,15 @@ import { BuildAgainBar } from './components/BuildAgainBar';
 import { BuildSummary } from './components/BuildSummary';
 import { TimeComparison } from './components/TimeComparison';
 
+/** `ScreenStoreProvider` closes the screen once its entry is deleted. */
 export function HistoryDetailScreen({
-  navigation,
   route,
-}: RootScreenProps<'HistoryDetail'>): ReactElement {
-  const store = useWorkshopStore();
-  // An entry never changes. Reading it once keeps it visible while the screen closes after Delete.
-  const [entry] = useState(() =>
-    findHistoryEntry(store.getState().data, route.params.historyEntryId),
-  );
+}: RootScreenProps<'HistoryDetail'>): ReactElement | null {
+  const entry = useWorkshop((data) => findHistoryEntry(data, route.params.historyEntryId));
   const deleteEntry = useDeleteHistoryEntry();
-
   if (!entry) {
-    return (
-      <Screen>
-        <ScreenHeader />
-        <EmptyScreenContent
-          illustrationName="pile"
-          title="Build not found"
-          message="This build is no longer in your History."
-        />
-      </Screen>
-    );
+    return null;
   }
-
-  const deleteAndGoBack = async (): Promise<void> => {
-    if ((await deleteEntry(entry)) && navigation.isFocused()) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <Screen>
@@ -55,7 +34,7 @@ export function HistoryDetailScreen({
             label="Delete from History"
             icon={Trash2}
             color="danger"
-            onPress={deleteAndGoBack}
+            onPress={() => deleteEntry(entry)}
           />
         }
       />

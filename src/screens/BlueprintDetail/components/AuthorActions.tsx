@@ -11,7 +11,6 @@ import { useBlueprintActions } from '@/hooks/useBlueprintActions';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
-/** The screen can close during a write. Navigating then would act on the screen below it. */
 export function AuthorActions({ blueprintId }: { blueprintId: string }): ReactElement {
   const navigation = useRootNavigation();
   const confirm = useConfirm();
@@ -22,12 +21,14 @@ export function AuthorActions({ blueprintId }: { blueprintId: string }): ReactEl
     setIsDuplicating(true);
     const copyId = await duplicateBlueprint(blueprintId);
     setIsDuplicating(false);
+    // If the screen was closed during the write, `replace` would act on the screen below it.
     if (copyId !== undefined && navigation.isFocused()) {
       navigation.replace('BlueprintDetail', { blueprintId: copyId });
       showToast('Blueprint duplicated');
     }
   }
 
+  /** `ScreenStoreProvider` closes the screen once its blueprint is deleted. */
   async function confirmDelete(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete this blueprint?',
@@ -36,8 +37,7 @@ export function AuthorActions({ blueprintId }: { blueprintId: string }): ReactEl
       confirmLabel: 'Delete blueprint',
       isDestructive: true,
     });
-    if (isConfirmed && (await deleteBlueprint(blueprintId)) && navigation.isFocused()) {
-      navigation.goBack();
+    if (isConfirmed && (await deleteBlueprint(blueprintId))) {
       showToast('Blueprint deleted');
     }
   }
