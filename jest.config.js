@@ -40,10 +40,10 @@ const PATH_ALIASES = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
-// The catalog compiler and the config plugins run in Node, so no phone preset applies to them.
+// The catalog compiler, the config plugins and the scripts run in Node, without a phone preset.
 const buildProject = {
   displayName: 'build',
-  testMatch: ['<rootDir>/{catalog,plugins}/**/*.test.ts'],
+  testMatch: ['<rootDir>/{catalog,plugins,scripts}/**/*.test.ts'],
   moduleNameMapper: PATH_ALIASES,
   transformIgnorePatterns,
 };

@@ -4,7 +4,7 @@ import { createBackupChange, createChange, type Change } from './changes';
 import type { StoredEntries } from './entryReader';
 import { findPageIndexes, getPageKey } from './keys';
 import { countPages, RECORDS_PER_PAGE, serializePage } from './pages';
-import { areRecordsValid } from './validation';
+import { isRecordValid } from './validation';
 
 interface ParsedPage {
   records: object[];
@@ -29,11 +29,8 @@ function parsePage(collection: CollectionName, value = ''): ParsedPage {
   if (!Array.isArray(candidates)) {
     return { records: [], isValid: false };
   }
-  if (areRecordsValid(collection, candidates)) {
-    return { records: candidates, isValid: true };
-  }
-  const records = candidates.filter((candidate) => areRecordsValid(collection, [candidate]));
-  return { records, isValid: false };
+  const records = candidates.filter((candidate) => isRecordValid(collection, candidate));
+  return { records, isValid: records.length === candidates.length };
 }
 
 /** The valid records, and the changes that back up and repair corrupt or missing pages. */

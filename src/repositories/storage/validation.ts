@@ -1,16 +1,15 @@
 import { z } from 'zod';
 
 import { RECORD_SCHEMAS, type CollectionName } from '@/types/workshop';
-import { memoizeByReference } from '@/utils/collections';
 
-/** `z.compile` generates one loop over the records with `new Function`, which Hermes supports. */
-const getListSchema = memoizeByReference((recordSchema: z.ZodType) =>
-  z.compile(z.array(recordSchema)),
-);
+import { RECORD_GUARDS } from './recordGuards';
 
-export function areRecordsValid(collection: CollectionName, records: readonly unknown[]): boolean {
-  // Compiling a schema takes as long as validating a thousand records.
-  return records.length === 0 || z.validate(getListSchema(RECORD_SCHEMAS[collection]), records);
+/**
+ * The guard is generated from the schema at build time, so that launch compiles nothing. It counts
+ * an emoji as two characters, so only the schema may reject a record.
+ */
+export function isRecordValid(collection: CollectionName, record: unknown): boolean {
+  return RECORD_GUARDS[collection](record) || z.validate(RECORD_SCHEMAS[collection], record);
 }
 
 /** A record that the next launch would discard must fail now, while the user can still react. */
@@ -19,15 +18,9 @@ export function assertRecordsValid(
   records: readonly object[],
   indexes: readonly number[],
 ): void {
-  if (
-    areRecordsValid(
-      collection,
-      indexes.map((index) => records[index]),
-    )
-  ) {
-    return;
+  const invalidIndex = indexes.find((index) => !isRecordValid(collection, records[index]));
+  if (invalidIndex !== undefined) {
+    const { error } = RECORD_SCHEMAS[collection].safeParse(records[invalidIndex]);
+    throw new Error(`Record ${collection}[${invalidIndex}] is invalid: ${error?.message}`);
   }
-  const [index] = indexes.filter((candidate) => !areRecordsValid(collection, [records[candidate]]));
-  const { error } = RECORD_SCHEMAS[collection].safeParse(records[index]);
-  throw new Error(`Record ${collection}[${index}] is invalid: ${error?.message}`);
 }
