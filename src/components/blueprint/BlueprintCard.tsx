@@ -54,7 +54,7 @@ export const BlueprintCard = memo(function BlueprintCard({
     <View style={styles.container}>
       <TouchableCard label={label} onPress={openDetail} style={styles.card}>
         <View style={[styles.cover, hasLargeText && styles.wideCover]}>
-          <BlueprintCover blueprintId={blueprintId} category={category} style={styles.picture} />
+          <BlueprintCover blueprintId={blueprintId} category={category} hasBadges />
           <ProgressBadge progress={progress} />
           <View style={styles.favoriteBackground} />
         </View>
@@ -92,8 +92,6 @@ const createStyles = ({ colors }: Theme) =>
     card: { flexGrow: 1, padding: COVER_INSET_POINTS },
     cover: { alignItems: 'flex-start', aspectRatio: 1.1, padding: COVER_INSET_POINTS },
     wideCover: { aspectRatio: 1.8 },
-    // The padding lowers the model from under the badge and the favorite button.
-    picture: { position: 'absolute', inset: 0, paddingTop: spacing.xl },
     details: { flexGrow: 1, padding: spacing.xs, paddingTop: spacing.sm },
     pieces: { marginBottom: spacing.xs },
     // In a narrow card the time wraps upward, so that the badges of a row stay aligned.

@@ -14,6 +14,8 @@ const MIN_TABLET_COLUMN_WIDTH_POINTS = 240;
 interface CoverCardProps extends TouchableProps {
   blueprintId: string;
   category: Category;
+  /** Whether something lies along the cover's top edge. */
+  hasBadges?: boolean;
   children: ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function isCoverBesideText({ isTablet, hasLargeText }: ScreenLayout): boo
 export function CoverCard({
   blueprintId,
   category,
+  hasBadges,
   children,
   ...touchableProps
 }: CoverCardProps): ReactElement {
@@ -44,6 +47,7 @@ export function CoverCard({
       <BlueprintCover
         blueprintId={blueprintId}
         category={category}
+        hasBadges={hasBadges}
         style={isRow ? rowCoverStyle : stackedCoverStyle}
       />
       <View style={[styles.details, isRow && styles.rowDetails]}>{children}</View>

@@ -43,7 +43,7 @@ export function ResumeBanner({ blueprint }: { blueprint: Blueprint }): ReactElem
       >
         {hasLargeText ? null : (
           <View style={styles.cover}>
-            <BlueprintCover blueprintId={blueprintId} category={category} />
+            <BlueprintCover blueprintId={blueprintId} category={category} isOnHero />
             <View style={styles.playBadge}>
               <AppIcon icon={Play} size={12} color={colors.hero} fill={colors.hero} />
             </View>

@@ -49,6 +49,7 @@ export const VaultRow = memo(function VaultRow({
       <CoverCard
         blueprintId={blueprint.id}
         category={blueprint.category}
+        hasBadges={!isRow}
         label={`${blueprint.title}, ${status}, ${progress.percent}%`}
         onPress={() => navigation.navigate('BlueprintDetail', { blueprintId: blueprint.id })}
       >
