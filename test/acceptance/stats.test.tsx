@@ -57,6 +57,22 @@ describe('streak tile', () => {
     );
   });
 
+  describe('with a long title', () => {
+    const title = 'Transcontinental Harbor Pier with Cranes';
+
+    beforeEach(() => openStats(createBlueprintContent({ title }), todayActivity));
+
+    it('abbreviates the visible title', () => {
+      expect(screen.getByText('Transcontinental Harbor Pier… keeps it going')).toBeOnTheScreen();
+    });
+
+    it('has the whole title in its accessible name', () => {
+      expect(screen.getByRole('button', { name: /^Streak/ })).toHaveAccessibleName(
+        new RegExp(title),
+      );
+    });
+  });
+
   it('names a deleted blueprint by its history entry', async () => {
     await openStats(todayActivity, { history: [createHistoryEntry({ titleSnapshot: 'Barge' })] });
 

@@ -1,7 +1,7 @@
 import { getColorName } from '@/services/colorNames';
 import type { Part } from '@/types/records';
 import { formatNumber } from '@/utils/format';
-import { preventDimensionBreaks } from '@/utils/text';
+import { abbreviateName, preventDimensionBreaks } from '@/utils/text';
 
 import type { ReadyChecks } from './readyChecks';
 
@@ -17,6 +17,15 @@ function getReadiedParts(
     .map((part) => ({ part, checkedAt: new Date(readyChecks.get(part.id)?.checkedAt ?? 0) }))
     .sort((first, second) => first.checkedAt.getTime() - second.checkedAt.getTime())
     .map(({ part }) => part);
+}
+
+/** Names that would repeat once abbreviated are prefixed with their color. */
+function listPartNames(parts: readonly Part[]): string[] {
+  const names = parts.map((part) => abbreviateName(part.name));
+  return names.map((name, index) => {
+    const isRepeated = names.indexOf(name) !== names.lastIndexOf(name);
+    return isRepeated ? `${getColorName(parts[index].colorHex)} ${name}` : name;
+  });
 }
 
 /**
@@ -38,12 +47,8 @@ export function describeRecap(
     .filter((part) => readiedParts.includes(part));
   const listedParts =
     remainingParts.length > 0 ? remainingParts : readiedParts.slice(0, MAX_LISTED_PART_COUNT);
-  const names = listedParts.map((part) => {
-    const isRepeated = listedParts.some((other) => other !== part && other.name === part.name);
-    return isRepeated ? `${getColorName(part.colorHex)} ${part.name}` : part.name;
-  });
   const unlistedCount = readiedParts.length - listedParts.length;
   const suffix = unlistedCount > 0 ? ` +${formatNumber(unlistedCount)}\u00A0more` : '';
-  const nameList = preventDimensionBreaks(names.join(', '));
+  const nameList = preventDimensionBreaks(listPartNames(listedParts).join(', '));
   return `Last session you readied: ${nameList}${suffix}`;
 }

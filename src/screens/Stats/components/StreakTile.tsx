@@ -16,12 +16,16 @@ import { findBlueprint } from '@/services/lookups';
 import { findLastKnownTitle, type CurrentStreak } from '@/services/stats/streaks';
 import { spacing, type Theme } from '@/theme/theme';
 import { formatCount } from '@/utils/format';
+import { abbreviateName } from '@/utils/text';
 
 import { StreakHero } from './StreakHero';
 
-const NONBREAKING_SUFFIX = 'keeps\u00A0it\u00A0going';
 const STEP_NEEDED_STATUS = { Icon: Hourglass, text: 'Today still needs a step' };
 const STEP_COMPLETED_STATUS = { Icon: CircleCheck, text: "You've built today" };
+
+function formatMessage(title: string | undefined): string {
+  return title ? `${title} keeps\u00A0it\u00A0going` : 'Kept going by a deleted blueprint';
+}
 
 export function StreakTile({ streak }: { streak: CurrentStreak }): ReactElement {
   const { blueprintId, dayCount, needsStepToday } = streak;
@@ -31,15 +35,15 @@ export function StreakTile({ streak }: { streak: CurrentStreak }): ReactElement 
   const blueprint = useWorkshop((data) => findBlueprint(data, blueprintId));
   const title = useWorkshop((data) => findLastKnownTitle(data, blueprintId));
 
-  const message = title ? `${title} ${NONBREAKING_SUFFIX}` : 'Kept going by a deleted blueprint';
   const status = needsStepToday ? STEP_NEEDED_STATUS : STEP_COMPLETED_STATUS;
-  const label = `Streak: ${formatCount(dayCount, 'day')}. ${message}. ${status.text}.`;
+  const label = `Streak: ${formatCount(dayCount, 'day')}. ${formatMessage(title)}. ${status.text}.`;
 
   function renderPicture(size: number): ReactElement {
     return blueprint ? (
       <BlueprintCover
         blueprintId={blueprintId}
         category={blueprint.category}
+        isOnHero
         style={{ width: size, height: size }}
       />
     ) : (
@@ -59,7 +63,7 @@ export function StreakTile({ streak }: { streak: CurrentStreak }): ReactElement 
   const hero = (
     <StreakHero
       dayCount={dayCount}
-      message={message}
+      message={formatMessage(title && abbreviateName(title))}
       renderPicture={renderPicture}
       footer={footer}
     />

@@ -79,3 +79,22 @@ it('adds the color to names that would repeat', () => {
     'Last session you readied: Red Brick, Blue Brick, Tile',
   );
 });
+
+it('abbreviates a long name', () => {
+  const parts = [createPart({ name: 'Perpendicular connector beam with pins' })];
+
+  expect(describeRecap(parts, checkParts(parts), 1)).toBe(
+    'Last session you readied: Perpendicular connector beam…',
+  );
+});
+
+it('adds the color to names that differ only in their abbreviated ending', () => {
+  const parts = [
+    createPart({ id: 'left', name: 'Perpendicular connector beam, left', colorHex: '#C91A09' }),
+    createPart({ id: 'right', name: 'Perpendicular connector beam, right', colorHex: '#0055BF' }),
+  ];
+
+  expect(describeRecap(parts, checkParts(parts), 1)).toBe(
+    'Last session you readied: Red Perpendicular connector beam…, Blue Perpendicular connector beam…',
+  );
+});
