@@ -13,6 +13,8 @@ import { preventDimensionBreaks } from '@/utils/text';
 const PICTURE_SIZE_POINTS = 56;
 const NARROW_PICTURE_SIZE_POINTS = 46;
 const SWATCH_SIZE_POINTS = 12;
+/** Of a part's name and code together. */
+const MAX_INLINE_TEXT_LENGTH = 56;
 
 /** The content of a row that a check doesn't change. */
 export const PartDetails = memo(function PartDetails({
@@ -21,7 +23,10 @@ export const PartDetails = memo(function PartDetails({
   quantity,
 }: Pick<PartItem, 'part' | 'colorName' | 'quantity'>): ReactElement {
   const styles = useStyles(createStyles);
-  const { isNarrow, hasLargeText, fontScale } = useScreenLayout();
+  const { isNarrow, isTablet, hasLargeText, fontScale } = useScreenLayout();
+  const hasLongText = part.name.length + (part.code?.length ?? 0) > MAX_INLINE_TEXT_LENGTH;
+  // Beside the picture, large text would break inside words, and long text would be a tall column.
+  const isStacked = hasLargeText || (hasLongText && !isTablet);
   // Centered on the first line of a caption that may wrap.
   const swatchStyle = {
     marginTop: (typography.caption.lineHeight * fontScale - SWATCH_SIZE_POINTS) / 2,
@@ -36,7 +41,7 @@ export const PartDetails = memo(function PartDetails({
     />
   );
   const names = (
-    <View style={!hasLargeText && styles.flexible}>
+    <View style={isStacked ? styles.stackedNames : styles.flexible}>
       <AppText variant="bodyStrong">{preventDimensionBreaks(part.name)}</AppText>
       <View style={styles.colorRow}>
         <View style={[styles.swatch, swatchStyle]} />
@@ -55,8 +60,7 @@ export const PartDetails = memo(function PartDetails({
     </>
   );
 
-  // Beside the picture, large text would break inside words.
-  return hasLargeText ? (
+  return isStacked ? (
     <View style={styles.flexible}>
       <View style={styles.pictureRow}>
         {picture}
@@ -82,6 +86,7 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       columnGap: spacing.md,
     },
+    stackedNames: { marginTop: spacing.xs },
     quantityColumn: { alignItems: 'flex-end' },
     colorRow: { flexDirection: 'row', gap: 6 },
     swatch: {
