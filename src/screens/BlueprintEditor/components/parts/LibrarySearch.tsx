@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   // The row scrolls from one edge of the sheet to the other.
   tiles: { marginHorizontal: -spacing.lg },
   tilesContent: { paddingHorizontal: spacing.lg },
-  singleTile: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  singleTile: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.sm },
 });

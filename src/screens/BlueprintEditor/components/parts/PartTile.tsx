@@ -50,7 +50,7 @@ export const PartTile = memo(function PartTile({
       <AppText variant="captionStrong" isCentered numberOfLines={1} style={styles.name}>
         {part.name}
       </AppText>
-      <AppText variant="caption" color="textSecondary" isCentered>
+      <AppText variant="caption" color="textSecondary" isCentered style={styles.caption}>
         {caption}
       </AppText>
     </Touchable>
@@ -60,6 +60,7 @@ export const PartTile = memo(function PartTile({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     tile: {
+      flexShrink: 1,
       minWidth: 100,
       marginRight: spacing.sm,
       padding: spacing.xs,
@@ -77,4 +78,5 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.partSurface,
     },
     name: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
+    caption: { paddingHorizontal: spacing.xs },
   });
