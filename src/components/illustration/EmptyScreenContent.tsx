@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/shared/EmptyState';
 import { useOpenCatalog } from '@/hooks/useOpenCatalog';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/theme';
 
-import { BrickIllustration, type IllustrationName } from './BrickIllustration';
+import type { IllustrationName } from './BrickIllustration';
+import { EmptyStateIllustration } from './EmptyStateIllustration';
 
 interface EmptyScreenContentProps {
   illustrationName: IllustrationName;
@@ -20,12 +20,11 @@ export function EmptyScreenContent({
   title,
   message,
 }: EmptyScreenContentProps): ReactElement {
-  const { isShort } = useScreenLayout();
   const openCatalog = useOpenCatalog();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
-        illustration={<BrickIllustration name={illustrationName} size={isShort ? 120 : 200} />}
+        illustration={<EmptyStateIllustration name={illustrationName} />}
         title={title}
         message={message}
         action={{ label: 'Browse the catalog', onPress: openCatalog }}

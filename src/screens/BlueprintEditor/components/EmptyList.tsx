@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { EmptyStateIllustration } from '@/components/illustration/EmptyStateIllustration';
 import { Card } from '@/components/shared/Card';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { FieldError } from '@/components/shared/FieldError';
 import { spacing } from '@/theme/theme';
 
 import type { EditorProps } from '../editorStore';
-import { EditorEmptyState } from './EditorEmptyState';
 
 interface EmptyListProps extends EditorProps {
   title: string;
@@ -25,7 +26,11 @@ export function EmptyList({ editor, title, message, error }: EmptyListProps): Re
           <FieldError message={error} />
         </Card>
       ) : null}
-      <EditorEmptyState illustrationName="pile" title={title} message={message} />
+      <EmptyState
+        illustration={<EmptyStateIllustration name="pile" />}
+        title={title}
+        message={message}
+      />
     </ScrollView>
   );
 }

@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { EmptyStateIllustration } from '@/components/illustration/EmptyStateIllustration';
 import { AppText } from '@/components/shared/AppText';
 import { BottomBar } from '@/components/shared/BottomBar';
 import { Button } from '@/components/shared/Button';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { SearchField } from '@/components/shared/SearchField';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { NO_PARTS_MESSAGE } from '@/services/editor/listErrors';
@@ -18,7 +20,6 @@ import { formatCount } from '@/utils/format';
 import type { EditorProps } from '../../editorStore';
 import { useAddPart } from '../../hooks/useAddPart';
 import { usePartSearch } from '../../hooks/usePartSearch';
-import { EditorEmptyState } from '../EditorEmptyState';
 import { EditorList } from '../EditorList';
 import { EmptyList } from '../EmptyList';
 import { PartRow } from './PartRow';
@@ -64,8 +65,8 @@ export function PartsSegment({ editor }: EditorProps): ReactElement {
           renderRow={({ item }) => <PartRow editor={editor} part={item} />}
           header={header}
           emptyState={
-            <EditorEmptyState
-              illustrationName="search"
+            <EmptyState
+              illustration={<EmptyStateIllustration name="search" isCompact />}
               title="No parts match"
               message="Try a name, color or code."
             />

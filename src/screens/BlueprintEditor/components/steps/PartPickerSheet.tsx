@@ -2,7 +2,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { EmptyStateIllustration } from '@/components/illustration/EmptyStateIllustration';
 import { AppText } from '@/components/shared/AppText';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { SearchField } from '@/components/shared/SearchField';
 import { VirtualList } from '@/components/shared/VirtualList';
@@ -13,7 +15,6 @@ import { spacing } from '@/theme/theme';
 import type { StepProps } from '../../editorStore';
 import { useAddPart } from '../../hooks/useAddPart';
 import { usePartSearch } from '../../hooks/usePartSearch';
-import { EditorEmptyState } from '../EditorEmptyState';
 import { FormFooter } from '../FormFooter';
 import { PartPickerRow } from './PartPickerRow';
 
@@ -69,8 +70,8 @@ function PartPicker({ editor, stepId, onDone }: PartPickerProps): ReactElement {
           ) : null
         }
         ListEmptyComponent={
-          <EditorEmptyState
-            illustrationName={query ? 'search' : 'pile'}
+          <EmptyState
+            illustration={<EmptyStateIllustration name={query ? 'search' : 'pile'} />}
             title={query ? 'No parts match' : 'No parts yet'}
             message="Tap New part to add one."
           />
