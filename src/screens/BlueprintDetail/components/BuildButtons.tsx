@@ -47,5 +47,5 @@ export function BuildButtons({ blueprintId }: { blueprintId: string }): ReactEle
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   row: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
-  rowButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  rowButton: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.sm },
 });
