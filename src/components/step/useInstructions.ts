@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useWorkshop } from '@/hooks/useWorkshop';
 import { loadGeometry } from '@/repositories/bundledCatalog';
 import { findBlueprint, getParts, getSteps } from '@/services/lookups';
-import type { Instructions } from '@/services/stepViewer/instructions';
+import { createInstructions, type Instructions } from '@/services/stepViewer/instructions';
 
 /** Undefined when damaged storage has lost the blueprint or all of its steps. */
 export function useInstructions(blueprintId: string): Instructions | undefined {
@@ -17,9 +17,6 @@ export function useInstructions(blueprintId: string): Instructions | undefined {
       return undefined;
     }
     const geometry = loadGeometry(blueprint.id);
-    const stages = geometry?.stages ?? [
-      { name: blueprint.title, firstStepIndex: 1, lastStepIndex: steps.length },
-    ];
-    return { blueprint, steps, stages, geometry, parts, stepParts };
+    return createInstructions({ blueprint, steps, parts, stepParts, geometry });
   }, [blueprint, steps, parts, stepParts]);
 }

@@ -12,6 +12,19 @@ export interface Instructions extends Pick<WorkshopData, 'parts' | 'stepParts'> 
   geometry?: ModelGeometry;
 }
 
+/** `records.stepParts` may be the whole collection: filtering it is faster than indexing it. */
+export function createInstructions(records: Omit<Instructions, 'stages'>): Instructions {
+  const { blueprint, steps, stepParts, geometry } = records;
+  const stepIds = new Set(steps.map((step) => step.id));
+  return {
+    ...records,
+    stepParts: stepParts.filter((stepPart) => stepIds.has(stepPart.stepId)),
+    stages: geometry?.stages ?? [
+      { name: blueprint.title, firstStepIndex: 1, lastStepIndex: steps.length },
+    ],
+  };
+}
+
 /** The parts that a step uses, each with the step's own `quantity`. */
 export function listUsedParts(
   content: Pick<WorkshopData, 'parts' | 'stepParts'>,

@@ -1,6 +1,6 @@
-import { createPart } from '@test/factories';
+import { createBlueprint, createPart, createStep } from '@test/factories';
 
-import { listUsedParts } from '../instructions';
+import { createInstructions, listUsedParts } from '../instructions';
 
 const PART = createPart({ quantity: 9 });
 const STEP_PARTS = [{ stepId: 'step', partId: PART.id, quantity: 3 }];
@@ -13,4 +13,15 @@ it("lists a part with the step's quantity", () => {
 
 it('leaves out a part whose record is missing', () => {
   expect(listUsedParts({ parts: [], stepParts: STEP_PARTS }, 'step')).toEqual([]);
+});
+
+it("leaves out the step parts of another blueprint's steps", () => {
+  const instructions = createInstructions({
+    blueprint: createBlueprint(),
+    steps: [createStep({ id: 'step' })],
+    parts: [PART],
+    stepParts: [{ stepId: 'other-step', partId: 'other-part', quantity: 1 }, ...STEP_PARTS],
+  });
+
+  expect(instructions.stepParts).toEqual(STEP_PARTS);
 });
