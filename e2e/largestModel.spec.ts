@@ -86,6 +86,26 @@ test("shows each step's text in full on the smallest phone", async ({ page }) =>
   }
 });
 
+test.describe('on the smallest phone, the densest step', () => {
+  test.use({ viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20 } });
+
+  test("keeps the diagram's size", async ({ page }) => {
+    const firstBox = await getDiagram(page).boundingBox();
+
+    await openLaterStep(page, findDensestStep({ steps }).index);
+
+    expect(await getDiagram(page).boundingBox()).toEqual(firstBox);
+  });
+
+  test('has part pictures of at least 32 points', async ({ page }) => {
+    await openLaterStep(page, findDensestStep({ steps }).index);
+
+    const tile = page.getByRole('img', { name: /^\d+ / }).first();
+    const { width, height } = await tile.locator('svg').boundingBox();
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(32);
+  });
+});
+
 test('continues from the last step, picked in the step list', async ({ page }) => {
   await openLaterStep(page, stepViewIndexes.length);
 

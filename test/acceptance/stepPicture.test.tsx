@@ -5,7 +5,6 @@ import { StepDiagram } from '@/components/diagram/StepDiagram';
 import { bundledCatalog, loadGeometry } from '@/repositories/bundledCatalog';
 import { getModelBounds } from '@/services/diagram/bounds';
 import { describeStep } from '@/services/stepWords/describeStep';
-import { getBundledContent } from '@test/bundledContent';
 import { createBlueprintContent, createStep } from '@test/factories';
 import { LARGEST_BLUEPRINT } from '@test/largestBlueprint';
 import { advanceTimers, pressButton, pressControl, relaunchApp } from '@test/renderApp';

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { getPaint, getStrokeWidths } from '@/services/diagram/paint';
@@ -12,13 +13,17 @@ import {
 
 export interface DiagramViewport extends Size {
   viewBox: Bounds;
-  /** The color toward which earlier pieces fade. Without it, they keep their own. */
+  /** The background's color, against which earlier pieces fade. Without it, none fades. */
   fadeColor?: string;
 }
 
 interface DiagramSvgProps extends DiagramViewport {
   paths: readonly DiagramPath[];
+  /** Fits the picture to its parent. `width` and `height` then set only the stroke widths. */
+  fillsParent?: boolean;
 }
+
+const PARENT_FRAME = { width: '100%', height: '100%', style: StyleSheet.absoluteFill };
 
 // Most paths are the same in neighboring steps, and then skip react-native-svg's prop parsing.
 const MemoizedPath = memo(Path);
@@ -29,6 +34,7 @@ export function DiagramSvg({
   width,
   height,
   fadeColor,
+  fillsParent = false,
 }: DiagramSvgProps): ReactElement | null {
   const scale = getViewBoxScale(viewBox, { width, height });
   // Before its first layout a viewport has no size, and a stroke width would be infinite.
@@ -36,8 +42,9 @@ export function DiagramSvg({
     return null;
   }
   const strokeWidths = getStrokeWidths(scale);
+  const frame = fillsParent ? PARENT_FRAME : { width, height };
   return (
-    <Svg width={width} height={height} viewBox={formatViewBox(viewBox)}>
+    <Svg {...frame} viewBox={formatViewBox(viewBox)}>
       <G strokeWidth={strokeWidths.regular} strokeLinejoin="round" strokeLinecap="round">
         {paths.map((path) => (
           <MemoizedPath

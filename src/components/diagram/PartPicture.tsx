@@ -13,6 +13,8 @@ interface PartPictureProps {
   size: number;
   /** Lets the picture of a long part be wider than `size`. */
   maxWidth?: number;
+  /** Fits a library part to its parent. A swatch keeps `size`. */
+  fillsParent?: boolean;
 }
 
 /** A library part in its true shape; any other part as a swatch of its color. */
@@ -21,6 +23,7 @@ export const PartPicture = memo(function PartPicture({
   colorHex,
   size,
   maxWidth = size,
+  fillsParent,
 }: PartPictureProps): ReactElement {
   const part = findLibraryPart(code);
   if (!part) {
@@ -34,6 +37,7 @@ export const PartPicture = memo(function PartPicture({
       viewBox={viewBox}
       width={Math.min(size * aspectRatio, maxWidth)}
       height={size}
+      fillsParent={fillsParent}
     />
   );
 });

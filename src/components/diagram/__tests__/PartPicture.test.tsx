@@ -19,6 +19,12 @@ describe('PartPicture', () => {
     expect(screen.UNSAFE_getByType(Svg).props.width).toBe(expectedWidth);
   });
 
+  it("takes its parent's size with fillsParent", () => {
+    render(<PartPicture code="3069" colorHex="#123ABC" size={48} fillsParent />);
+
+    expect(screen.UNSAFE_getByType(Svg).props).toMatchObject({ width: '100%', height: '100%' });
+  });
+
   it.each([undefined, 'no-such-part'])('draws a swatch of the color for code %s', (code) => {
     render(<PartPicture code={code} colorHex="#123ABC" size={48} />);
 

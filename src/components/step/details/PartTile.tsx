@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { PartPicture } from '@/components/diagram/PartPicture';
 import { AppText } from '@/components/shared/AppText';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useStyles } from '@/hooks/useStyles';
 import { getColorName } from '@/services/colorNames';
 import { radii, spacing, type Theme } from '@/theme/theme';
@@ -11,12 +10,11 @@ import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import type { Part } from '@/types/records';
 import { preventDimensionBreaks } from '@/utils/text';
 
-import { estimateTextWidth } from './estimateTextWidth';
-import { TILE_PADDING_POINTS, type TileLayout } from './tileLayout';
+import type { TileLayout } from './tileLayout';
 
-/** The quantity and the picture take at most this share of the panel. */
-const PANEL_CONTENT_WIDTH_RATIO = 0.86;
-const MIN_PICTURE_WIDTH_RATIO = 0.35;
+/** A tile as high as a wrapped name and its color has room for a recognizable picture. */
+const MIN_LINE_COUNT = 3;
+const PANEL_MARGIN_POINTS = 2;
 
 interface PartTileProps {
   /** With the quantity that the step uses. */
@@ -24,42 +22,42 @@ interface PartTileProps {
   layout: TileLayout;
 }
 
-/** A panel with the quantity and the picture, and the part's name and color below or beside it. */
+/** A panel with the quantity and the picture takes the height that the name and color leave. */
 export function PartTile({
   part: { name, code, colorHex, quantity },
-  layout: { width, isWide, panel, quantityFontSize, labelStyle },
+  layout: { width, isStacked, pictureWidth, text },
 }: PartTileProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { fontScale } = useScreenLayout();
   const colorName = getColorName(colorHex);
-  const quantityText = `${quantity}×`;
-  const quantityScale = Math.min(fontScale, MAX_TITLE_FONT_SCALE);
-  const quantityWidth = estimateTextWidth(quantityText, quantityFontSize * quantityScale);
-  const freeWidth = panel.width * PANEL_CONTENT_WIDTH_RATIO - quantityWidth;
+  const { quantityStyle, labelStyle } = text;
+  const minHeight = MIN_LINE_COUNT * labelStyle.lineHeight;
   return (
     <View
       accessible
       role="img"
       aria-label={`${quantity} ${colorName} ${name}`}
-      style={[styles.tile, isWide && styles.wideTile, { width }]}
+      style={[styles.tile, !isStacked && styles.sideTile, { width, minHeight }]}
     >
-      <View style={[styles.panel, { minWidth: panel.width, minHeight: panel.height }]}>
+      <View style={[styles.panel, isStacked && styles.stackedPanel]}>
         <AppText
           variant="figure"
           color="onPartSurface"
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-          style={{ fontSize: quantityFontSize }}
+          style={[styles.quantity, quantityStyle]}
         >
-          {quantityText}
+          {`${quantity}×`}
         </AppText>
-        <PartPicture
-          code={code}
-          colorHex={colorHex}
-          size={panel.height - 2 * TILE_PADDING_POINTS}
-          maxWidth={Math.max(freeWidth, panel.width * MIN_PICTURE_WIDTH_RATIO)}
-        />
+        <View style={[styles.picture, { width: pictureWidth }]}>
+          <PartPicture
+            code={code}
+            colorHex={colorHex}
+            size={minHeight - 2 * PANEL_MARGIN_POINTS}
+            maxWidth={pictureWidth}
+            fillsParent
+          />
+        </View>
       </View>
-      <View style={[styles.labels, isWide && styles.wideLabels]}>
+      <View style={[styles.labels, isStacked ? styles.stackedLabels : styles.sideLabels]}>
         <AppText variant="captionStrong" style={labelStyle}>
           {preventDimensionBreaks(name)}
         </AppText>
@@ -73,21 +71,19 @@ export function PartTile({
 
 const createStyles = ({ colors, shadow }: Theme) =>
   StyleSheet.create({
-    tile: {
-      padding: TILE_PADDING_POINTS,
-      borderRadius: radii.inset,
-      backgroundColor: colors.card,
-      boxShadow: shadow,
-    },
-    wideTile: { flexDirection: 'row' },
+    tile: { borderRadius: radii.inset, backgroundColor: colors.card, boxShadow: shadow },
+    sideTile: { flexDirection: 'row' },
     panel: {
       flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'space-evenly',
-      paddingLeft: spacing.xs,
-      borderRadius: radii.inset - TILE_PADDING_POINTS,
+      justifyContent: 'center',
+      margin: PANEL_MARGIN_POINTS,
+      borderRadius: radii.inset - PANEL_MARGIN_POINTS,
       backgroundColor: colors.partSurface,
     },
-    labels: { paddingVertical: TILE_PADDING_POINTS },
-    wideLabels: { flex: 1, justifyContent: 'center' },
+    stackedPanel: { flex: 1 },
+    quantity: { alignSelf: 'center', textAlign: 'right' },
+    picture: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+    labels: { marginRight: PANEL_MARGIN_POINTS },
+    stackedLabels: { marginTop: 1, marginBottom: spacing.xs },
+    sideLabels: { flex: 1, justifyContent: 'center' },
   });

@@ -1,26 +1,33 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import type { Part } from '@/types/records';
 
 import { PartTile } from './PartTile';
-import { getTileLayout, TILE_GAP_POINTS } from './tileLayout';
+import { getTileLayout } from './tileLayout';
+
+/** Fits the smallest picture above three lines of labels. */
+const STACKED_ROW_HEIGHT_POINTS = 82;
 
 interface PartTilesProps {
   parts: readonly Part[];
-  /** In points. A tile grows beyond it if its labels need the room. */
-  tileHeight: number;
+  /** Any height that it adds goes to the pictures. */
+  style: StyleProp<ViewStyle>;
 }
 
-export function PartTiles({ parts, tileHeight }: PartTilesProps): ReactElement | null {
+export function PartTiles({ parts, style }: PartTilesProps): ReactElement | null {
   const screenLayout = useScreenLayout();
   if (parts.length === 0) {
     return null;
   }
-  const layout = getTileLayout(parts, tileHeight, screenLayout);
+  const layout = getTileLayout(parts, screenLayout);
+  // A stacked tile's panel grows, so Yoga would stretch an auto-sized row over the whole page.
+  const rowStyle = { height: STACKED_ROW_HEIGHT_POINTS * screenLayout.fontScale };
   return (
-    <View style={styles.tiles}>
+    <View
+      style={[styles.tiles, layout.isStacked ? rowStyle : styles.grid, { gap: layout.gap }, style]}
+    >
       {parts.map((part, index) => (
         // Keyed by index, so that the next step reuses the tiles' native views.
         <PartTile key={index} part={part} layout={layout} />
@@ -30,5 +37,6 @@ export function PartTiles({ parts, tileHeight }: PartTilesProps): ReactElement |
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP_POINTS },
+  tiles: { flexDirection: 'row', justifyContent: 'space-between' },
+  grid: { flexWrap: 'wrap', alignContent: 'stretch' },
 });

@@ -2,31 +2,66 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useScreenLayout, type ScreenLayout } from '@/hooks/useScreenLayout';
 import type { StepContent } from '@/services/stepViewer/stepContent';
 import { spacing } from '@/theme/theme';
 
-import { getDetailsLayout } from './detailsLayout';
 import { PartTiles } from './PartTiles';
 import { StepScrollView } from './StepScrollView';
-import { hasLongLabels, MAX_TILE_COLUMN_COUNT } from './tileLayout';
+import { hasLongLabels } from './tileLayout';
+
+/** Of the window's height: what large text may reserve, and what growing details may take. */
+const MAX_RESERVED_HEIGHT_RATIO = 0.32;
+const MAX_HEIGHT_RATIO = 0.36;
+/** The most parts that a bundled step has. */
+const MAX_FITTING_PART_COUNT = 4;
+/** Keeps the tiles' size between steps of one and two lines. */
+const MIN_LINE_COUNT = 2;
 
 interface StepDetailsProps {
   step: StepContent;
+  /** Lets a user's long step take height from its photo. A diagram keeps its size. */
+  canGrow?: boolean;
+}
+
+/** In points. */
+interface DetailsMetrics {
+  /** Fits every bundled step's tiles and text at the default font size. */
+  height: number;
+  gap: number;
+  fontSize: number;
+  lineHeight: number;
+}
+
+function getDetailsMetrics({ isShort, isTablet }: ScreenLayout): DetailsMetrics {
+  if (isShort) {
+    return { height: 150, gap: 5, fontSize: 15, lineHeight: 19 };
+  }
+  if (isTablet) {
+    return { height: 200, gap: spacing.md, fontSize: 21, lineHeight: 28 };
+  }
+  return { height: 184, gap: spacing.sm, fontSize: 17, lineHeight: 23 };
 }
 
 /** The parts and text below a picture. The text comes first if the parts could push it away. */
 export const StepDetails = memo(function StepDetails({
   step: { index, text, parts },
+  canGrow = false,
 }: StepDetailsProps): ReactElement {
   const screenLayout = useScreenLayout();
-  const { minHeight, maxHeight, tileHeight, gap, fontSize, lineHeight } = getDetailsLayout(
-    text,
-    screenLayout,
+  const { height: windowHeight, fontScale } = screenLayout;
+  const { height, gap, fontSize, lineHeight } = getDetailsMetrics(screenLayout);
+  const minHeight = Math.min(
+    height * Math.max(fontScale, 1),
+    windowHeight * MAX_RESERVED_HEIGHT_RATIO,
   );
-  const isTextFirst = hasLongLabels(parts, screenLayout) || parts.length > MAX_TILE_COLUMN_COUNT;
+  const maxHeight = canGrow ? windowHeight * MAX_HEIGHT_RATIO : minHeight;
+  const isTextFirst = hasLongLabels(parts, screenLayout) || parts.length > MAX_FITTING_PART_COUNT;
   const instruction = (
-    <AppText variant="step" style={[styles.instruction, { fontSize, lineHeight }]}>
+    <AppText
+      variant="step"
+      style={[styles.instruction, { fontSize, lineHeight, minHeight: MIN_LINE_COUNT * lineHeight }]}
+    >
       {text}
     </AppText>
   );
@@ -37,7 +72,7 @@ export const StepDetails = memo(function StepDetails({
       contentStyle={{ minHeight, gap, paddingTop: gap }}
     >
       {isTextFirst ? instruction : null}
-      <PartTiles parts={parts} tileHeight={tileHeight} />
+      <PartTiles parts={parts} style={styles.tiles} />
       {isTextFirst ? null : instruction}
     </StepScrollView>
   );
@@ -45,5 +80,6 @@ export const StepDetails = memo(function StepDetails({
 
 const styles = StyleSheet.create({
   details: { flexGrow: 0 },
+  tiles: { flexGrow: 1 },
   instruction: { paddingHorizontal: spacing.xs },
 });

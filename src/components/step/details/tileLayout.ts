@@ -1,122 +1,107 @@
 import type { ScreenLayout } from '@/hooks/useScreenLayout';
-import { getColorName } from '@/services/colorNames';
-import type { Size } from '@/services/diagram/rectangle';
 import type { Part } from '@/types/records';
 
 import { getPageMargin } from '../pageMargin';
-import { estimateTextWidth } from './estimateTextWidth';
 
-export const TILE_GAP_POINTS = 6;
-/** Around the panel, and above and below the labels. */
-export const TILE_PADDING_POINTS = 3;
-/** A bundled step has at most this many parts, so it takes one row. */
-export const MAX_TILE_COLUMN_COUNT = 4;
-/** Every library part's name is within this length. A longer one needs a wide tile. */
-const MAX_COLUMN_NAME_LENGTH = 24;
-const MIN_WIDE_TILE_WIDTH_POINTS = 280;
-const MIN_MEDIUM_TILE_WIDTH_POINTS = 145;
-const MIN_SMALL_TILE_WIDTH_POINTS = 114;
-const MIN_PANEL_HEIGHT_POINTS = 28;
-/** Leaves most of a wide tile to long labels. */
-const COMPACT_PANEL_HEIGHT_POINTS = 70;
-const WIDE_PANEL_ASPECT_RATIO = 1.6;
+/** Every library part's name is within this length. A longer one needs a row to itself. */
+const MAX_SHORT_NAME_LENGTH = 24;
 
 /** In points. */
-interface TileTypography {
-  quantityFontSize: number;
-  labelStyle: { fontSize: number; lineHeight: number; paddingHorizontal: number };
+interface TileText {
+  /** `minWidth` fits any one-digit quantity, so that the panels of a grid align. */
+  quantityStyle: { fontSize: number; minWidth: number; paddingLeft: number };
+  labelStyle: { fontSize: number; lineHeight: number; marginLeft: number };
 }
 
-export interface TileLayout extends TileTypography {
-  width: number;
-  /** Puts the labels beside the panel, not below it. */
-  isWide: boolean;
-  /** Holds the quantity and the picture. */
-  panel: Size;
+/** In points. */
+interface TileVariant {
+  /** At the default font size. */
+  minWidth: number;
+  /** Puts the labels below the picture, not beside it. */
+  isStacked: boolean;
+  pictureWidth: number;
+  text: TileText;
 }
+
+export interface TileLayout extends TileVariant {
+  width: number;
+  gap: number;
+}
+
+const LARGE_TEXT: TileText = {
+  quantityStyle: { fontSize: 26, minWidth: 44, paddingLeft: 8 },
+  labelStyle: { fontSize: 15, lineHeight: 20, marginLeft: 12 },
+};
+const MEDIUM_TEXT: TileText = {
+  quantityStyle: { fontSize: 22, minWidth: 34, paddingLeft: 4 },
+  labelStyle: { fontSize: 13, lineHeight: 16, marginLeft: 10 },
+};
+const SMALL_TEXT: TileText = {
+  quantityStyle: { fontSize: 17, minWidth: 26, paddingLeft: 3 },
+  labelStyle: { fontSize: 12, lineHeight: 14, marginLeft: 5 },
+};
+const TINY_TEXT: TileText = {
+  quantityStyle: { fontSize: 14, minWidth: 20, paddingLeft: 1 },
+  labelStyle: { fontSize: 11, lineHeight: 13, marginLeft: 4 },
+};
+
+/** For parts that share one row, from the widest to the narrowest. */
+const ROW_VARIANTS: readonly TileVariant[] = [
+  { minWidth: 280, isStacked: false, pictureWidth: 112, text: LARGE_TEXT },
+  { minWidth: 170, isStacked: true, pictureWidth: 100, text: MEDIUM_TEXT },
+  { minWidth: 114, isStacked: true, pictureWidth: 80, text: SMALL_TEXT },
+  { minWidth: 98, isStacked: true, pictureWidth: 64, text: TINY_TEXT },
+];
+
+/** Leaves most of a wide tile to long labels. */
+const LIST_VARIANT: TileVariant = {
+  minWidth: 280,
+  isStacked: false,
+  pictureWidth: 64,
+  text: LARGE_TEXT,
+};
+
+/** For parts in two columns. */
+const GRID_VARIANTS: readonly TileVariant[] = [
+  LIST_VARIANT,
+  { minWidth: 175, isStacked: false, pictureWidth: 40, text: SMALL_TEXT },
+  { minWidth: 160, isStacked: false, pictureWidth: 40, text: TINY_TEXT },
+  { minWidth: 150, isStacked: false, pictureWidth: 32, text: TINY_TEXT },
+];
 
 export function hasLongLabels(parts: readonly Part[], { hasLargeText }: ScreenLayout): boolean {
-  return hasLargeText || parts.some((part) => part.name.length > MAX_COLUMN_NAME_LENGTH);
+  return hasLargeText || parts.some((part) => part.name.length > MAX_SHORT_NAME_LENGTH);
 }
 
-function countColumns(parts: readonly Part[], screenLayout: ScreenLayout): number {
-  if (hasLongLabels(parts, screenLayout)) {
-    return Math.min(parts.length, screenLayout.isTablet ? 2 : 1);
-  }
-  const rowCount = Math.ceil(parts.length / MAX_TILE_COLUMN_COUNT);
-  return Math.ceil(parts.length / rowCount);
+function fitsVariant(
+  { minWidth }: TileVariant,
+  width: number,
+  { fontScale }: ScreenLayout,
+): boolean {
+  return width >= minWidth * Math.max(fontScale, 1);
 }
 
-function getTileTypography(tileWidth: number): TileTypography {
-  if (tileWidth >= MIN_WIDE_TILE_WIDTH_POINTS) {
-    return {
-      quantityFontSize: 26,
-      labelStyle: { fontSize: 15, lineHeight: 20, paddingHorizontal: 12 },
-    };
-  }
-  if (tileWidth >= MIN_MEDIUM_TILE_WIDTH_POINTS) {
-    return {
-      quantityFontSize: 22,
-      labelStyle: { fontSize: 13, lineHeight: 16, paddingHorizontal: 8 },
-    };
-  }
-  if (tileWidth >= MIN_SMALL_TILE_WIDTH_POINTS) {
-    return {
-      quantityFontSize: 20,
-      labelStyle: { fontSize: 12, lineHeight: 15, paddingHorizontal: 4 },
-    };
-  }
-  return {
-    quantityFontSize: 16,
-    labelStyle: { fontSize: 11, lineHeight: 13, paddingHorizontal: 2 },
-  };
-}
-
-/** Of the tile with the most lines. A name and a color each take one or two. */
-function estimateLabelLineCount(
-  parts: readonly Part[],
-  fontSize: number,
-  lineWidth: number,
-): number {
-  const countLines = (label: string): number =>
-    estimateTextWidth(label, fontSize) > lineWidth ? 2 : 1;
-  return Math.max(
-    ...parts.map(({ name, colorHex }) => countLines(name) + countLines(getColorName(colorHex))),
-  );
-}
-
-/** The panel above the labels gets the height that they leave. */
-function getUpperPanelSize(
-  parts: readonly Part[],
-  content: Size,
-  { labelStyle }: TileTypography,
-  fontScale: number,
-): Size {
-  const lineWidth = content.width - 2 * labelStyle.paddingHorizontal;
-  const lineCount = estimateLabelLineCount(parts, labelStyle.fontSize * fontScale, lineWidth);
-  const labelsHeight = lineCount * labelStyle.lineHeight * fontScale + 2 * TILE_PADDING_POINTS;
-  return { ...content, height: Math.max(content.height - labelsHeight, MIN_PANEL_HEIGHT_POINTS) };
-}
-
-/** For a non-empty `parts`. */
-export function getTileLayout(
-  parts: readonly Part[],
-  tileHeight: number,
+/** Uses the first of `variants` that fits, or else the last. */
+function layOutColumns(
+  columnCount: number,
+  variants: readonly TileVariant[],
   screenLayout: ScreenLayout,
 ): TileLayout {
-  const columnCount = countColumns(parts, screenLayout);
+  const gap = screenLayout.isShort ? 4 : 6;
   const rowWidth = screenLayout.width - 2 * getPageMargin(screenLayout);
-  const width = Math.floor((rowWidth - (columnCount - 1) * TILE_GAP_POINTS) / columnCount);
-  const content = {
-    width: width - 2 * TILE_PADDING_POINTS,
-    height: hasLongLabels(parts, screenLayout)
-      ? COMPACT_PANEL_HEIGHT_POINTS
-      : tileHeight - 2 * TILE_PADDING_POINTS,
-  };
-  const typography = getTileTypography(width);
-  const isWide = width >= MIN_WIDE_TILE_WIDTH_POINTS;
-  const panel = isWide
-    ? { ...content, width: content.height * WIDE_PANEL_ASPECT_RATIO }
-    : getUpperPanelSize(parts, content, typography, screenLayout.fontScale);
-  return { ...typography, width, isWide, panel };
+  const width = Math.floor((rowWidth - (columnCount - 1) * gap) / columnCount);
+  const variant = variants.find((candidate) => fitsVariant(candidate, width, screenLayout));
+  return { ...(variant ?? variants[variants.length - 1]), width, gap };
+}
+
+/** One row if `parts`, which is not empty, fits in it; otherwise two columns. */
+export function getTileLayout(parts: readonly Part[], screenLayout: ScreenLayout): TileLayout {
+  if (hasLongLabels(parts, screenLayout)) {
+    const columnCount = screenLayout.isTablet ? Math.min(parts.length, 2) : 1;
+    return layOutColumns(columnCount, [LIST_VARIANT], screenLayout);
+  }
+  const row = layOutColumns(parts.length, ROW_VARIANTS, screenLayout);
+  return fitsVariant(row, row.width, screenLayout)
+    ? row
+    : layOutColumns(2, GRID_VARIANTS, screenLayout);
 }

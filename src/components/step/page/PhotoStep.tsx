@@ -19,6 +19,9 @@ import { PictureCard } from '../picture/PictureCard';
 import type { CameraProps } from '../picture/useCamera';
 import { ZoomView } from '../picture/ZoomView';
 
+/** At the default font size. A lower viewport gets `StepPhoto`'s own small placeholder. */
+const MIN_LARGE_PLACEHOLDER_HEIGHT_POINTS = 280;
+
 interface PhotoStepProps extends CameraProps {
   step: StepContent;
   imageUri: string;
@@ -37,7 +40,7 @@ export function PhotoStep({ step, ...photoProps }: PhotoStepProps): ReactElement
       <PictureCard onViewportLayout={onLayout}>
         {viewport ? <ZoomablePhoto viewport={viewport} {...photoProps} /> : null}
       </PictureCard>
-      <StepDetails step={step} />
+      <StepDetails step={step} canGrow />
     </>
   );
 }
@@ -48,7 +51,8 @@ function ZoomablePhoto({
   camera: { zoom },
   onCameraChange,
 }: ZoomablePhotoProps): ReactElement {
-  const { isTablet } = useScreenLayout();
+  const { fontScale } = useScreenLayout();
+  const fitsLargePlaceholder = viewport.height >= MIN_LARGE_PLACEHOLDER_HEIGHT_POINTS * fontScale;
   const [missingImageUri, setMissingImageUri] = useState<string>();
   const limits = useMemo(() => getZoomLimits(viewport), [viewport]);
   const center = { x: viewport.width / 2, y: viewport.height / 2 };
@@ -64,7 +68,7 @@ function ZoomablePhoto({
           imageUri={imageUri}
           contentFit="contain"
           isZoomable
-          placeholder={isTablet ? <LargePlaceholder /> : undefined}
+          placeholder={fitsLargePlaceholder ? <LargePlaceholder /> : undefined}
           onMissing={() => setMissingImageUri(imageUri)}
           style={StyleSheet.absoluteFill}
         />
@@ -82,9 +86,10 @@ function ZoomablePhoto({
 }
 
 function LargePlaceholder(): ReactElement {
+  const { isTablet } = useScreenLayout();
   return (
     <EmptyState
-      illustration={<BrickIllustration name="search" size={200} />}
+      illustration={<BrickIllustration name="search" size={isTablet ? 200 : 120} />}
       title="Photo not found"
       message="Follow the words below, or edit the blueprint to add the photo again."
     />

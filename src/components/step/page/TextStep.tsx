@@ -10,7 +10,6 @@ import type { StepContent } from '@/services/stepViewer/stepContent';
 import { MAX_CONTENT_WIDTH_POINTS, radii, spacing, type Theme } from '@/theme/theme';
 import { fontFamilies, type TextVariant } from '@/theme/typography';
 
-import { getDetailsLayout } from '../details/detailsLayout';
 import { PartTiles } from '../details/PartTiles';
 import { StepScrollView } from '../details/StepScrollView';
 
@@ -38,7 +37,6 @@ export function TextStep({ step }: TextStepProps): ReactElement {
   const { index, text, parts } = step;
   const styles = useStyles(createStyles);
   const screenLayout = useScreenLayout();
-  const { tileHeight } = getDetailsLayout(text, screenLayout);
   return (
     <StepScrollView stepIndex={index} contentStyle={styles.content}>
       <Card style={styles.card}>
@@ -63,7 +61,7 @@ export function TextStep({ step }: TextStepProps): ReactElement {
           </AppText>
         )}
       </Card>
-      <PartTiles parts={parts} tileHeight={tileHeight} />
+      <PartTiles parts={parts} style={styles.tiles} />
     </StepScrollView>
   );
 }
@@ -105,6 +103,7 @@ const createStyles = ({ colors }: Theme) =>
       gap: spacing.md,
       backgroundColor: colors.diagramSurface,
     },
+    tiles: { minHeight: 108 },
     pictures: { flexDirection: 'row' },
     numberCircle: {
       alignItems: 'center',
