@@ -25,18 +25,19 @@ export function BuildButtons({ blueprintId }: { blueprintId: string }): ReactEle
     (data) => MAIN_BUTTON_LABELS[getBuildProgress(data, blueprintId).state],
   );
   const { isNarrow, isShort } = useScreenLayout();
+  const hasIcons = !isNarrow && !isShort;
   return (
     <View style={[styles.container, isShort && styles.row]}>
       <Button
         label={mainLabel}
-        icon={isNarrow ? undefined : Play}
+        icon={hasIcons ? Play : undefined}
         onPress={() => navigation.navigate('BuildSteps', { blueprintId })}
         style={isShort ? styles.rowButton : undefined}
       />
       <Button
         label="Parts Checklist"
         variant="secondary"
-        icon={isNarrow ? undefined : ListChecks}
+        icon={hasIcons ? ListChecks : undefined}
         onPress={() => navigation.navigate('PartsChecklist', { blueprintId })}
         style={isShort ? styles.rowButton : undefined}
       />
