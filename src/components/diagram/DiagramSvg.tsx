@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { getPaint, getStrokeWidths } from '@/services/diagram/paint';
 import type { DiagramPath } from '@/services/diagram/paths';
@@ -44,17 +44,21 @@ export function DiagramSvg({
   const strokeWidths = getStrokeWidths(scale);
   const frame = fillsParent ? PARENT_FRAME : { width, height };
   return (
-    <Svg {...frame} viewBox={formatViewBox(viewBox)}>
-      <G strokeWidth={strokeWidths.regular} strokeLinejoin="round" strokeLinecap="round">
-        {paths.map((path) => (
-          <MemoizedPath
-            key={path.key}
-            d={path.pathData}
-            strokeWidth={path.isBold ? strokeWidths.bold : undefined}
-            {...getPaint(path, fadeColor)}
-          />
-        ))}
-      </G>
+    <Svg
+      {...frame}
+      viewBox={formatViewBox(viewBox)}
+      strokeWidth={strokeWidths.regular}
+      strokeLinejoin="round"
+      strokeLinecap="round"
+    >
+      {paths.map((path) => (
+        <MemoizedPath
+          key={path.key}
+          d={path.pathData}
+          strokeWidth={path.isBold ? strokeWidths.bold : undefined}
+          {...getPaint(path, fadeColor)}
+        />
+      ))}
     </Svg>
   );
 }
