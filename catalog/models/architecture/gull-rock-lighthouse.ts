@@ -192,7 +192,7 @@ const house = createStage(
   ),
   splitSteps(
     [
-      'Fit a window in the back wall.',
+      'Continue the walls, with a window in the back one.',
       'Fit another on the right, and carry the wall around past the door.',
     ],
     selectLevels(houseWalls, ISLAND_Y + 3),

@@ -74,7 +74,7 @@ export const conveyor = createStage(
     repeatGroup(createPlate('4x6', 'darkGray', [2, RAIL_Y, -8]), 2, [0, 0, 6]),
   ),
   createStep(
-    'Run a blue rail along each side. Both reach past the front of the bed.',
+    'Run a blue rail along each side of the conveyor, reaching past its front.',
     addMirrorX([addMirrorZ(rollerRail), createHoledBrick('1x4', 'blue', [6, RAIL_Y, -2], 'x')], 4),
   ),
   createStep(

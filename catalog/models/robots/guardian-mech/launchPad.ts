@@ -52,7 +52,7 @@ export const launchPad = createStage(
     createGroundPlates(12),
   ),
   createStep(
-    'Tie on the last two floor plates with walkways, one at the back and one near the front.',
+    'Tie on the last two ground plates with walkways, one at the back and one near the front.',
     [-8, 2].map((z) => repeatGroup(createTile('4x2', 'lightGray', [10, 1, z]), 2, [4, 0, 0])),
   ),
   createStep(

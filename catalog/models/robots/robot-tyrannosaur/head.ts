@@ -70,7 +70,7 @@ export const jaws = createStage(
     createBrick('4x1', 'darkRed', [-2, HINGE_Y, 7]),
   ),
   createStep(
-    'Stand two rods on each hinge, close the back, and lean the throat forward.',
+    'Stand two rods on each hinge, close the back, and lean the front outward.',
     createBrick('4x1', 'lightGray', [-2, HINGE_Y + 3, 4]),
     addMirrorX([
       repeatGroup(createRoundBrick('1x1', 'darkGray', [1, HINGE_Y + 3, 5]), 2, [0, 0, 1]),

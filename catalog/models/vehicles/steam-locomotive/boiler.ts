@@ -119,7 +119,7 @@ export const fittings = createStage(
     createTile('1x1', 'red', [-0.5, TOP_Y + 4, 12]),
   ),
   createStep(
-    'Let a puff of steam drift back from the chimney. All aboard!',
+    'Let a puff of steam drift back from the smokestack. All aboard!',
     createRoundPlate('2x2', 'white', [-1, SMOKE_Y, 9]),
     createRoundBrick('2x2', 'white', [-1, SMOKE_Y + 1, 8]),
     createRoundPlate('2x2', 'white', [-1, SMOKE_Y + 4, 7]),
