@@ -32,11 +32,6 @@ function getZoomStyle({ scale, x, y }: Zoom): Pick<ViewStyle, 'transform'> {
   return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
 }
 
-/** Whether `zoom` shows anything that the unzoomed picture doesn't. */
-function exceedsFrame({ scale, x, y }: Zoom, { viewport }: ZoomLimits): boolean {
-  return x > 0 || y > 0 || x < viewport.width * (1 - scale) || y < viewport.height * (1 - scale);
-}
-
 /**
  * The outer layer follows the fingers and is never reset. A redrawn region sits in an inner layer
  * with the inverse of its zoom, and both change in one React commit, so redrawing moves nothing.
@@ -53,12 +48,10 @@ export function ZoomView({
   const liveZoom = useSharedValue({ ...zoom });
   const liveStyle = useAnimatedStyle(() => getZoomStyle(liveZoom.get()));
   const [settledZoom, setSettledZoom] = useState(zoom);
-  // The zoom that the latest gesture started from or, once released, ended on.
-  const [gestureZoom, setGestureZoom] = useState<Zoom>();
+  const [isPinching, setIsPinching] = useState(false);
   const overviewZoom = useMemo(() => getOverviewZoom(limits), [limits]);
   // Of an animation's two ends, the wider region is the one that covers the viewport throughout.
   const drawnZoom = zoom.scale > settledZoom.scale ? settledZoom : zoom;
-  const showsOverview = zoom === gestureZoom || exceedsFrame(zoom, limits);
 
   useEffect(() => {
     const settleZoom = (): void => setSettledZoom(zoom);
@@ -66,7 +59,7 @@ export function ZoomView({
   }, [liveZoom, zoom]);
 
   function commitZoom(releasedZoom: Zoom): void {
-    setGestureZoom(isZoomed(releasedZoom) ? releasedZoom : undefined);
+    setIsPinching(false);
     setSettledZoom(releasedZoom);
     onZoomChange(releasedZoom);
   }
@@ -75,7 +68,7 @@ export function ZoomView({
     liveZoom,
     limits,
     pansWithOneFinger: isZoomed(zoom),
-    onStart: () => setGestureZoom(zoom),
+    onPinchStart: () => setIsPinching(true),
     onRelease: commitZoom,
     onDoubleTap: (point) => onZoomChange(toggleZoom(zoom, point, limits)),
   });
@@ -85,7 +78,7 @@ export function ZoomView({
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[styles.layer, liveStyle]}>
           {children}
-          {renderOverview && showsOverview ? (
+          {renderOverview && (isPinching || isZoomed(zoom)) ? (
             <View style={[styles.layer, getZoomStyle(invertZoom(overviewZoom))]}>
               {renderOverview(overviewZoom)}
             </View>

@@ -15,8 +15,7 @@ interface ZoomGestureOptions {
   limits: ZoomLimits;
   /** Otherwise one finger swipes between steps, and panning takes two. */
   pansWithOneFinger: boolean;
-  /** Called when a pinch starts, and as soon as a finger that could pan touches down. */
-  onStart: () => void;
+  onPinchStart: () => void;
   onRelease: (zoom: Zoom) => void;
   onDoubleTap: (point: Point) => void;
 }
@@ -27,7 +26,7 @@ interface ZoomGestureOptions {
  */
 export function useZoomGesture(options: ZoomGestureOptions): ComposedGesture {
   const { liveZoom, limits, pansWithOneFinger } = options;
-  const onStart = useLatestCallback(options.onStart);
+  const onPinchStart = useLatestCallback(options.onPinchStart);
   const onRelease = useLatestCallback(options.onRelease);
   const onDoubleTap = useLatestCallback(options.onDoubleTap);
   const sharedLimits = useSharedValue(limits);
@@ -44,7 +43,7 @@ export function useZoomGesture(options: ZoomGestureOptions): ComposedGesture {
     const pinch = Gesture.Pinch()
       .withTestId('zoom-pinch')
       .onStart(() => {
-        scheduleOnRN(onStart);
+        scheduleOnRN(onPinchStart);
       })
       .onChange(({ scaleChange, focalX, focalY }) => {
         // Relative to the view on iOS and Android. The browser preview gets page coordinates.
@@ -57,11 +56,6 @@ export function useZoomGesture(options: ZoomGestureOptions): ComposedGesture {
       .withTestId('zoom-pan')
       .minPointers(pansWithOneFinger ? 1 : 2)
       .averageTouches(true)
-      .onBegin(() => {
-        if (pansWithOneFinger) {
-          scheduleOnRN(onStart);
-        }
-      })
       .onChange(({ changeX, changeY }) => {
         liveZoom.set(panZoom(liveZoom.get(), { x: changeX, y: changeY }, sharedLimits.get()));
       })
@@ -76,5 +70,5 @@ export function useZoomGesture(options: ZoomGestureOptions): ComposedGesture {
       });
 
     return Gesture.Simultaneous(pinch, pan, doubleTap);
-  }, [liveZoom, sharedLimits, pansWithOneFinger, onStart, onRelease, onDoubleTap]);
+  }, [liveZoom, sharedLimits, pansWithOneFinger, onPinchStart, onRelease, onDoubleTap]);
 }
