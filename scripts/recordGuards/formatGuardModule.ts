@@ -66,11 +66,23 @@ function listPropertyConditions(
   });
 }
 
-/** The source of a module that exports a predicate for each of `schemas`, without its refinements. */
+function getConstraints(name: string, schema: z.ZodType): Constraints {
+  const jsonSchema = z.toJSONSchema(schema, {
+    io: 'input',
+    override: ({ zodSchema }) => {
+      if (zodSchema._zod.def.checks?.some((check) => check._zod.def.check === 'custom')) {
+        throw new Error(`Schema "${name}" has a refinement, which a guard cannot check.`);
+      }
+    },
+  });
+  return constraintsSchema.parse(jsonSchema);
+}
+
+/** The source of a module that exports a predicate for each of `schemas`. */
 export function formatGuardModule(schemas: Record<string, z.ZodType>): string {
   const patterns = new Set<string>();
   const guards = Object.entries(schemas).map(([name, schema]) => {
-    const constraints = constraintsSchema.parse(z.toJSONSchema(schema, { io: 'input' }));
+    const constraints = getConstraints(name, schema);
     const condition = listConditions(constraints, 'record', patterns).join(' &&\n    ');
     return `  ${name}: (record: unknown): boolean =>\n    ${condition},`;
   });

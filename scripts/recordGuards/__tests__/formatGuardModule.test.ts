@@ -15,6 +15,7 @@ test.each([
   ['multipleOf', z.int().multipleOf(5)],
   ['minLength', z.string().min(2)],
   ['format', z.url()],
+  ['refinement', z.string().refine((text) => text !== 'reserved')],
 ])('throws for a %s that a guard cannot check', (keyword, fieldSchema) => {
   const schemas = { items: z.object({ field: fieldSchema }) };
 
