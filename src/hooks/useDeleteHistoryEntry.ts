@@ -12,8 +12,8 @@ function describeDeletion({ titleSnapshot, pieceCount, activeSeconds }: HistoryE
   return `“${titleSnapshot}” will be removed from History, and your totals in Stats will drop by ${amounts}. Your steps and streak stay.`;
 }
 
-/** The returned function asks for confirmation, and resolves to whether `entry` was deleted. */
-export function useDeleteHistoryEntry(): (entry: HistoryEntry) => Promise<boolean> {
+/** The returned function asks for confirmation first. */
+export function useDeleteHistoryEntry(): (entry: HistoryEntry) => Promise<void> {
   const confirm = useConfirm();
   const dispatch = useDispatch();
   return useCallback(
@@ -24,7 +24,9 @@ export function useDeleteHistoryEntry(): (entry: HistoryEntry) => Promise<boolea
         confirmLabel: 'Delete',
         isDestructive: true,
       });
-      return isConfirmed && dispatch(deleteHistoryEntry, { historyEntryId: entry.id });
+      if (isConfirmed) {
+        await dispatch(deleteHistoryEntry, { historyEntryId: entry.id });
+      }
     },
     [confirm, dispatch],
   );
