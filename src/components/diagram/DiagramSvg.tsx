@@ -23,7 +23,7 @@ interface DiagramSvgProps extends DiagramViewport {
   fillsParent?: boolean;
 }
 
-const PARENT_FRAME = { width: '100%', height: '100%', style: StyleSheet.absoluteFill };
+export const PARENT_FRAME = { width: '100%', height: '100%', style: StyleSheet.absoluteFill };
 
 // Most paths are the same in neighboring steps, and then skip react-native-svg's prop parsing.
 const MemoizedPath = memo(Path);

@@ -13,7 +13,7 @@ interface PartPictureProps {
   size: number;
   /** Lets the picture of a long part be wider than `size`. */
   maxWidth?: number;
-  /** Fits a library part to its parent. A swatch keeps `size`. */
+  /** Fits the picture to its parent. `size` then sets only the stroke widths. */
   fillsParent?: boolean;
 }
 
@@ -27,7 +27,9 @@ export const PartPicture = memo(function PartPicture({
 }: PartPictureProps): ReactElement {
   const part = findLibraryPart(code);
   if (!part) {
-    return <ColorSwatch colorHex={colorHex} size={Math.min(size, maxWidth)} />;
+    return (
+      <ColorSwatch colorHex={colorHex} size={Math.min(size, maxWidth)} fillsParent={fillsParent} />
+    );
   }
   const viewBox = getPartViewBox(part);
   const aspectRatio = Math.max(1, viewBox.width / viewBox.height);

@@ -85,5 +85,5 @@ const createStyles = ({ colors, shadow }: Theme) =>
     picture: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
     labels: { marginRight: PANEL_MARGIN_POINTS },
     stackedLabels: { marginTop: 1, marginBottom: spacing.xs },
-    sideLabels: { flex: 1, justifyContent: 'center' },
+    sideLabels: { flex: 1, justifyContent: 'center', marginVertical: PANEL_MARGIN_POINTS },
   });

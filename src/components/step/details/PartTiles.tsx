@@ -7,8 +7,8 @@ import type { Part } from '@/types/records';
 import { PartTile } from './PartTile';
 import { getTileLayout } from './tileLayout';
 
-/** Fits the smallest picture above three lines of labels. */
-const STACKED_ROW_HEIGHT_POINTS = 82;
+/** Fits the smallest picture above three lines of labels, or four once enlarged text wraps. */
+const STACKED_ROW_HEIGHT_POINTS = { regular: 82, enlarged: 92 };
 
 interface PartTilesProps {
   parts: readonly Part[];
@@ -22,8 +22,10 @@ export function PartTiles({ parts, style }: PartTilesProps): ReactElement | null
     return null;
   }
   const layout = getTileLayout(parts, screenLayout);
+  const { fontScale } = screenLayout;
+  const rowHeight = STACKED_ROW_HEIGHT_POINTS[fontScale > 1 ? 'enlarged' : 'regular'];
   // A stacked tile's panel grows, so Yoga would stretch an auto-sized row over the whole page.
-  const rowStyle = { height: STACKED_ROW_HEIGHT_POINTS * screenLayout.fontScale };
+  const rowStyle = { height: rowHeight * fontScale };
   return (
     <View
       style={[styles.tiles, layout.isStacked ? rowStyle : styles.grid, { gap: layout.gap }, style]}

@@ -20,7 +20,7 @@ const MIN_LINE_COUNT = 2;
 
 interface StepDetailsProps {
   step: StepContent;
-  /** Lets a user's long step take height from its photo. A diagram keeps its size. */
+  /** Lets a long step take height from its picture, as it always can with enlarged text. */
   canGrow?: boolean;
 }
 
@@ -35,7 +35,7 @@ interface DetailsMetrics {
 
 function getDetailsMetrics({ isShort, isTablet }: ScreenLayout): DetailsMetrics {
   if (isShort) {
-    return { height: 150, gap: 5, fontSize: 15, lineHeight: 19 };
+    return { height: 153, gap: 5, fontSize: 15, lineHeight: 19 };
   }
   if (isTablet) {
     return { height: 200, gap: spacing.md, fontSize: 21, lineHeight: 28 };
@@ -55,13 +55,17 @@ export const StepDetails = memo(function StepDetails({
     height * Math.max(fontScale, 1),
     windowHeight * MAX_RESERVED_HEIGHT_RATIO,
   );
-  const maxHeight = canGrow ? windowHeight * MAX_HEIGHT_RATIO : minHeight;
-  const isTextFirst = hasLongLabels(parts, screenLayout) || parts.length > MAX_FITTING_PART_COUNT;
+  const isTextEnlarged = fontScale > 1;
+  const maxHeight = canGrow || isTextEnlarged ? windowHeight * MAX_HEIGHT_RATIO : minHeight;
+  const isTextFirst =
+    isTextEnlarged || hasLongLabels(parts, screenLayout) || parts.length > MAX_FITTING_PART_COUNT;
+  const textStyle = {
+    fontSize,
+    lineHeight,
+    minHeight: isTextFirst ? 0 : MIN_LINE_COUNT * lineHeight,
+  };
   const instruction = (
-    <AppText
-      variant="step"
-      style={[styles.instruction, { fontSize, lineHeight, minHeight: MIN_LINE_COUNT * lineHeight }]}
-    >
+    <AppText variant="step" style={[styles.instruction, textStyle]}>
       {text}
     </AppText>
   );

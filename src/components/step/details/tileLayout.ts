@@ -73,14 +73,6 @@ export function hasLongLabels(parts: readonly Part[], { hasLargeText }: ScreenLa
   return hasLargeText || parts.some((part) => part.name.length > MAX_SHORT_NAME_LENGTH);
 }
 
-function fitsVariant(
-  { minWidth }: TileVariant,
-  width: number,
-  { fontScale }: ScreenLayout,
-): boolean {
-  return width >= minWidth * Math.max(fontScale, 1);
-}
-
 /** Uses the first of `variants` that fits, or else the last. */
 function layOutColumns(
   columnCount: number,
@@ -90,18 +82,17 @@ function layOutColumns(
   const gap = screenLayout.isShort ? 4 : 6;
   const rowWidth = screenLayout.width - 2 * getPageMargin(screenLayout);
   const width = Math.floor((rowWidth - (columnCount - 1) * gap) / columnCount);
-  const variant = variants.find((candidate) => fitsVariant(candidate, width, screenLayout));
+  const textScale = Math.max(screenLayout.fontScale, 1);
+  const variant = variants.find(({ minWidth }) => width >= minWidth * textScale);
   return { ...(variant ?? variants[variants.length - 1]), width, gap };
 }
 
-/** One row if `parts`, which is not empty, fits in it; otherwise two columns. */
+/** One row if `parts`, which is not empty, fits in it at the default font size; else two columns. */
 export function getTileLayout(parts: readonly Part[], screenLayout: ScreenLayout): TileLayout {
   if (hasLongLabels(parts, screenLayout)) {
     const columnCount = screenLayout.isTablet ? Math.min(parts.length, 2) : 1;
     return layOutColumns(columnCount, [LIST_VARIANT], screenLayout);
   }
   const row = layOutColumns(parts.length, ROW_VARIANTS, screenLayout);
-  return fitsVariant(row, row.width, screenLayout)
-    ? row
-    : layOutColumns(2, GRID_VARIANTS, screenLayout);
+  return row.width >= row.minWidth ? row : layOutColumns(2, GRID_VARIANTS, screenLayout);
 }

@@ -20,6 +20,7 @@ const MAX_HEADLINE_FONT_SCALE = 1.6;
 const MAX_PICTURED_PART_COUNT = 3;
 const PICTURE_TO_WINDOW_HEIGHT_RATIO = 0.28;
 const PICTURES_TO_WINDOW_WIDTH_RATIO = 0.7;
+const MIN_TILES_HEIGHT_POINTS = 108;
 
 interface TextStepProps {
   step: StepContent;
@@ -103,7 +104,7 @@ const createStyles = ({ colors }: Theme) =>
       gap: spacing.md,
       backgroundColor: colors.diagramSurface,
     },
-    tiles: { minHeight: 108 },
+    tiles: { minHeight: MIN_TILES_HEIGHT_POINTS },
     pictures: { flexDirection: 'row' },
     numberCircle: {
       alignItems: 'center',

@@ -20,6 +20,10 @@ it.each([
   expect(countColumns(partCount)).toBe(expected);
 });
 
+it('keeps three parts in one row with slightly enlarged text', () => {
+  expect(countColumns(3, { width: 360, fontScale: 1.3 })).toBe(3);
+});
+
 it('puts four parts in one row on a tablet', () => {
   expect(countColumns(4, { width: 820 })).toBe(4);
 });
