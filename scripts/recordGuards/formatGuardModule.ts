@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { groupBy } from '@/utils/collections';
+
 /** The JSON Schema keywords that a guard checks. It is strict, so that none is silently ignored. */
 const constraintsSchema = z.strictObject({
   $schema: z.string().optional(),
@@ -26,7 +28,8 @@ type Constraints = z.infer<typeof constraintsSchema>;
 
 /** The module declares each pattern once, because every evaluation of a literal makes a RegExp. */
 function formatPatternTest(pattern: string, value: string, patterns: Set<string>): string {
-  const patternIndex = [...patterns.add(pattern)].indexOf(pattern);
+  patterns.add(pattern);
+  const patternIndex = [...patterns].indexOf(pattern);
   return `PATTERN_${patternIndex}.test(${value})`;
 }
 
@@ -78,14 +81,25 @@ function getConstraints(name: string, schema: z.ZodType): Constraints {
   return constraintsSchema.parse(jsonSchema);
 }
 
+function formatGuard(guardName: string, constraints: Constraints, patterns: Set<string>): string {
+  return `function ${guardName}(record: unknown): boolean {
+  return (
+    ${listConditions(constraints, 'record', patterns).join(' &&\n    ')}
+  );
+}`;
+}
+
 /** The source of a module that exports a predicate for each of `schemas`. */
 export function formatGuardModule(schemas: Record<string, z.ZodType>): string {
   const patterns = new Set<string>();
-  const guards = Object.entries(schemas).map(([name, schema]) => {
-    const constraints = getConstraints(name, schema);
-    const condition = listConditions(constraints, 'record', patterns).join(' &&\n    ');
-    return `  ${name}: (record: unknown): boolean =>\n    ${condition},`;
-  });
+  const guards: string[] = [];
+  const entries: string[] = [];
+  for (const [schema, names] of groupBy(Object.keys(schemas), (name) => schemas[name])) {
+    const [firstName] = names;
+    const guardName = `is${firstName[0].toUpperCase()}${firstName.slice(1)}Record`;
+    guards.push(formatGuard(guardName, getConstraints(firstName, schema), patterns));
+    entries.push(...names.map((name) => `  ${name}: ${guardName},`));
+  }
   const patternDeclarations = [...patterns].map(
     (pattern, index) => `const PATTERN_${index} = /${pattern}/;`,
   );
@@ -96,8 +110,10 @@ function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+${guards.join('\n\n')}
+
 export const RECORD_GUARDS = {
-${guards.join('\n')}
+${entries.join('\n')}
 };
 `;
 }
