@@ -16,6 +16,8 @@ export interface ScreenLayout {
   isTablet: boolean;
   isNarrow: boolean;
   isShort: boolean;
+  /** Any font scale above the default, including that of `hasLargeText`. */
+  hasEnlargedText: boolean;
   /** Side-by-side text no longer fits, so columns should stack. */
   hasLargeText: boolean;
 }
@@ -28,6 +30,7 @@ export function createScreenLayout({ width, height, fontScale }: ScaledSize): Sc
     isTablet: width >= MIN_TABLET_WIDTH_POINTS,
     isNarrow: width < MIN_REGULAR_WIDTH_POINTS,
     isShort: height < MIN_REGULAR_HEIGHT_POINTS,
+    hasEnlargedText: fontScale > 1,
     hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
   };
 }

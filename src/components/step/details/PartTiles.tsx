@@ -22,8 +22,8 @@ export function PartTiles({ parts, style }: PartTilesProps): ReactElement | null
     return null;
   }
   const layout = getTileLayout(parts, screenLayout);
-  const { fontScale } = screenLayout;
-  const rowHeight = STACKED_ROW_HEIGHT_POINTS[fontScale > 1 ? 'enlarged' : 'regular'];
+  const { fontScale, hasEnlargedText } = screenLayout;
+  const rowHeight = STACKED_ROW_HEIGHT_POINTS[hasEnlargedText ? 'enlarged' : 'regular'];
   // A stacked tile's panel grows, so Yoga would stretch an auto-sized row over the whole page.
   const rowStyle = { height: rowHeight * fontScale };
   return (

@@ -49,16 +49,15 @@ export const StepDetails = memo(function StepDetails({
   canGrow = false,
 }: StepDetailsProps): ReactElement {
   const screenLayout = useScreenLayout();
-  const { height: windowHeight, fontScale } = screenLayout;
+  const { height: windowHeight, fontScale, hasEnlargedText } = screenLayout;
   const { height, gap, fontSize, lineHeight } = getDetailsMetrics(screenLayout);
   const minHeight = Math.min(
     height * Math.max(fontScale, 1),
     windowHeight * MAX_RESERVED_HEIGHT_RATIO,
   );
-  const isTextEnlarged = fontScale > 1;
-  const maxHeight = canGrow || isTextEnlarged ? windowHeight * MAX_HEIGHT_RATIO : minHeight;
+  const maxHeight = canGrow || hasEnlargedText ? windowHeight * MAX_HEIGHT_RATIO : minHeight;
   const isTextFirst =
-    isTextEnlarged || hasLongLabels(parts, screenLayout) || parts.length > MAX_FITTING_PART_COUNT;
+    hasEnlargedText || hasLongLabels(parts, screenLayout) || parts.length > MAX_FITTING_PART_COUNT;
   const textStyle = {
     fontSize,
     lineHeight,
