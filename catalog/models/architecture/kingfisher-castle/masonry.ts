@@ -16,7 +16,11 @@ export function getStoneColor({ courseIndex }: { courseIndex: number }): Color {
 
 export function createTurret(brickCount: number, [x, y, z]: Position): Piece[] {
   return [
-    ...repeatGroup(createRoundBrick('2x2', 'white', [x, y, z]), brickCount, [0, 3, 0]),
+    ...repeatGroup(createRoundBrick('2x2', 'white', [x, y, z]), brickCount, [
+      0,
+      BRICK_HEIGHT_PLATES,
+      0,
+    ]),
     createCone('2x2', 'blue', [x, y + brickCount * BRICK_HEIGHT_PLATES, z]),
   ];
 }
